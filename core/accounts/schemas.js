@@ -1,0 +1,31 @@
+import { z } from "zod";
+
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 256;
+export const MAX_DISPLAY_NAME_LENGTH = 60;
+
+const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email({ pattern: z.regexes.unicodeEmail }));
+
+export const loginSchema = z.object({ email, password: z.string().min(1).max(MAX_PASSWORD_LENGTH) });
+
+export const registrationSchema = z.object({
+  email,
+  password: z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH),
+  displayName: z.string().trim().min(1).max(MAX_DISPLAY_NAME_LENGTH),
+});
+
+export const refreshSchema = z.object({ refreshToken: z.string().min(1).max(200) });
+
+export const userSchema = z.object({
+  id: z.string(),
+  authId: z.string(),
+  displayName: z.string(),
+  createdAt: z.iso.datetime(),
+});
+
+export const sessionSchema = z.object({ accessToken: z.string(), refreshToken: z.string(), user: userSchema });

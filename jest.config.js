@@ -1,0 +1,9 @@
+const nodeProject = { testEnvironment: "node", transform: {}, modulePathIgnorePatterns: ["<rootDir>/bench/peers"] };
+
+export default {
+  testTimeout: 120_000,
+  projects: [
+    { ...nodeProject, displayName: "server", roots: ["core", "backend"], testMatch: ["**/*.test.js"] },
+    { ...nodeProject, displayName: "browser", roots: ["e2e"], testMatch: ["**/*.test.js"] },
+  ],
+};
