@@ -1,0 +1,193 @@
+// A stand-in for expo-file-system on a real temporary folder. Like the native module, it writes
+// in place, refuses missing folders, and replaces a file by deleting it before the move.
+import fs from "node:fs";
+import os from "node:os";
+import nodePath from "node:path";
+import { fileURLToPath, pathToFileURL } from "node:url";
+
+const PLENTY_BYTES = 50e9;
+
+// Kept on the global object, so that the disk outlives jest.resetModules() as it outlives an app.
+const state = (globalThis.fileSystemStandIn ??= { root: null });
+
+const erase = () => {
+  if (state.root) fs.rmSync(state.root, { recursive: true, force: true });
+  Object.assign(state, { root: null, freeBytes: PLENTY_BYTES, stepsLeft: Infinity, steps: 0, listings: 0, life: 0 });
+};
+if (state.life === undefined) erase();
+
+const root = () => {
+  if (!state.root) {
+    state.root = fs.mkdtempSync(nodePath.join(os.tmpdir(), "alpine-phone-"));
+    for (const name of ["Documents", "Caches"]) fs.mkdirSync(nodePath.join(state.root, name));
+  }
+  return state.root;
+};
+
+// Each copy of this module belongs to one run of the app; a killed run can never touch the disk again.
+let ownLife = null;
+const assertAlive = () => {
+  ownLife ??= state.life;
+  if (ownLife < state.life) throw new Error("The app was killed");
+};
+
+const step = halfDone => {
+  assertAlive();
+  state.steps++;
+  if (state.stepsLeft-- > 0) return;
+  halfDone?.();
+  disk.killApp();
+  assertAlive();
+};
+
+/** Controls for tests. */
+export const disk = {
+  /** The real folder behind `Paths.document`. */
+  get documents() {
+    return nodePath.join(root(), "Documents");
+  },
+  /** How many changes to the disk, and how many folder listings, there have been. */
+  get counts() {
+    return { steps: state.steps, listings: state.listings };
+  },
+  /** Whether a kill set by `killAppAfter` is still to come. */
+  get isKillPending() {
+    return state.stepsLeft !== Infinity;
+  },
+  /** Deletes everything, as on a fresh install. */
+  erase() {
+    const { life } = state;
+    erase();
+    state.life = life;
+  },
+  setFreeBytes(bytes) {
+    state.freeBytes = bytes;
+  },
+  /** Cuts off the modules loaded so far; those loaded after `jest.resetModules()` work. */
+  killApp() {
+    ownLife ??= state.life;
+    state.life++;
+    state.stepsLeft = Infinity;
+  },
+  /** Lets some changes through, and kills the app in the middle of the next. */
+  killAppAfter(steps) {
+    state.stepsLeft = steps;
+  },
+  /** Moves the app's container, as an iOS update does. */
+  moveContainer() {
+    const moved = `${root()}-moved`;
+    fs.renameSync(state.root, moved);
+    state.root = moved;
+  },
+};
+
+const stat = path => {
+  assertAlive();
+  return fs.statSync(path, { throwIfNoEntry: false });
+};
+
+class Entry {
+  constructor(first, ...rest) {
+    this.path = nodePath.resolve(fileURLToPath(first.uri ?? first), ...rest);
+  }
+  get name() {
+    return nodePath.basename(this.path);
+  }
+  get parentDirectory() {
+    return new Directory(pathToFileURL(nodePath.dirname(this.path)).href);
+  }
+  delete() {
+    step();
+    fs.rmSync(this.path, { recursive: true });
+  }
+}
+
+export class Directory extends Entry {
+  get uri() {
+    return `${pathToFileURL(this.path).href}/`;
+  }
+  get exists() {
+    return stat(this.path)?.isDirectory() ?? false;
+  }
+  create({ intermediates = false, idempotent = false } = {}) {
+    if (this.exists && idempotent) return;
+    if (this.exists) throw new Error(`${this.uri} already exists`);
+    step();
+    fs.mkdirSync(this.path, { recursive: intermediates });
+  }
+  list() {
+    assertAlive();
+    state.listings++;
+    return fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map(entry => (entry.isDirectory() ? new Directory(this, entry.name) : new File(this, entry.name)));
+  }
+}
+
+export class File extends Entry {
+  get uri() {
+    return pathToFileURL(this.path).href;
+  }
+  get exists() {
+    return stat(this.path)?.isFile() ?? false;
+  }
+  get size() {
+    return stat(this.path)?.size ?? 0;
+  }
+  write(content, { append = false } = {}) {
+    const bytes = Buffer.from(content);
+    const writeUpTo = length => fs.writeFileSync(this.path, bytes.subarray(0, length), { flag: append ? "a" : "w" });
+    step(() => writeUpTo(bytes.length >> 1));
+    const fitting = Math.min(bytes.length, state.freeBytes);
+    writeUpTo(fitting);
+    state.freeBytes -= fitting;
+    if (fitting < bytes.length) throw new Error("write failed: ENOSPC (No space left on device)");
+  }
+  bytesSync() {
+    assertAlive();
+    return new Uint8Array(fs.readFileSync(this.path));
+  }
+  textSync() {
+    assertAlive();
+    return fs.readFileSync(this.path, "utf8");
+  }
+  async bytes() {
+    return this.bytesSync();
+  }
+  async text() {
+    return this.textSync();
+  }
+  makeWayFor(destination, { overwrite = false } = {}) {
+    const target = destination instanceof Directory ? new File(destination, this.name) : destination;
+    if (target.exists && !overwrite) throw new Error(`${target.uri} already exists`);
+    if (target.exists) target.delete();
+    step();
+    return target.path;
+  }
+  moveSync(destination, options) {
+    const path = this.makeWayFor(destination, options);
+    fs.renameSync(this.path, path);
+    this.path = path;
+  }
+  copySync(destination, options) {
+    fs.copyFileSync(this.path, this.makeWayFor(destination, options));
+  }
+  async move(destination, options) {
+    this.moveSync(destination, options);
+  }
+  async copy(destination, options) {
+    this.copySync(destination, options);
+  }
+}
+
+export const Paths = {
+  get document() {
+    return new Directory(pathToFileURL(root()).href, "Documents");
+  },
+  get cache() {
+    return new Directory(pathToFileURL(root()).href, "Caches");
+  },
+  get availableDiskSpace() {
+    return state.freeBytes;
+  },
+};

@@ -1,0 +1,72 @@
+import { Directory, File, Paths } from "expo-file-system";
+
+// Paths are relative to the app's documents, whose place changes between app versions on iOS.
+const fileAt = path => new File(Paths.document, path);
+const folderAt = path => new Directory(Paths.document, path);
+
+// Writing is synchronous, so one pair of staging files serves every write.
+const STAGED_CONTENT = "staged-content";
+const STAGED_TARGET = "staged-target";
+const END_OF_TARGET = "\n";
+
+let isSettled = false;
+
+// Both platforms replace a file by deleting it and then moving the new one in. If the app died
+// between the two, the note of the target lets the move be finished here.
+const settle = () => {
+  if (isSettled) return;
+  const content = fileAt(STAGED_CONTENT);
+  const note = fileAt(STAGED_TARGET);
+  const target = note.exists ? note.textSync() : "";
+  if (content.exists && target.endsWith(END_OF_TARGET)) content.moveSync(fileAt(target.trimEnd()), { overwrite: true });
+  else if (content.exists) content.delete();
+  if (note.exists) note.delete();
+  isSettled = true;
+};
+
+const existingFile = path => {
+  settle();
+  const file = fileAt(path);
+  return file.exists ? file : null;
+};
+
+/** A file's bytes, or null if it is absent. */
+export const readBytes = async path => existingFile(path)?.bytes() ?? null;
+
+/** A file's text, or null if it is absent. */
+export const readText = async path => existingFile(path)?.text() ?? null;
+
+/** A file's size in bytes, or null if it is absent. */
+export const fileSize = async path => existingFile(path)?.size ?? null;
+
+/** Writes bytes or text, making folders as needed. After a crash the file is either the old one or the new one. */
+export const writeAtomically = async (path, content) => {
+  const isReplacing = existingFile(path) !== null;
+  const target = fileAt(path);
+  isSettled = false;
+  fileAt(STAGED_CONTENT).write(content);
+  if (isReplacing) fileAt(STAGED_TARGET).write(path + END_OF_TARGET);
+  else target.parentDirectory.create({ intermediates: true, idempotent: true });
+  fileAt(STAGED_CONTENT).moveSync(target, { overwrite: isReplacing });
+  if (isReplacing) fileAt(STAGED_TARGET).delete();
+  isSettled = true;
+};
+
+/** Deletes a file, or a folder with all that it holds. An absent one is no error. */
+export const remove = async path => {
+  const entry = existingFile(path) ?? folderAt(path);
+  if (entry.exists) entry.delete();
+};
+
+/** The names of the files and folders directly in a folder; none if it is absent. */
+export const list = async path => {
+  settle();
+  const folder = folderAt(path);
+  return folder.exists ? folder.list().map(entry => entry.name) : [];
+};
+
+/** The storage that is still free, in bytes. */
+export const freeBytes = async () => Paths.availableDiskSpace;
+
+/** Asks that the files are never evicted. A phone keeps an app's documents anyway. */
+export const askToKeepFiles = async () => true;
