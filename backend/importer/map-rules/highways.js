@@ -1,0 +1,91 @@
+import { isClosedToWalkers } from "../osm/tags.js";
+import { feature, isSet } from "./feature.js";
+
+const ROADS = new Map([
+  ["motorway", ["motorway", 6]],
+  ["trunk", ["mainRoad", 7]],
+  ["primary", ["mainRoad", 8]],
+  ["secondary", ["linkRoad", 10]],
+  ["tertiary", ["minorRoad", 11]],
+  ["motorway_link", ["linkRoad", 12]],
+  ["trunk_link", ["linkRoad", 12]],
+  ["primary_link", ["linkRoad", 12]],
+  ["secondary_link", ["minorRoad", 13]],
+  ["tertiary_link", ["minorRoad", 13]],
+  ["unclassified", ["street", 12]],
+  ["residential", ["street", 13]],
+  ["living_street", ["street", 13]],
+  ["road", ["street", 13]],
+  ["pedestrian", ["lane", 14]],
+  ["service", ["lane", 14]],
+]);
+const PATHS = new Set(["path", "footway", "steps", "bridleway", "cycleway"]);
+const SAC_GRADES = new Map([
+  ["strolling", 1],
+  ["hiking", 1],
+  ["mountain_hiking", 2],
+  ["demanding_mountain_hiking", 3],
+  ["alpine_hiking", 4],
+  ["demanding_alpine_hiking", 5],
+  ["difficult_alpine_hiking", 6],
+]);
+const NETWORK_ZOOMS = new Map([
+  ["iwn", 11],
+  ["nwn", 11],
+]);
+const PAVED = /^(paved|asphalt|concrete|paving_stones|sett)/;
+const MAX_REF_LENGTH = 5;
+
+const gradeOf = tags => {
+  const grades = (tags.sac_scale ?? "").split(/\s*[;,]\s*/).map(value => SAC_GRADES.get(value.toLowerCase()) ?? 0);
+  return Math.max(...grades) || null;
+};
+
+const way = tags => {
+  const level = { isBridge: isSet(tags.bridge), isTunnel: isSet(tags.tunnel) && tags.tunnel !== "building_passage" };
+  const isClosed = isClosedToWalkers(tags);
+  const grade = gradeOf(tags);
+  if (tags.highway === "via_ferrata" || (PATHS.has(tags.highway) && tags.via_ferrata_scale !== undefined)) {
+    return feature("ferrata", 12, { isClosed, name: tags.name?.slice(0, 60), scale: tags.via_ferrata_scale });
+  }
+  if (ROADS.has(tags.highway)) {
+    const [kind, minZoom] = ROADS.get(tags.highway);
+    const isDriveway = /^(driveway|parking_aisle|drive-through)$/.test(tags.service);
+    const isSmall = kind === "street" || kind === "lane";
+    return feature(kind, isDriveway ? 16 : minZoom, { ...level, isClosed: isSmall && isClosed });
+  }
+  if (tags.highway === "track" && !(grade > 1)) {
+    const isRough = !/^grade[123]$/.test(tags.tracktype) && !PAVED.test(tags.surface);
+    return feature("track", 13, { ...level, isClosed, isRough });
+  }
+  if (tags.highway !== "track" && !PATHS.has(tags.highway)) return null;
+  if (!grade && /^(sidewalk|crossing|traffic_island|link)$/.test(tags.footway)) return null;
+  if (!grade && (tags.highway === "cycleway" || PAVED.test(tags.surface))) {
+    return feature("footway", tags.highway === "cycleway" ? 14 : 15, { ...level, isClosed });
+  }
+  const isFaint = /^(bad|horrible|no)$/.test(tags.trail_visibility);
+  const minZoom = grade ? 12 : tags.highway === "path" ? 13 : 15;
+  return feature("trail", minZoom, { ...level, isClosed, isFaint, grade });
+};
+
+const trailNumbers = (tags, hikingRoutes) => {
+  const refs = [...(PATHS.has(tags.highway) ? [tags] : []), ...hikingRoutes]
+    .flatMap(source => source.ref?.split(";") ?? [])
+    .map(ref => ref.trim())
+    .filter(ref => ref && ref.length <= MAX_REF_LENGTH);
+  return [...new Set(refs)].sort().slice(0, 2).join("·") || null;
+};
+
+/** A road, track, trail or via ferrata, and the waymarked route that follows it. */
+export const classifyHighway = (tags, routes) => {
+  if (tags.highway === undefined || tags.area === "yes") return [];
+  const drawn = way(tags);
+  const features = drawn ? [drawn] : [];
+  const hikingRoutes = routes.filter(route => /\b(hiking|foot)\b/.test(route.route));
+  const ref = trailNumbers(tags, hikingRoutes);
+  if ((hikingRoutes.length === 0 && !ref) || isClosedToWalkers(tags)) return features;
+  const minZoom = Math.min(12, ...hikingRoutes.map(route => NETWORK_ZOOMS.get(route.network) ?? 12));
+  // A route never shows without the way beneath it, which tells how hard it is.
+  if (drawn) drawn.minZoom = Math.min(drawn.minZoom, minZoom);
+  return [...features, feature("hikingRoute", minZoom, { ref })];
+};
