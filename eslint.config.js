@@ -19,7 +19,7 @@ const appLayer = (folders, ...forbidden) => ({
 });
 
 export default [
-  { ignores: ["data/", "mobile/{dist,android,ios,.expo}/", "{bench,e2e}/out/"] },
+  { ignores: ["data/", "mobile/{dist,android,ios,.expo,.export-*}/", "{bench,e2e}/out/"] },
   js.configs.recommended,
   {
     rules: {
@@ -29,7 +29,7 @@ export default [
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
     },
   },
-  { files: ["*.js", "{backend,bench,e2e,scripts}/**/*.js"], languageOptions: { globals: globals.node } },
+  { files: ["*.js", "{backend,bench,e2e,scripts}/**/*.{js,cjs}"], languageOptions: { globals: globals.node } },
   { files: ["{bench,e2e}/**/*.js"], languageOptions: { globals: globals.browser } },
   { files: ["backend/**/*.js"], rules: forbidImports(NO_MOBILE) },
   {

@@ -19,7 +19,11 @@ export const registrationSchema = z.object({
   displayName: z.string().trim().min(1).max(MAX_DISPLAY_NAME_LENGTH),
 });
 
-export const refreshSchema = z.object({ refreshToken: z.string().min(1).max(200) });
+/** `retryKey` is a random text of the caller's, repeated when it retries a refresh whose reply was lost. */
+export const refreshSchema = z.object({
+  refreshToken: z.string().min(1).max(1000),
+  retryKey: z.string().min(16).max(100).optional(),
+});
 
 export const userSchema = z.object({
   id: z.string(),

@@ -1,0 +1,1 @@
+export { makeDataDir } from "../../../scripts/serverProcess.cjs";

@@ -1,0 +1,20 @@
+#!/usr/bin/env node
+import { createRequire } from "node:module";
+import { Command } from "commander";
+import { importFolder } from "../importFolder.js";
+import { loadEnvFile } from "../settings.js";
+import { endProgressLine } from "./progress.js";
+
+const { description, version } = createRequire(import.meta.url)("../../package.json");
+const program = new Command("alpine-tours").description(description).version(version);
+
+try {
+  loadEnvFile();
+  for (const [, command] of await importFolder(new URL("commands/", import.meta.url))) command.default(program);
+  await program.parseAsync();
+} catch (error) {
+  endProgressLine();
+  console.error(`error: ${error.message.replaceAll(/\s*\n\s*/g, " ")}`);
+  // Workers or timers of the failed step must not keep the process alive.
+  process.exit(1);
+}

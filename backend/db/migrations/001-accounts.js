@@ -1,0 +1,21 @@
+const required = column => column.notNull();
+
+export const up = async db => {
+  await db.schema
+    .createTable("users")
+    .addColumn("id", "text", column => column.primaryKey())
+    .addColumn("email", "text", column => column.notNull().unique())
+    .addColumn("passwordHash", "text", required)
+    .addColumn("displayName", "text", required)
+    .addColumn("createdAt", "text", required)
+    .execute();
+  await db.schema
+    .createTable("sessions")
+    .addColumn("id", "text", column => column.primaryKey())
+    .addColumn("userId", "text", column => column.notNull().references("users.id").onDelete("cascade"))
+    .addColumn("generation", "integer", required)
+    .addColumn("retryKey", "text")
+    .addColumn("expiresAt", "text", required)
+    .execute();
+  await db.schema.createIndex("sessionsByUser").on("sessions").column("userId").execute();
+};

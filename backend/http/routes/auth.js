@@ -1,0 +1,57 @@
+import { loginSchema, refreshSchema, registrationSchema, sessionSchema } from "#core/accounts/schemas.js";
+import { createUser, findUserByPassword, getUser } from "../../accounts/users.js";
+import { ApiError } from "../apiError.js";
+
+const BODY_LIMIT = 4096;
+const PER_ADDRESS = { rateLimit: { max: 60, timeWindow: "1 minute" } };
+const GUESSES_PER_MINUTE = 10;
+
+export default async app => {
+  const { db, sessions } = app;
+  const options = (body, config) => ({
+    bodyLimit: BODY_LIMIT,
+    config,
+    schema: { body, response: { 200: sessionSchema } },
+  });
+
+  // Counted per account and address, so that a stranger's guesses cannot lock the owner out.
+  const countGuess = app.createRateLimit({
+    max: GUESSES_PER_MINUTE,
+    timeWindow: "1 minute",
+    keyGenerator: request => `${request.ip} ${request.body.email}`,
+  });
+
+  app.addHook("onRequest", async (request, reply) => {
+    reply.header("cache-control", "no-store");
+  });
+
+  app.post("/api/auth/register", options(registrationSchema, PER_ADDRESS), async request => {
+    const user = await createUser(db, request.body);
+    if (!user) throw new ApiError(409, "email_taken", "This email address already has an account.");
+    return { ...(await sessions.start(user.id)), user };
+  });
+
+  app.post("/api/auth/login", options(loginSchema, PER_ADDRESS), async (request, reply) => {
+    const { isExceeded, ttlInSeconds } = await countGuess(request);
+    if (isExceeded) {
+      reply.header("retry-after", ttlInSeconds);
+      throw new ApiError(429, "rate_limited", "Too many attempts. Wait a minute and try again.");
+    }
+    const user = await findUserByPassword(db, request.body);
+    if (!user) throw new ApiError(401, "wrong_credentials", "The email address or password is wrong.");
+    return { ...(await sessions.start(user.id)), user };
+  });
+
+  app.post("/api/auth/refresh", options(refreshSchema), async request => {
+    const tokens = await sessions.rotate(request.body);
+    if (!tokens) throw new ApiError(401, "session_ended", "This sign-in has ended. Sign in again.");
+    return { ...tokens, user: await getUser(db, tokens.userId) };
+  });
+
+  app.post("/api/auth/logout", { bodyLimit: BODY_LIMIT, schema: { body: refreshSchema } }, async (request, reply) => {
+    await sessions.end(request.body.refreshToken);
+    return reply.code(204).send();
+  });
+
+  app.get("/api/me", { onRequest: app.requireMember }, request => getUser(db, request.userId));
+};
