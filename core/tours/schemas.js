@@ -1,0 +1,101 @@
+import { z } from "zod";
+import { bboxTextSchema } from "../geo/bbox.js";
+import { latSchema, lonSchema } from "../geo/position.js";
+import { SPORTS } from "./sports.js";
+
+export const TOUR_SORTS = ["name", "distance", "length", "difficulty", "duration"];
+export const DEFAULT_PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 500;
+export const MAX_DETAILS_PER_REQUEST = 50;
+export const MAX_SEARCH_LENGTH = 200;
+
+const oneToSix = z.number().int().min(1).max(6);
+const wholeOrUnknown = z.number().int().nullable();
+const line = z.array(z.tuple([lonSchema, latSchema]));
+
+export const tourIdSchema = z.string().regex(/^[\w-]{1,64}$/, "is not a tour id");
+export const sportSchema = z.enum(SPORTS);
+
+export const geometrySchema = z.discriminatedUnion("type", [
+  z.object({ type: z.literal("LineString"), coordinates: line }),
+  z.object({ type: z.literal("MultiLineString"), coordinates: z.array(line) }),
+]);
+
+/** A tour as lists show it. Unknown values are null. */
+export const tourRowSchema = z.object({
+  id: tourIdSchema,
+  title: z.string(),
+  sport: sportSchema,
+  difficulty: oneToSix.nullable(),
+  grade: z.string().nullable(),
+  hasUngradedSections: z.boolean(),
+  quality: oneToSix.nullable(),
+  lengthM: z.number(),
+  ascentM: wholeOrUnknown,
+  descentM: wholeOrUnknown,
+  durationMin: wholeOrUnknown,
+  maxAltM: wholeOrUnknown,
+  startLat: latSchema,
+  startLon: lonSchema,
+  placeName: z.string().nullable(),
+  isPartial: z.boolean(),
+  isSample: z.boolean(),
+  stageCount: z.number().int(),
+  parentTourId: tourIdSchema.nullable(),
+  stageIndex: wholeOrUnknown,
+  ownerId: z.string().nullable(),
+  source: z.enum(["catalog", "planned", "recorded"]),
+  visibility: z.enum(["private", "public"]),
+  updatedAt: z.iso.datetime(),
+});
+
+/** `segment` numbers the geometry's unbroken lines; no distance passes between two of them. */
+export const profileSampleSchema = z.object({
+  distanceM: z.number(),
+  lon: lonSchema,
+  lat: latSchema,
+  altM: z.number().nullable(),
+  segment: z.number().int(),
+});
+
+export const tourDetailSchema = tourRowSchema.extend({
+  geometry: geometrySchema,
+  hasBranches: z.boolean(),
+  description: z.string().nullable(),
+  profile: z.array(profileSampleSchema),
+  photos: z.array(z.object({ id: z.string(), remoteUrl: z.string() })),
+  stages: z.array(tourRowSchema),
+  credit: z.string().nullable(),
+});
+
+const pageOf = item => z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+
+// A form sends its empty fields too; as a number, one would read as 0.
+const optional = schema => z.preprocess(text => (text === "" ? undefined : text), schema.optional());
+const number = schema => optional(z.coerce.number().pipe(schema));
+
+export const pagingSchema = z.object({
+  cursor: optional(z.string().max(4000)),
+  limit: number(z.number().int().min(1).max(MAX_PAGE_SIZE)).transform(limit => limit ?? DEFAULT_PAGE_SIZE),
+});
+
+/** The query string of `GET /api/tours`. */
+export const tourQuerySchema = pagingSchema
+  .extend({
+    bbox: optional(bboxTextSchema),
+    sport: optional(z.preprocess(sports => String(sports).split(","), z.array(sportSchema).max(20))),
+    minQuality: number(oneToSix),
+    q: optional(z.string().max(MAX_SEARCH_LENGTH)),
+    sort: optional(z.enum(TOUR_SORTS)).transform(sort => sort ?? "name"),
+    lat: number(latSchema),
+    lon: number(lonSchema),
+  })
+  .refine(({ sort, lat, lon }) => sort !== "distance" || (lat !== undefined && lon !== undefined), {
+    path: ["sort"],
+    error: "sorting by distance needs lat and lon",
+  });
+
+export const tourPageSchema = pageOf(tourRowSchema);
+export const tourDetailsRequestSchema = z.object({ ids: z.array(tourIdSchema).max(MAX_DETAILS_PER_REQUEST) });
+export const tourDetailsSchema = z.object({ items: z.array(tourDetailSchema) });
+export const favouritePageSchema = pageOf(z.object({ tourId: tourIdSchema, createdAt: z.iso.datetime() }));
