@@ -1,0 +1,54 @@
+import * as Location from "expo-location";
+import { Linking } from "react-native";
+
+const FIX_OPTIONS = {
+  accuracy: Location.Accuracy.Highest,
+  timeInterval: 1000,
+  distanceInterval: 0,
+  // Android would otherwise ask for network location at each start, which is of no use in the mountains.
+  mayShowUserSettingsDialog: false,
+};
+// A phone reports about once a second, and says nothing when it loses the sky.
+const SILENCE_MS = 20_000;
+
+const accessOf = async ({ granted, status }) => {
+  if (granted) return (await Location.hasServicesEnabledAsync()) ? "granted" : "off";
+  if (status === "undetermined") return "unasked";
+  // With location switched off, iOS reports every app as refused.
+  return (await Location.hasServicesEnabledAsync()) ? "denied" : "off";
+};
+
+/** "granted", "unasked", "denied" or "off", without a prompt. */
+export const readLocationAccess = async () => accessOf(await Location.getForegroundPermissionsAsync());
+
+/** As `readLocationAccess`, after the system's prompt if it still shows one. */
+export const askLocationAccess = async () => accessOf(await Location.requestForegroundPermissionsAsync());
+
+/** Opens the place where the user can allow location. Null where an app cannot do that. */
+export const openLocationSettings = Linking.openSettings.bind(Linking);
+
+/** Reports `{ coords, timestamp }` to `onFix`, and calls `onLost` when fixes stop. Resolves to a function that ends it. */
+export const watchFixes = async ({ onFix, onLost }) => {
+  let silence;
+  const subscription = await Location.watchPositionAsync(
+    FIX_OPTIONS,
+    location => {
+      clearTimeout(silence);
+      silence = setTimeout(onLost, SILENCE_MS);
+      onFix(location);
+    },
+    onLost
+  );
+  return () => {
+    clearTimeout(silence);
+    subscription.remove();
+  };
+};
+
+/** Reports where the phone points, in degrees from north. Resolves to a function that ends it. */
+export const watchCompass = async onHeading => {
+  const subscription = await Location.watchHeadingAsync(({ trueHeading, magHeading }) =>
+    onHeading(trueHeading >= 0 ? trueHeading : (magHeading + 360) % 360)
+  );
+  return () => subscription.remove();
+};
