@@ -70,3 +70,16 @@ export const freeBytes = async () => Paths.availableDiskSpace;
 
 /** Asks that the files are never evicted. A phone keeps an app's documents anyway. */
 export const askToKeepFiles = async () => true;
+
+/** Waits until no other copy of the app writes the files, and answers whether it had to. A phone runs only one. */
+export const claimFiles = async () => false;
+
+const MAX_BUSY_MS = 10;
+let busySince = 0;
+
+/** For long loops over files, whose calls all block the JavaScript thread: gives way about once a frame. */
+export const letScreenDraw = async () => {
+  if (Date.now() - busySince < MAX_BUSY_MS) return;
+  await new Promise(resolve => setTimeout(resolve));
+  busySince = Date.now();
+};

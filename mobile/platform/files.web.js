@@ -41,3 +41,22 @@ export const freeBytes = async () => {
 
 /** Asks that the files are never evicted, and answers whether the browser agreed. */
 export const askToKeepFiles = async () => (await navigator.storage?.persist()) ?? false;
+
+const claim = options =>
+  new Promise(resolve => {
+    // The lock is held for as long as the page lives.
+    navigator.locks.request("alpine-tours-files", options, lock => {
+      resolve(lock !== null);
+      return lock && new Promise(() => {});
+    });
+  });
+
+/** Waits until no other tab writes the files, calling `onWait` if one does, and answers whether it had to. */
+export const claimFiles = async onWait => {
+  if (!navigator.locks || (await claim({ ifAvailable: true }))) return false;
+  onWait();
+  return claim({});
+};
+
+/** For long loops over files. IndexedDB never blocks the page, so there is nothing to wait for. */
+export const letScreenDraw = async () => {};

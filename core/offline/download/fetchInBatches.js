@@ -1,0 +1,104 @@
+const LANES = 3;
+const FIRST_BATCH_TILES = 12;
+const MIN_BATCH_TILES = 3;
+// About 1 MB, which a phone unpacks and checks without a visible pause.
+const LARGEST_BATCH_TILES = 24;
+const QUICK_REPLY_MS = 5000;
+const SLOW_REPLY_MS = 20_000;
+// A tile that failed travels in ever smaller company, so that one bad tile cannot take others with it.
+const BATCH_TILES_AFTER_STRIKES = [Infinity, 6, 1, 1];
+const MAX_FRUITLESS_REQUESTS = 12;
+const RETRY_DELAY_MS = 250;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+const keyOf = ({ z, x, y }) => `${z}/${x}/${y}`;
+const isBusyReply = error => error.status === 429 || error.status === 503;
+
+/**
+ * Fetches `wanted` tiles `{ z, x, y, crc32? }` a few batches at a time, and hands each reply's tiles to `store`.
+ * `request(tiles)` answers a decoded batch; `isReachable()` tells a lost connection from a tile that fails.
+ * @returns {Promise<"done" | "incomplete" | "interrupted">} "interrupted" is worth another try later.
+ */
+export const fetchInBatches = async ({ wanted, version, request, store, isReachable, wait, signal }) => {
+  const queue = wanted.map(tile => ({ tile, strikes: 0 }));
+  let batchTiles = FIRST_BATCH_TILES;
+  let fruitless = 0;
+  let hasGivenUpTiles = false;
+  let stop = null;
+
+  const nextBatch = () => {
+    const { strikes } = queue[0];
+    const most = Math.min(queue.length, batchTiles, BATCH_TILES_AFTER_STRIKES[strikes]);
+    let count = 1;
+    while (count < most && queue[count].strikes === strikes) count++;
+    return queue.splice(0, count);
+  };
+
+  const strike = ({ tile, strikes }) => {
+    if (strikes + 1 < BATCH_TILES_AFTER_STRIKES.length) queue.push({ tile, strikes: strikes + 1 });
+    else hasGivenUpTiles = true;
+  };
+
+  const backOff = async (outcomeAtLimit, delayMs = RETRY_DELAY_MS * (fruitless + 1)) => {
+    if (++fruitless >= MAX_FRUITLESS_REQUESTS) stop ??= outcomeAtLimit;
+    else if (queue.length > 0) await wait(Math.min(delayMs, MAX_RETRY_DELAY_MS), signal);
+  };
+
+  const handleFailure = async (batch, error) => {
+    if (isBusyReply(error)) {
+      queue.unshift(...batch);
+      return backOff("interrupted", (error.retryAfterS ?? 1) * 1000);
+    }
+    if (signal.aborted || !(await isReachable())) return (stop ??= "interrupted");
+    batch.forEach(strike);
+    return backOff("incomplete");
+  };
+
+  const handleReply = async (batch, reply) => {
+    if (reply.version !== version) return (stop ??= "interrupted");
+    const answers = new Map(reply.tiles.map(tile => [keyOf(tile), tile]));
+    const arrived = [];
+    const leftOut = [];
+    for (const item of batch) {
+      const answer = answers.get(keyOf(item.tile));
+      if (!answer) leftOut.push(item);
+      else if (answer.status === "ok" || (answer.status === "unchanged" && "crc32" in item.tile)) arrived.push(answer);
+      else strike(item);
+    }
+    if (arrived.length === 0) {
+      leftOut.forEach(strike);
+      return backOff("incomplete");
+    }
+    fruitless = 0;
+    queue.unshift(...leftOut);
+    return store(arrived);
+  };
+
+  const runLane = async () => {
+    while (queue.length > 0 && !stop && !signal.aborted) {
+      const batch = nextBatch();
+      const startedAt = Date.now();
+      const { reply, error } = await request(batch.map(item => item.tile)).then(
+        reply => ({ reply }),
+        error => ({ error })
+      );
+      const tookMs = Date.now() - startedAt;
+      if (error || tookMs > SLOW_REPLY_MS) batchTiles = Math.max(MIN_BATCH_TILES, batchTiles >> 1);
+      else if (tookMs < QUICK_REPLY_MS) batchTiles = Math.min(LARGEST_BATCH_TILES, batchTiles * 2);
+      await (error ? handleFailure(batch, error) : handleReply(batch, reply));
+    }
+  };
+
+  // Every lane runs to its end, so that replies under way are stored even if another lane has failed.
+  const errors = [];
+  const lanes = Array.from({ length: LANES }, () =>
+    runLane().catch(error => {
+      errors.push(error);
+      stop = "incomplete";
+    })
+  );
+  await Promise.all(lanes);
+  if (errors.length > 0) throw errors[0];
+  if (signal.aborted) return "interrupted";
+  return stop ?? (hasGivenUpTiles ? "incomplete" : "done");
+};

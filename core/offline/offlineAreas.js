@@ -1,0 +1,185 @@
+import { unionRuns } from "../tiles/tileRuns.js";
+import { isSampleMap, isUnderWay, MAX_AREA_NAME_LENGTH, missingTiles, newArea, shapeOf } from "./area.js";
+import { createQueue } from "./download/queue.js";
+import { wait as realWait } from "./download/wait.js";
+import { OfflineRefusal } from "./limits.js";
+import { planArea } from "./planArea.js";
+import { deleteAreas } from "./storage/deleteAreas.js";
+import { readShelf, repairShelf } from "./storage/openShelf.js";
+import { createShelf, EMPTY_INDEX, perStyle } from "./storage/shelf.js";
+import { verifyTiles } from "./storage/verifyTiles.js";
+
+/**
+ * `status` is "opening", "open", "inUseElsewhere" (another browser tab), "newerFormat" or "unreadable".
+ * `stored` holds each style's tiles, and `revisions` counts up when a style's files have changed.
+ */
+export const INITIAL_STATE = {
+  status: "opening",
+  areas: [],
+  stored: EMPTY_INDEX.stored,
+  revisions: perStyle(() => 0),
+  totalBytes: 0,
+  progress: null,
+  isStalled: false,
+  wereSamplesRemoved: false,
+};
+
+const cleanName = name => Array.from(name.trim()).slice(0, MAX_AREA_NAME_LENGTH).join("");
+
+/**
+ * The phone's offline areas. It does no I/O of its own, but works through these:
+ * @param {object} ports.files The functions of the app's platform/files.js.
+ * @param {object} ports.server `fetchMapInfo(signal)`, `fetchTiles(style, tiles, signal)`, `estimateBytes(style, runs, signal)`.
+ * @param {object} ports.extras `keep(area)` and `drop(areaId)`, for places and tour details.
+ * @param {(changes: object) => void} ports.publish Receives changes to the state.
+ */
+export const createOfflineAreas = ({ files, server, extras, format, publish, wait = realWait }) => {
+  const shelf = createShelf({ files, format, publish });
+  let opening = null;
+  let wasOffline = false;
+
+  const open = () =>
+    (opening ??= shelf.exclusively(async () => {
+      let findings = await readShelf(shelf);
+      const hadToWait = await files.claimFiles(() => publish({ status: "inUseElsewhere" }));
+      if (hadToWait) findings = await readShelf(shelf);
+      await repairShelf(shelf, findings, extras.drop);
+      publish({ status: "open" });
+    }));
+
+  const whenOpen = work => open().then(() => shelf.exclusively(work));
+
+  // A change that cannot be saved is taken back, so that the screen never shows what a restart would lose.
+  const commit = async change => {
+    await whenOpen(async () => {
+      const { areas } = shelf.index();
+      change();
+      await shelf.save().catch(cause => {
+        shelf.change({ areas });
+        throw new OfflineRefusal("writeFailed", { cause });
+      });
+    });
+    queue.wake();
+  };
+
+  const changeIf = (id, isAllowed, fieldsFor) =>
+    commit(() => {
+      const area = shelf.area(id);
+      if (area && isAllowed(area)) shelf.changeArea(id, fieldsFor(area));
+    });
+
+  const dropSamples = async mapInfo => {
+    if (mapInfo.regions.length === 0 || isSampleMap(mapInfo)) return;
+    await whenOpen(async () => {
+      if (!shelf.index().areas.some(area => area.isSample)) return;
+      await deleteAreas(shelf, area => area.isSample, extras.drop);
+      publish({ wereSamplesRemoved: true });
+    });
+  };
+
+  const queue = createQueue({ shelf, server, extras, wait, onMapInfo: dropSamples, publish });
+
+  const remove = async id => {
+    queue.interrupt(id);
+    await whenOpen(() => deleteAreas(shelf, area => area.id === id, extras.drop));
+    queue.wake();
+  };
+
+  const verify = async (style, runs, onChecked) => {
+    await open();
+    const damaged = await verifyTiles(shelf, style, runs, onChecked);
+    if (damaged > 0) queue.wake();
+    return damaged;
+  };
+
+  const resume = (id, { mayUseMobileData = false } = {}) =>
+    changeIf(
+      id,
+      area => area.task !== null && area.state !== "downloading",
+      area => ({ state: "queued", failure: null, mayUseMobileData: mayUseMobileData || area.mayUseMobileData })
+    );
+
+  return {
+    /** Reads the index and finishes what a crash interrupted. Never rejects: `status` tells how it went. */
+    open: () => open().catch(error => publish({ status: error.reason ?? "unreadable" })),
+
+    /** See planArea. */
+    plan: (choice, mapInfo, signal) => open().then(() => planArea({ shelf, server }, choice, mapInfo, signal)),
+
+    /** Queues what a plan describes. An `id` that exists already has that area grow by it. */
+    async add(plan, { id, name, tourId = null, mayUseMobileData = false }) {
+      if (plan.refusal) throw new OfflineRefusal(plan.refusal);
+      queue.interrupt(id);
+      await commit(() => {
+        const before = shelf.area(id);
+        const area = newArea({ ...plan.area, id, name: cleanName(name), tourId, mayUseMobileData });
+        if (!before) return shelf.change({ areas: [...shelf.index().areas, area] });
+        return shelf.changeArea(id, {
+          state: "queued",
+          task: before.task === "download" ? "download" : "update",
+          failure: null,
+          mayUseMobileData,
+          bbox: area.bbox,
+          shape: unionRuns(shapeOf(before), shapeOf(area)),
+          runs: { ...area.runs, ...before.runs },
+          styles: [...new Set([...before.styles, ...area.styles])],
+        });
+      });
+    },
+
+    pause(id) {
+      queue.interrupt(id);
+      return changeIf(id, isUnderWay, () => ({ state: "paused" }));
+    },
+
+    /** Queues a paused or failed area again, or lets a waiting one use mobile data. */
+    resume,
+
+    /** Deletes an area that was never ready; any other keeps its tiles. */
+    cancel(id) {
+      if (shelf.area(id)?.task === "download") return remove(id);
+      queue.interrupt(id);
+      return changeIf(
+        id,
+        area => area.task !== null,
+        area => (missingTiles(area) > 0 ? { state: "failed", failure: "missingTiles" } : { state: "ready", task: null })
+      );
+    },
+
+    /** Fetches the tiles that the server now draws differently. */
+    update: (id, { mayUseMobileData = false } = {}) =>
+      changeIf(
+        id,
+        area => area.state === "ready",
+        () => ({ state: "queued", task: "update", failure: null, mayUseMobileData })
+      ),
+
+    rename: (id, name) =>
+      changeIf(
+        id,
+        () => cleanName(name) !== "",
+        () => ({ name: cleanName(name) })
+      ),
+
+    remove,
+
+    /** See verifyTiles. */
+    verify,
+
+    /** Deletes the areas of the invented sample region once the server has a real one. */
+    dropSamples,
+
+    /** Areas that failed for missing tiles get another try when the connection returns. */
+    async setConnection({ status, isMetered }) {
+      const hasReturned = wasOffline && status === "online";
+      if (status !== "unknown") wasOffline = status === "offline";
+      await open();
+      queue.setConnection({ isOnline: status === "online", isMetered });
+      if (!hasReturned) return;
+      const failed = shelf.index().areas.filter(area => area.state === "failed" && area.failure === "missingTiles");
+      for (const { id } of failed) await resume(id);
+    },
+
+    idle: queue.idle,
+  };
+};
