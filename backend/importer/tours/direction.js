@@ -1,0 +1,93 @@
+import { distanceM } from "#core/geo/distance.js";
+import { spotOf } from "./sections.js";
+import { nameWords, titleEnds } from "./titles.js";
+
+const NAMED_END_RADIUS_M = 2500;
+const SUMMIT_RADIUS_M = 100;
+
+// Each of these votes is above 0 to keep the direction, below 0 to turn it round, and 0 for no opinion.
+
+const uphillVote = ({ first, last }, { altitudeAt }) => {
+  const [fromM, toM] = [altitudeAt(...first), altitudeAt(...last)];
+  return fromM === null || toM === null ? 0 : toM - fromM;
+};
+
+const onewayVote = (main, sections) => {
+  const oneways = sections.filter(({ tags }) => (tags["piste:oneway"] ?? tags.oneway) === "yes");
+  if (oneways.length === 0) return 0;
+  const order = new Map(main.flat().map((position, index) => [spotOf(position), index]));
+  const along = ({ coordinates }) => order.get(spotOf(coordinates.at(-1))) - order.get(spotOf(coordinates[0]));
+  return oneways.reduce((sum, section) => sum + (Math.sign(along(section)) || 0) * section.lengthM, 0);
+};
+
+const summitVote = ({ first, last }, { placesNear }) => {
+  const isSummit = position => placesNear(...position, SUMMIT_RADIUS_M).some(place => place.kind === "peak");
+  return isSummit(last) - isSummit(first);
+};
+
+/** Of the places and signposts around some positions, the one whose name agrees best with a text. */
+const findNamed = (text, positions, { placesNear, signpostsNear }) => {
+  const words = nameWords(text);
+  let [best, bestScore] = [null, 0];
+  for (const position of positions) {
+    for (const place of [placesNear, signpostsNear].flatMap(near => near(...position, NAMED_END_RADIUS_M))) {
+      for (const theirs of place.names.map(nameWords)) {
+        const shared = theirs.filter(word => words.includes(word)).length;
+        const score = shared / Math.max(words.length, theirs.length);
+        if (shared === Math.min(words.length, theirs.length) && score > bestScore) [best, bestScore] = [place, score];
+      }
+    }
+  }
+  return best && [best.lon, best.lat];
+};
+
+const namedEndsVote = ({ first, last }, [from, to], region) => {
+  const nearerFirstM = text => {
+    const position = text && findNamed(text, [first, last], region);
+    return position ? distanceM(last, position) - distanceM(first, position) : 0;
+  };
+  return nearerFirstM(from) - nearerFirstM(to);
+};
+
+const votesFor = ({ sport, tags, sections, main, isListedInOrder }, region) => {
+  const ends = { first: main[0][0], last: main.at(-1).at(-1) };
+  const uphill = () => uphillVote(ends, region);
+  if (sport === "freeride") return [() => -uphill()];
+  if (sport !== "hike") return [() => onewayVote(main, sections), uphill];
+  return [
+    () => summitVote(ends, region),
+    () => namedEndsVote(ends, titleEnds(tags.name), region),
+    () => namedEndsVote(ends, [tags.from, tags.to], region),
+    () => Number(isListedInOrder && sections.length > 1),
+    uphill,
+  ];
+};
+
+/** Lines in the opposite direction. */
+export const reverseLines = lines => lines.map(line => line.toReversed()).reverse();
+
+const startLoop = (loop, { tags }, region) => {
+  const named = tags.from && findNamed(tags.from, [loop[0], loop[loop.length >> 1]], region);
+  const costs = loop.map(position =>
+    named ? distanceM(position, named) : (region.altitudeAt(...position) ?? Infinity)
+  );
+  const start = costs.reduce((best, cost, index) => (cost < costs[best] ? index : best), 0);
+  return [...loop.slice(start, -1), ...loop.slice(0, start + 1)];
+};
+
+/**
+ * A route's main lines in the direction that people take it. Freeride goes down; ski tours and climbs go up.
+ * A hike does not start on a summit, and otherwise follows its title, its tags or its members' order.
+ */
+export const orientLines = (route, region) => {
+  const { main, isListedInOrder, sections } = route;
+  if (main.length === 1 && spotOf(main[0][0]) === spotOf(main[0].at(-1))) {
+    const loop = [isListedInOrder && !route.tags.from ? main[0] : startLoop(main[0], route, region)];
+    return route.sport !== "hike" && onewayVote(loop, sections) < 0 ? reverseLines(loop) : loop;
+  }
+  for (const cast of votesFor(route, region)) {
+    const vote = cast();
+    if (vote !== 0) return vote > 0 ? main : reverseLines(main);
+  }
+  return main;
+};

@@ -1,0 +1,50 @@
+import { contractUmlauts } from "#core/search/fold.js";
+import { sortKey } from "#core/search/sortKey.js";
+import { placeAt } from "./places.js";
+
+const BETWEEN_STOPS = /\s+(?:[-–—>→]|[-=]>)\s+/;
+const UNFINISHED_NAME = /[\s–-]*\bfixme\b.*$/i;
+const UNFINISHED_NOTE = /continu|fortsetz|incomplet|unvollst|vervollst|unfinished|missing|fehlt|lücke/i;
+const SIGNPOST_RADIUS_M = 60;
+
+/** A name's words, alike for all its spellings, without what it has in brackets. */
+export const nameWords = name =>
+  contractUmlauts(sortKey(name.replace(/\(.*?\)/g, " ")))
+    .split(" ")
+    .filter(Boolean);
+
+/** The first and last stop of a title such as "Malbun - Gritsch - Steg"; empty for other titles. */
+export const titleEnds = (title = "") => {
+  const stops = title.split(": ").at(-1).split(BETWEEN_STOPS);
+  return stops.length > 1 ? [stops[0], stops.at(-1)] : [];
+};
+
+/** Whether its mappers say that a route is not all there yet. */
+export const isMarkedUnfinished = tags =>
+  UNFINISHED_NAME.test(tags.name ?? "") || UNFINISHED_NOTE.test(tags.fixme ?? tags.FIXME ?? "");
+
+/** The name that tags give to a tour, or "". */
+export const givenName = tags =>
+  (tags["piste:name"] ?? tags.name ?? tags["name:de"] ?? tags["name:it"] ?? "").replace(UNFINISHED_NAME, "").trim();
+
+const nameAt = (position, { placesNear, signpostsNear }) =>
+  (signpostsNear(...position, SIGNPOST_RADIUS_M)[0] ?? placeAt(position, placesNear))?.name;
+
+const span = (from, to) => [...new Set([from, to])].filter(Boolean).join(" – ");
+
+/**
+ * A route's title: its name, else its ends as tagged, else its number with the places at its ends.
+ * A stage is told from its siblings by its ends. Null when a route has none of these and no stage tour needs it.
+ */
+export const titleOf = ({ id, tags, main, stages, parentTourId, parentName }, region) => {
+  const name = givenName(tags);
+  const foundEnds = () => span(nameAt(main[0][0], region), nameAt(main.at(-1).at(-1), region));
+  const taggedEnds = tags.from && tags.to ? span(tags.from, tags.to) : "";
+  if (name) {
+    const ends = name === parentName || (tags.stage && !name.includes(tags.stage)) ? taggedEnds || foundEnds() : "";
+    return ends && !name.includes(ends) ? `${[name, tags.stage].filter(Boolean).join(" ")}: ${ends}` : name;
+  }
+  if (!taggedEnds && !tags.ref && !parentTourId && !stages) return null;
+  const ends = taggedEnds || foundEnds();
+  return ends && tags.ref ? `${ends} (${tags.ref})` : ends || tags.ref || parentName || id;
+};
