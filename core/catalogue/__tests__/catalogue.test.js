@@ -1,0 +1,104 @@
+import fc from "fast-check";
+import { distanceM } from "../../geo/distance.js";
+import { applyChanges } from "../applyChanges.js";
+import { encodeChanges } from "../encodeChanges.js";
+import { openCatalogue } from "../openCatalogue.js";
+import { distancesFrom } from "../orders.js";
+import { anyCriteria, anyTour, anyTours, finish, plainlySelected, selectedIds, tourId } from "./support/tours.js";
+
+const SEED = { seed: 5, numRuns: 150 };
+const wholeCopy = (upserts, revision = 1) => encodeChanges({ epoch: "e", since: 0, revision, upserts, deletedIds: [] });
+const [someTour] = fc.sample(anyTour, { seed: 5, numRuns: 1 });
+const titled = (...titles) => titles.map((title, index) => ({ ...someTour, id: `t${index}`, title }));
+
+describe("a catalogue file", () => {
+  it("gives back every tour, with unknown values as null", () =>
+    fc.assert(
+      fc.property(anyTours, tours => {
+        const catalogue = openCatalogue(wholeCopy(tours));
+        expect(catalogue.count).toBe(tours.length);
+        expect(catalogue.indexOf("absent")).toBe(-1);
+        for (const { searchNames, ...row } of tours) {
+          const index = catalogue.indexOf(row.id);
+          expect(catalogue.row(index)).toEqual(row);
+          expect([catalogue.startLons[index], catalogue.startLats[index]]).toEqual([row.startLon, row.startLat]);
+        }
+      }),
+      SEED
+    ));
+
+  it("selects what plain filtering and sorting selects, query after query", () =>
+    fc.assert(
+      fc.property(anyTours, fc.array(anyCriteria, { minLength: 15, maxLength: 15 }), (tours, queries) => {
+        const catalogue = openCatalogue(wholeCopy(tours));
+        for (const criteria of queries)
+          expect(selectedIds(catalogue, criteria)).toEqual(plainlySelected(tours, criteria));
+      }),
+      SEED
+    ));
+
+  it("measures distances as the server does, anywhere on earth", () => {
+    const units = limit => fc.integer({ min: -limit * 1e6, max: limit * 1e6 });
+    fc.assert(
+      fc.property(units(180), units(80), units(180), units(80), (lon, lat, toLon, toLat) => {
+        const [measured] = distancesFrom(lon / 1e6, lat / 1e6, { lonsE6: [toLon], latsE6: [toLat] });
+        expect(measured).toBe(Math.round(distanceM([lon / 1e6, lat / 1e6], [toLon / 1e6, toLat / 1e6])));
+      }),
+      { seed: 5, numRuns: 1000 }
+    );
+  });
+
+  it("says where each letter starts", () => {
+    const catalogue = openCatalogue(wholeCopy(titled("Zugspitze", "Ötztal", "3 Zinnen", "Ortler", "„Alm“")));
+    expect(catalogue.letters(catalogue.select())).toEqual([
+      { letter: "#", start: 0, count: 1 },
+      { letter: "A", start: 1, count: 1 },
+      { letter: "O", start: 2, count: 2 },
+      { letter: "Z", start: 4, count: 1 },
+    ]);
+  });
+
+  it("opens from the middle of a larger buffer", () => {
+    const bytes = Uint8Array.from([0, ...wholeCopy(titled("Ortler"))]).subarray(1);
+    expect(openCatalogue(bytes).row(0).title).toBe("Ortler");
+  });
+
+  it("is refused when cut off, foreign or of a later format", () => {
+    const bytes = wholeCopy(titled("Ortler", "Zugspitze"));
+    const refusal = code => expect.objectContaining({ code });
+    for (let length = 0; length < bytes.length; length++) {
+      expect(() => openCatalogue(bytes.slice(0, length))).toThrow(refusal("damaged"));
+    }
+    expect(() => openCatalogue(new TextEncoder().encode("<html>Hut Wi-Fi</html>"))).toThrow(refusal("damaged"));
+    expect(() => openCatalogue(bytes.with(4, 2))).toThrow(refusal("newer"));
+  });
+});
+
+describe("changes", () => {
+  const anyEdit = fc.record({ upserts: anyTours, deletedIds: fc.array(tourId) });
+
+  it("give, applied one after another, the very bytes of a whole copy", () =>
+    fc.assert(
+      fc.property(anyTours, fc.array(anyEdit, { maxLength: 3 }), (initial, edits) => {
+        const tours = new Map(initial.map(tour => [tour.id, tour]));
+        let copy = wholeCopy(initial);
+        edits.forEach((edit, index) => {
+          edit.deletedIds.forEach(id => tours.delete(id));
+          edit.upserts.forEach(tour => tours.set(tour.id, tour));
+          copy = finish(
+            applyChanges(copy, encodeChanges({ ...edit, epoch: "e", since: index + 1, revision: index + 2 }))
+          );
+          expect(Buffer.compare(copy, wholeCopy([...tours.values()], index + 2))).toBe(0);
+        });
+      }),
+      SEED
+    ));
+
+  it.each([
+    { epoch: "other", since: 1 },
+    { epoch: "e", since: 2 },
+  ])("are refused when they belong to another copy: %j", origin => {
+    const changes = encodeChanges({ ...origin, revision: 3, upserts: [], deletedIds: [] });
+    expect(() => finish(applyChanges(wholeCopy([]), changes))).toThrow(expect.objectContaining({ code: "mismatch" }));
+  });
+});

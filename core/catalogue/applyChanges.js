@@ -1,0 +1,81 @@
+import { sortKey } from "../search/sortKey.js";
+import { compareByName } from "./encodeChanges.js";
+import { CatalogueError, NUMBER_COLUMNS, packFile, unpackFile } from "./file.js";
+import { firstFailing } from "./firstFailing.js";
+import { mergeWordIndexes } from "./mergeWordIndexes.js";
+import { readRows } from "./rows.js";
+
+const PLACINGS_PER_STEP = 20;
+
+const openSource = bytes => {
+  const { header, columns } = unpackFile(bytes);
+  const rows = readRows(columns);
+  const ids = rows.ids.all();
+  const names = new Map();
+  const nameAt = row => names.get(row) ?? names.set(row, { id: ids[row], key: sortKey(rows.row(row).title) }).get(row);
+  return { header, columns, rows, ids, nameAt, newRows: new Int32Array(ids.length).fill(-1) };
+};
+
+// The merged file is a series of runs, each a stretch of rows from one of the two files.
+function* planRuns(copy, changes) {
+  const gone = new Set([...changes.header.deletedIds, ...changes.ids]);
+  const runs = [];
+  let count = 0;
+  const append = (source, row) => {
+    const last = runs[runs.length - 1];
+    if (last?.source === source && last.to === row) last.to++;
+    else runs.push({ source, from: row, to: row + 1 });
+    source.newRows[row] = count++;
+  };
+  let next = 0;
+  const keepUpTo = end => {
+    for (; next < end; next++) if (!gone.has(copy.ids[next])) append(copy, next);
+  };
+  for (let row = 0; row < changes.ids.length; row++) {
+    if (row % PLACINGS_PER_STEP === 0) yield;
+    keepUpTo(firstFailing(copy.ids.length, other => compareByName(copy.nameAt(other), changes.nameAt(row)) < 0));
+    append(changes, row);
+  }
+  keepUpTo(copy.ids.length);
+  return { runs, count };
+}
+
+const joined = (Column, parts) => {
+  const column = new Column(parts.reduce((length, part) => length + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    column.set(part, offset);
+    offset += part.length;
+  }
+  return column;
+};
+
+/**
+ * Applies a file of changes to a whole copy, and returns the bytes that a fresh whole copy would have.
+ * It yields between short steps, so that its caller can keep the screen moving. Neither input is changed.
+ */
+export function* applyChanges(copyBytes, changesBytes) {
+  const copy = openSource(copyBytes);
+  yield;
+  const changes = openSource(changesBytes);
+  if (changes.header.epoch !== copy.header.epoch || changes.header.since !== copy.header.revision) {
+    throw new CatalogueError("mismatch", "These changes belong to another copy of the tour catalogue.");
+  }
+  const { runs, count } = yield* planRuns(copy, changes);
+  const columns = yield* mergeWordIndexes([copy, changes], count);
+  for (const [name, Column] of Object.entries({ ...NUMBER_COLUMNS, idSizes: Uint32Array, recordSizes: Uint32Array })) {
+    yield;
+    columns[name] = joined(
+      Column,
+      runs.map(({ source, from, to }) => source.columns[name].subarray(from, to))
+    );
+  }
+  for (const name of ["ids", "records"]) {
+    yield;
+    columns[name] = joined(
+      Uint8Array,
+      runs.map(({ source, from, to }) => source.rows[name].bytesBetween(from, to))
+    );
+  }
+  return packFile({ ...copy.header, revision: changes.header.revision }, columns);
+}

@@ -1,0 +1,54 @@
+import { INDEX_LETTERS } from "../search/sortKey.js";
+import { unpackFile } from "./file.js";
+import { firstFailing } from "./firstFailing.js";
+import { once } from "./once.js";
+import { MICRODEGREES, readRows } from "./rows.js";
+import { createSelector } from "./select.js";
+
+const inDegrees = values => {
+  const count = values.length;
+  const degrees = new Float64Array(count);
+  for (let row = 0; row < count; row++) degrees[row] = values[row] / MICRODEGREES;
+  return degrees;
+};
+
+const lettersIn = (selection, letters) => {
+  const startOf = code => firstFailing(selection.length, place => letters[selection[place]] < code);
+  return INDEX_LETTERS.map((letter, code) => ({
+    letter,
+    start: startOf(code),
+    count: startOf(code + 1) - startOf(code),
+  })).filter(({ count }) => count > 0);
+};
+
+/**
+ * Opens a catalogue file without parsing its tours. Tours are known by their index, which runs from A to Z.
+ * `select({ sports, minQuality, q, sort, bbox, lat, lon })` gives indices as a typed array that must not be changed;
+ * `letters(selection)` gives `[{ letter, start, count }]` for a selection sorted by name.
+ * Throws a `CatalogueError` on bytes that it cannot read.
+ */
+export const openCatalogue = bytes => {
+  const { header, columns } = unpackFile(bytes);
+  const count = columns.letters.length;
+  const { ids, row } = readRows(columns);
+  const allIds = once(ids.all);
+  const startLons = once(() => inDegrees(columns.lonsE6));
+  const startLats = once(() => inDegrees(columns.latsE6));
+  return {
+    bytes,
+    epoch: header.epoch,
+    since: header.since,
+    revision: header.revision,
+    count,
+    row,
+    indexOf: id => allIds().indexOf(id),
+    letters: selection => lettersIn(selection, columns.letters),
+    get startLons() {
+      return startLons();
+    },
+    get startLats() {
+      return startLats();
+    },
+    ...createSelector(columns, count),
+  };
+};

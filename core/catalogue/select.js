@@ -1,0 +1,96 @@
+import { parseQuery } from "../search/match.js";
+import { SPORTS } from "../tours/sports.js";
+import { once } from "./once.js";
+import { distancesFrom, nameOrder, placesIn, valueOrder } from "./orders.js";
+import { MICRODEGREES } from "./rows.js";
+import { openWordIndex } from "./wordIndex.js";
+
+// Each filter is a loop of its own with nothing but typed arrays in it: Hermes has no compiler to inline calls.
+
+const withCodes = (rows, codes, isWanted) => {
+  const kept = new Uint32Array(rows.length);
+  let count = 0;
+  for (let index = 0, end = rows.length; index < end; index++) {
+    const row = rows[index];
+    if (isWanted[codes[row]]) kept[count++] = row;
+  }
+  return kept.subarray(0, count);
+};
+
+const withFlag = (rows, has) => withCodes(rows, has, Uint8Array.of(0, 1));
+
+const withMinimum = (rows, values, minimum) => withCodes(rows, values, new Uint8Array(128).fill(1, minimum));
+
+const startingIn = (rows, { lonsE6, latsE6 }, [west, south, east, north]) => {
+  const perDegree = MICRODEGREES;
+  const kept = new Uint32Array(rows.length);
+  let count = 0;
+  for (let index = 0, end = rows.length; index < end; index++) {
+    const row = rows[index];
+    const lon = lonsE6[row] / perDegree;
+    if (lon < west || lon > east) continue;
+    const lat = latsE6[row] / perDegree;
+    if (lat >= south && lat <= north) kept[count++] = row;
+  }
+  return kept.subarray(0, count);
+};
+
+const arranged = (rows, order, places) => {
+  const isTaken = new Uint8Array(order.length);
+  const count = rows.length;
+  for (let index = 0; index < count; index++) isTaken[places[rows[index]]] = 1;
+  const sorted = new Uint32Array(count);
+  for (let index = 0, place = 0; index < count; index++, place++) {
+    if (isTaken[place] === 0) place = isTaken.indexOf(1, place);
+    sorted[index] = order[place];
+  }
+  return sorted;
+};
+
+/** `select`, and `prepareSearch`, which does the work that the first keystroke would otherwise wait for. */
+export const createSelector = (columns, count) => {
+  const byName = once(() => nameOrder(count));
+  const sorting = values => {
+    const order = once(() => valueOrder(values(), byName()));
+    return { order, places: once(() => placesIn(order())) };
+  };
+  const sortings = {
+    name: { order: byName, places: byName },
+    length: sorting(() => columns.lengthsM),
+    duration: sorting(() => columns.durationsMin),
+    difficulty: sorting(() => columns.difficulties),
+  };
+  let byDistance = null;
+  const sortingFrom = (lon, lat) => {
+    if (lon == null || lat == null) throw new Error("Sorting by distance needs lat and lon.");
+    if (byDistance?.lon !== lon || byDistance.lat !== lat) {
+      byDistance = { lon, lat, ...sorting(() => distancesFrom(lon, lat, columns)) };
+    }
+    return byDistance;
+  };
+  const wordIndex = once(() => openWordIndex(columns, count));
+
+  const filtered = (candidates, { sports, minQuality, bbox }) => {
+    let rows = candidates;
+    if (bbox) rows = startingIn(rows, columns, bbox);
+    if (sports?.length)
+      rows = withCodes(
+        rows,
+        columns.sports,
+        Uint8Array.from(SPORTS, sport => sports.includes(sport))
+      );
+    if (minQuality) rows = withMinimum(rows, columns.qualities, minQuality);
+    return rows;
+  };
+
+  const select = ({ q, sort = "name", lat, lon, ...filters } = {}) => {
+    const { order, places } = sort === "distance" ? sortingFrom(lon, lat) : sortings[sort];
+    const query = parseQuery(q);
+    if (query.length === 0) return filtered(order(), filters);
+    const [rarest, ...others] = wordIndex()(query).sort((a, b) => a.rows.length - b.rows.length);
+    const matches = others.reduce((rows, { has }) => withFlag(rows, has), rarest.rows);
+    return arranged(filtered(matches, filters), order(), places());
+  };
+
+  return { select, prepareSearch: () => void wordIndex() };
+};
