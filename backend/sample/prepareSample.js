@@ -1,0 +1,47 @@
+import { createHash } from "node:crypto";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { FORMAT_VERSION } from "../region/format.js";
+import { regionPath, regionsDir, SAMPLE_NAME } from "../region/regionFolder.js";
+
+// Changes with the generator, the region format and the release.
+const currentEdition = () => {
+  const sources = readdirSync(new URL(".", import.meta.url), { recursive: true })
+    .filter(file => file.endsWith(".js") && !file.startsWith("__tests__"))
+    .sort()
+    .map(file => readFileSync(new URL(file, import.meta.url), "utf8"));
+  const { version } = JSON.parse(readFileSync(new URL("../../package.json", import.meta.url), "utf8"));
+  return createHash("sha256")
+    .update([version, FORMAT_VERSION, ...sources].join())
+    .digest("hex");
+};
+
+/** Generates the invented sample region and imports it like any other, unless the data folder holds the current one. */
+export const prepareSample = async ({ dataDir, onProgress }) => {
+  const edition = currentEdition();
+  const editionFile = path.join(regionsDir(dataDir), ".sample-edition");
+  const isPrepared = [regionPath(dataDir, SAMPLE_NAME), editionFile].every(existsSync);
+  if (isPrepared && readFileSync(editionFile, "utf8") === edition) return;
+
+  // Loaded only now, so that later starts stay quick.
+  const { generateSources } = await import("./generateSources.js");
+  const { importRegion } = await import("../importer/importRegion.js");
+  const folder = await mkdtemp(path.join(tmpdir(), "alpine-sample-"));
+  try {
+    const { osmFile, demFile } = await generateSources(folder, onProgress);
+    await importRegion({
+      dataDir,
+      name: SAMPLE_NAME,
+      osmFiles: [osmFile],
+      demFiles: [demFile],
+      credits: ["Invented sample data"],
+      sample: true,
+      onProgress,
+    });
+    await writeFile(editionFile, edition);
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+};
