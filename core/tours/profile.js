@@ -1,5 +1,5 @@
 import { sampleLine } from "../elevation/sampleLine.js";
-import { lineLengthM } from "../geo/distance.js";
+import { distanceM, lineLengthM } from "../geo/distance.js";
 import { estimateDurationMin, measureHeights } from "./measure.js";
 
 export const MAX_PROFILE_SAMPLES = 1000;
@@ -14,8 +14,8 @@ export const measureLines = (lines, heightsAt) => {
   const heightsByLine = lines.map((line, segment) => {
     const samples = sampleLine(line);
     const heights = heightsAt(samples, line);
-    samples.forEach(({ distanceM, lon, lat }, index) =>
-      profile.push({ distanceM: passedM + distanceM, lon, lat, altM: heights[index], segment })
+    samples.forEach((sample, index) =>
+      profile.push({ ...sample, distanceM: passedM + sample.distanceM, altM: heights[index], segment })
     );
     passedM += lineLengthM(line);
     return heights;
@@ -40,4 +40,19 @@ export const thinProfile = profile => {
       sample.segment !== profile[index - 1]?.segment ||
       sample.segment !== profile[index + 1]?.segment
   );
+};
+
+/** The `heightsAt` of `measureLines` for a line of `[lon, lat, altM]` points. Beside a null height, it gives null. */
+export const heightsFromPoints = (samples, line) => {
+  let [index, passedM, legM] = [0, 0, distanceM(line[0], line[1])];
+  return samples.map(sample => {
+    while (index < line.length - 2 && passedM + legM < sample.distanceM) {
+      passedM += legM;
+      index++;
+      legM = distanceM(line[index], line[index + 1]);
+    }
+    const [fromM, toM] = [line[index][2], line[index + 1][2]];
+    if (fromM === null || toM === null) return null;
+    return legM > 0 ? fromM + ((toM - fromM) * (sample.distanceM - passedM)) / legM : toM;
+  });
 };

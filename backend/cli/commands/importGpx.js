@@ -1,0 +1,45 @@
+import { Option } from "commander";
+import { SPORTS } from "#core/tours/sports.js";
+import { readSettings } from "../../settings.js";
+
+const describe = ({ title, sport, lengthM, ascentM }) =>
+  `${JSON.stringify(title)} (${sport}, ${(lengthM / 1000).toFixed(1)} km, ${ascentM === null ? "no heights" : `${ascentM} m up`})`;
+
+const REPORTS = {
+  added: ({ file, tour }) => console.log(`Added ${file}: ${describe(tour)}`),
+  updated: ({ file, tour }) => console.log(`Changed the sport of ${file}: ${describe(tour)}`),
+  known: ({ file, tour }) => console.log(`Already there: ${file}, as ${JSON.stringify(tour.title)}`),
+  skipped: ({ file, reason }) => console.error(`Skipped ${file}: it ${reason}.`),
+};
+
+export default program =>
+  program
+    .command("import-gpx")
+    .description("add a folder's GPX files to the tour catalogue, one tour each")
+    .argument("<folder>", "the folder, with its subfolders")
+    .addOption(
+      new Option("--sport <sport>", "the tours' sport; by default the track's type, else other").choices(SPORTS)
+    )
+    .action(async (folder, { sport }) => {
+      const [{ openDatabase }, { openAtlas }, { importGpxFolder }] = await Promise.all([
+        import("../../db/open.js"),
+        import("../../region/atlas.js"),
+        import("../../tours/gpx/importGpxFolder.js"),
+      ]);
+      const settings = readSettings();
+      const db = await openDatabase(settings);
+      const atlas = openAtlas(settings.dataDir);
+      const counts = { added: 0, updated: 0, known: 0, skipped: 0 };
+      try {
+        for await (const result of importGpxFolder(db, atlas, folder, { sport })) {
+          counts[result.outcome]++;
+          REPORTS[result.outcome](result);
+        }
+      } finally {
+        atlas.close();
+        await db.destroy();
+      }
+      const { added, updated, known, skipped } = counts;
+      if (added + updated + known === 0) throw new Error(`No file in ${folder} holds a tour.`);
+      console.log(`${added} added, ${updated} changed, ${known} already there, ${skipped} skipped.`);
+    });

@@ -1,0 +1,65 @@
+import { createHash } from "node:crypto";
+import { distanceM, lineLengthM } from "#core/geo/distance.js";
+import { heightsFromPoints, measureLines } from "#core/tours/profile.js";
+import { namesOf, placeAt, placesAlong } from "../../importer/tours/places.js";
+import { storedShape } from "../storedShape.js";
+
+const MAX_LENGTH_KM = 5000;
+// A recording that is paused for a rest goes on within this distance.
+const MAX_PAUSE_M = 100;
+const MAX_TITLE_LENGTH = 200;
+const MAX_DESCRIPTION_LENGTH = 20_000;
+
+// A track's type, as recording apps and tour portals write it.
+const SPORTS_BY_TYPE = [
+  [/ski.?tour|backcountry.?ski/i, "ski_tour"],
+  [/freeride/i, "freeride"],
+  [/ferrata|klettersteig/i, "via_ferrata"],
+  [/alpine.?tour|high.?alpine|hochtour|mountaineer/i, "high_alpine"],
+  [/climb|klettern/i, "climbing"],
+  [/hik(e|ing)|walk|wander|trekking/i, "hike"],
+];
+
+const shorten = (text, length) => (text.length > length ? `${text.slice(0, length - 1).toWellFormed()}…` : text);
+
+const hasGap = lines => lines.some((line, at) => at > 0 && distanceM(lines[at - 1].at(-1), line[0]) > MAX_PAUSE_M);
+
+/** The file's own heights when it has them throughout. They can lie far from the terrain's, so the two are never mixed. */
+const measure = (lines, altitudeAt) => {
+  const recorded = measureLines(lines, heightsFromPoints);
+  if (recorded.ascentM !== null) return recorded;
+  const onTerrain = measureLines(lines, samples => samples.map(({ lon, lat }) => altitudeAt(lon, lat)));
+  return onTerrain.ascentM === null ? recorded : onTerrain;
+};
+
+/** The catalogue tour for a result of `readGpx`. Its id comes from the track's name and points alone. */
+export const gpxTour = ({ name, description, type, lines }, { fileTitle, sport, altitudeAt, placesNear }) => {
+  const lengthKm = lines.reduce((sum, line) => sum + lineLengthM(line), 0) / 1000;
+  if (lengthKm > MAX_LENGTH_KM) throw new Error(`is ${Math.round(lengthKm)} km long; the limit is ${MAX_LENGTH_KM} km`);
+  const { profile, ...figures } = measure(lines, altitudeAt);
+  const shape = storedShape(lines, profile);
+  const start = placeAt([shape.startLon, shape.startLat], placesNear);
+  const hash = createHash("sha256").update(JSON.stringify([name?.normalize(), shape.geometry]));
+  return {
+    id: `g${hash.digest("hex").slice(0, 12)}`,
+    origin: "gpx",
+    title: shorten((name ?? fileTitle).normalize().replace(/\s+/g, " "), MAX_TITLE_LENGTH),
+    sport: sport ?? SPORTS_BY_TYPE.find(([pattern]) => pattern.test(type ?? ""))?.[1] ?? "other",
+    difficulty: null,
+    grade: null,
+    hasUngradedSections: true,
+    quality: null,
+    ...figures,
+    placeName: start?.name ?? null,
+    isPartial: hasGap(lines),
+    isSample: false,
+    hasBranches: false,
+    parentTourId: null,
+    stageIndex: null,
+    stageIds: [],
+    description: description && shorten(description, MAX_DESCRIPTION_LENGTH),
+    credit: null,
+    searchNames: namesOf([start, ...placesAlong(profile, placesNear)]),
+    ...shape,
+  };
+};

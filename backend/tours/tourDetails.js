@@ -1,0 +1,44 @@
+import { inBatches } from "./saveCatalogueTours.js";
+import { unpackProfile } from "./storedShape.js";
+import { catalogueTours, ROW_COLUMNS, toRow } from "./tourRows.js";
+
+const CONTENT_COLUMNS = ["description", "credit", "hasBranches", "stageIds", "geometry", "profile"];
+
+const rowsById = async (db, ids) => {
+  const rows = new Map();
+  for (const batch of inBatches(ids)) {
+    for (const record of await catalogueTours(db).select(ROW_COLUMNS).where("id", "in", batch).execute()) {
+      rows.set(record.id, toRow(record));
+    }
+  }
+  return rows;
+};
+
+const toDetail = async (db, record) => {
+  const { stageIds: storedStageIds, ...tour } = toRow(record);
+  const stageIds = JSON.parse(storedStageIds);
+  const stages = await rowsById(db, stageIds);
+  return {
+    ...tour,
+    hasBranches: tour.hasBranches === 1,
+    geometry: JSON.parse(tour.geometry),
+    profile: unpackProfile(JSON.parse(tour.profile)),
+    photos: [],
+    // A stage may belong to several tours; here it is numbered as this one's.
+    stages: stageIds.flatMap((id, stageIndex) =>
+      stages.has(id) ? { ...stages.get(id), parentTourId: tour.id, stageIndex } : []
+    ),
+  };
+};
+
+/** The details of catalogue tours, in the order asked for. Unknown ids are left out. */
+export const tourDetails = async (db, ids) => {
+  if (ids.length === 0) return [];
+  const records = await catalogueTours(db)
+    .innerJoin("tourContents", "tourId", "id")
+    .select([...ROW_COLUMNS, ...CONTENT_COLUMNS])
+    .where("id", "in", ids)
+    .execute();
+  records.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  return Promise.all(records.map(record => toDetail(db, record)));
+};

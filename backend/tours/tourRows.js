@@ -1,0 +1,51 @@
+import { createHash } from "node:crypto";
+import { searchText } from "#core/search/match.js";
+import { sortKey } from "#core/search/sortKey.js";
+import { tourRowSchema } from "#core/tours/schemas.js";
+
+// Sorts after every real value, and still fits an integer column.
+const UNKNOWN_LAST = 2 ** 31 - 1;
+
+/** The columns of the tours table that make a row of a list. */
+export const ROW_COLUMNS = Object.keys(tourRowSchema.shape);
+
+/** A record with `ROW_COLUMNS`, as the API gives it. */
+export const toRow = record => ({
+  ...record,
+  hasUngradedSections: record.hasUngradedSections === 1,
+  isPartial: record.isPartial === 1,
+  isSample: record.isSample === 1,
+});
+
+/** A tour's records for the tables `tours` and `tourContents`, less those columns that say who stored it and when. */
+export const toRecords = ({ geometry, profile, description, credit, hasBranches, stageIds, ...tour }) => {
+  const content = {
+    tourId: tour.id,
+    description,
+    credit,
+    hasBranches: Number(hasBranches),
+    stageIds: JSON.stringify(stageIds),
+    geometry: JSON.stringify(geometry),
+    profile: JSON.stringify(profile),
+  };
+  const record = {
+    ...tour,
+    hasUngradedSections: Number(tour.hasUngradedSections),
+    isPartial: Number(tour.isPartial),
+    isSample: Number(tour.isSample),
+    stageCount: stageIds.length,
+    sortKey: sortKey(tour.title),
+    difficultyOrder: tour.difficulty ?? UNKNOWN_LAST,
+    durationOrder: tour.durationMin ?? UNKNOWN_LAST,
+    searchText: searchText([tour.title, tour.placeName, ...tour.searchNames]),
+    searchNames: JSON.stringify(tour.searchNames),
+  };
+  const contentHash = createHash("sha256")
+    .update(JSON.stringify([record, content]))
+    .digest("base64url")
+    .slice(0, 22);
+  return { record: { ...record, contentHash }, content };
+};
+
+/** The start of a query on the tours that everyone may see. */
+export const catalogueTours = db => db.selectFrom("tours").where("visibility", "=", "public");
