@@ -1,0 +1,20 @@
+import { tilePath } from "@alpine-tours/core/offline/storage/paths.js";
+import { MAX_OFFLINE_ZOOM } from "@alpine-tours/core/tiles/grid.js";
+import { readBytes } from "./files";
+
+export const TILE_FORMAT = "webp";
+
+/** The fields that make a layer show the downloaded tiles of a style. */
+export const storedTileSource = style => ({
+  maximumNativeZ: MAX_OFFLINE_ZOOM,
+  loadTile: async tile => {
+    const bytes = await readBytes(tilePath(style, tile, TILE_FORMAT));
+    return bytes && new Blob([bytes], { type: `image/${TILE_FORMAT}` });
+  },
+});
+
+/** An address that the map can load a PNG from with no network. */
+export const fixedTileUrl = async (name, base64) => `data:image/png;base64,${base64}`;
+
+/** Leaflet enlarges tiles by itself. */
+export const tileCropper = null;
