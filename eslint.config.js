@@ -29,7 +29,15 @@ export default [
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
     },
   },
-  { files: ["*.js", "{backend,bench,e2e,scripts}/**/*.{js,cjs}"], languageOptions: { globals: globals.node } },
+  {
+    files: [
+      "*.js",
+      "mobile/{*.config,firebaseFiles}.js",
+      "mobile/plugins/*.js",
+      "{backend,bench,e2e,scripts}/**/*.{js,cjs}",
+    ],
+    languageOptions: { globals: globals.node },
+  },
   { files: ["{bench,e2e}/**/*.js"], languageOptions: { globals: globals.browser } },
   { files: ["backend/**/*.js"], rules: forbidImports(NO_MOBILE) },
   {

@@ -1,0 +1,95 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import http from "../api/http";
+import { accountStore, register, restoreAccount, signOut } from "../services/account";
+import { newMember, startBackend } from "./support/backend";
+import { keychain } from "./support/expoSecureStore";
+import { press, registerOnScreen, renderApp } from "./support/renderApp";
+
+let backend;
+let calls;
+
+beforeAll(async () => {
+  backend = await startBackend();
+  http.interceptors.request.use(config => {
+    calls.push(config.url);
+    return config;
+  });
+});
+beforeEach(async () => {
+  calls = [];
+  await signOut();
+  calls = [];
+});
+afterAll(() => backend.remove());
+
+const storedSession = () => JSON.parse(keychain.get("session.v1"));
+const refreshCount = () => calls.filter(url => url === "/auth/refresh").length;
+
+/** Starts the app anew with a stored access token that the server no longer takes. */
+const restartWithExpiredToken = async () => {
+  await register(newMember());
+  keychain.set("session.v1", JSON.stringify({ ...storedSession(), accessToken: "expired" }));
+  await restoreAccount();
+};
+
+test("a visitor registers, signs out, mistypes the password and signs in", async () => {
+  await renderApp();
+  await press("tab-Account");
+  await press("account-sign-in");
+  await press("account-submit");
+  expect(await screen.findByText("Enter your password.")).toBeOnTheScreen();
+
+  const { email, password } = await registerOnScreen();
+  expect(await screen.findByText(email)).toBeOnTheScreen();
+  expect(storedSession().user.authId).toBe(email);
+
+  await press("account-sign-out");
+  await press("confirm-yes");
+  await press("account-sign-in");
+  expect(keychain.size).toBe(0);
+
+  fireEvent.changeText(await screen.findByTestId("field-email"), ` ${email.toUpperCase()} `);
+  fireEvent.changeText(screen.getByTestId("field-password"), "not the password");
+  await press("account-submit");
+  expect(await screen.findByText("The email address or password is wrong.")).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByTestId("field-password"), password);
+  await press("account-submit");
+  expect(await screen.findByText(email)).toBeOnTheScreen();
+});
+
+test("calls that meet a 401 together share one refresh", async () => {
+  await restartWithExpiredToken();
+  const replies = await Promise.all([1, 2, 3, 4].map(() => http.get("/me")));
+  expect(replies.map(({ data }) => data.id)).toEqual(Array(4).fill(accountStore.getState().user.id));
+  expect(refreshCount()).toBe(1);
+});
+
+test("a refused refresh leads to visitor mode", async () => {
+  await restartWithExpiredToken();
+  await http.post("/auth/logout", storedSession(), { anonymous: true });
+  await expect(http.get("/me")).rejects.toMatchObject({ status: 401 });
+  expect(accountStore.getState()).toMatchObject({ user: null, wasSignedOut: true });
+  expect(keychain.size).toBe(0);
+  expect(refreshCount()).toBe(1);
+});
+
+test("a refresh whose reply is lost signs nobody out", async () => {
+  await restartWithExpiredToken();
+  const losing = http.interceptors.response.use(reply => {
+    if (reply.config.url === "/auth/refresh") throw new Error("The signal dropped");
+    return reply;
+  });
+  await expect(http.get("/me")).rejects.toThrow("The signal dropped");
+  http.interceptors.response.eject(losing);
+
+  await restoreAccount();
+  expect((await http.get("/me")).data.id).toBe(accountStore.getState().user.id);
+});
+
+test("an unreachable server signs nobody out", async () => {
+  await restartWithExpiredToken();
+  await backend.stop();
+  await expect(http.get("/me")).rejects.toMatchObject({ isUnreachable: true });
+  await backend.start();
+  expect((await http.get("/me")).data.id).toBe(accountStore.getState().user.id);
+});

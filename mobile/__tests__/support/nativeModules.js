@@ -1,0 +1,40 @@
+// Stand-ins for the native side of the libraries. Their JavaScript, and all of the app's, runs for real.
+import { configure } from "@testing-library/react-native";
+import { UIManager } from "react-native";
+
+// Below the range that the system hands out, and different for each test process.
+process.env.EXPO_PUBLIC_API_URL = `http://127.0.0.1:${20_000 + (process.pid % 10_000)}`;
+
+configure({ asyncUtilTimeout: 45_000 });
+
+jest.mock("expo-file-system", () => require("./expoFileSystem"));
+jest.mock("expo-location", () => require("./expoLocation"));
+jest.mock("expo-secure-store", () => require("./expoSecureStore"));
+jest.mock("expo-constants", () => ({
+  __esModule: true,
+  ...jest.requireActual("expo-constants"),
+  default: { expoConfig: { scheme: "alpinetours", extra: { googleMaps: { android: true, ios: true } } } },
+}));
+jest.mock("expo-font", () => ({ isLoaded: () => true, loadAsync: async () => {} }));
+jest.mock(
+  "@react-native-async-storage/async-storage",
+  () =>
+    // Kept on the global object, so that it outlives jest.resetModules() as it outlives an app.
+    (globalThis.asyncStorageStandIn ??= require("@react-native-async-storage/async-storage/jest/async-storage-mock"))
+);
+jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({}));
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const measuring = height => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: measuring(700),
+    measureFirstChildLayout: measuring(700),
+    measureItemLayout: measuring(70),
+  };
+});
+
+UIManager.hasViewManagerConfig = name => name === "AIRGoogleMap";
+
+afterAll(() => require("./expoFileSystem").disk.erase());

@@ -1,0 +1,58 @@
+import { StyleSheet, Text, View } from "react-native";
+import { colors, radii, spacing, type } from "../../styles/theme";
+import ActionButton from "./ActionButton";
+import Icon from "./Icon";
+
+const TONES = {
+  info: { icon: "information-outline", color: colors.text, backgroundColor: colors.tile },
+  success: { icon: "check-circle-outline", color: colors.success, backgroundColor: colors.successTint },
+  warning: { icon: "alert-outline", color: colors.warning, backgroundColor: colors.warningTint },
+  danger: { icon: "alert-circle-outline", color: colors.danger, backgroundColor: colors.dangerTint },
+};
+
+/** A line or two that the reader should not miss, with an optional `title` and `action` (`{ label, onPress, testID }`). */
+const Notice = ({ tone = "info", icon, title, text, action, style, testID }) => {
+  const { color, backgroundColor } = TONES[tone];
+  return (
+    <View
+      testID={testID}
+      role={tone === "danger" ? "alert" : "status"}
+      aria-live="polite"
+      style={[styles.box, { backgroundColor }, style]}
+    >
+      <View style={styles.message}>
+        <Icon name={icon ?? TONES[tone].icon} size={20} color={color} />
+        <View style={styles.texts}>
+          {title && <Text style={type.heading}>{title}</Text>}
+          {text && <Text style={styles.text}>{text}</Text>}
+        </View>
+      </View>
+      {action && <ActionButton variant="plain" style={styles.action} {...action} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.tile,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 190,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+  text: { ...type.subtitle, color: colors.text },
+  action: { flexShrink: 1, paddingHorizontal: spacing.xs },
+});
+
+export default Notice;

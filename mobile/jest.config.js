@@ -1,0 +1,28 @@
+const phoneProject = platform => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [packagesToSkip, ...otherPatterns] = preset.transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: __dirname,
+    testMatch: ["<rootDir>/__tests__/**/*.test.js"],
+    resolver: "react-native-worklets/jest/resolver",
+    // The presets' own Babel options would drop babel.config.js for files outside this folder.
+    transform: {
+      "\\.[cm]?[jt]sx?$": [
+        "babel-jest",
+        { ...preset.transform["\\.[jt]sx?$"][1], configFile: require.resolve("./babel.config.js") },
+      ],
+    },
+    transformIgnorePatterns: [
+      packagesToSkip.replace("(?!(", "(?!(supercluster|kdbush|@shopify/flash-list|"),
+      ...otherPatterns,
+    ],
+    // There is no XMLHttpRequest here, so axios reaches the real backend through Node.
+    moduleNameMapper: { "^axios$": require.resolve("axios") },
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/__tests__/support/nativeModules.js"],
+  };
+};
+
+module.exports = { testTimeout: 120_000, projects: ["ios", "android"].map(phoneProject) };

@@ -1,0 +1,8 @@
+import account from "./account.json";
+import common from "./common.json";
+import legend from "./legend.json";
+import map from "./map.json";
+import offline from "./offline.json";
+import tours from "./tours.json";
+
+export default { account, common, legend, map, offline, tours };

@@ -1,0 +1,24 @@
+import { getLocales } from "expo-localization";
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+import de from "./de";
+import en from "./en";
+import it from "./it";
+
+export const resources = { en, de, it };
+
+const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  resources,
+  lng: getLocales().find(({ languageCode }) => languageCode in resources)?.languageCode ?? "en",
+  fallbackLng: "en",
+  defaultNS: "common",
+  fallbackNS: "common",
+  initAsync: false,
+  showSupportNotice: false,
+  // React escapes what it shows.
+  interpolation: { escapeValue: false },
+});
+
+export default i18n;

@@ -1,0 +1,43 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useTranslation } from "react-i18next";
+import SignInScreen from "../components/account-ui/SignInScreen";
+import AreaPickerScreen from "../components/offline-areas-ui/AreaPickerScreen";
+import TourDetailScreen from "../components/tour-detail-ui/TourDetailScreen";
+import { colors } from "../styles/theme";
+import { linking } from "./linking";
+import MainTabs from "./MainTabs";
+
+const Stack = createNativeStackNavigator();
+
+const PAGES = { TourDetail: TourDetailScreen, AreaPicker: AreaPickerScreen, SignIn: SignInScreen };
+
+const THEME = {
+  ...DefaultTheme,
+  colors: {
+    primary: colors.accent,
+    background: colors.surface,
+    card: colors.surface,
+    text: colors.text,
+    border: colors.line,
+    notification: colors.accent,
+  },
+};
+
+/** The tabs, and the pages that open over them. */
+const RootStack = ({ navigationRef }) => {
+  const { t } = useTranslation();
+  const formatter = options => [options?.title, t("appName")].filter(Boolean).join(" · ");
+  return (
+    <NavigationContainer ref={navigationRef} theme={THEME} linking={linking} documentTitle={{ formatter }}>
+      <Stack.Navigator screenOptions={{ headerBackTitle: t("back") }}>
+        <Stack.Screen name="Tabs" component={MainTabs} options={{ headerShown: false }} />
+        {Object.entries(PAGES).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} options={{ title: t(`screens.${name}`) }} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default RootStack;

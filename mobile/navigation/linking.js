@@ -1,0 +1,21 @@
+/** The address of each screen, on the web and under the app's own scheme. */
+export const linking = {
+  prefixes: ["alpinetours://"],
+  config: {
+    // A link straight to a tour still has the tabs to go back to.
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: {
+        screens: {
+          Map: { path: "", parse: { lon: Number, lat: Number, zoom: Number } },
+          Tours: "tours",
+          Offline: "offline",
+          Account: "account",
+        },
+      },
+      TourDetail: "tours/:id",
+      AreaPicker: "offline/new",
+      SignIn: "sign-in",
+    },
+  },
+};

@@ -1,0 +1,6 @@
+// Browsers have no keychain. The server's content security policy keeps foreign scripts away from this storage.
+export const readSecret = async key => localStorage.getItem(key);
+
+export const writeSecret = async (key, text) => localStorage.setItem(key, text);
+
+export const removeSecret = async key => localStorage.removeItem(key);

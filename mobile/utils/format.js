@@ -1,0 +1,52 @@
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+import { de } from "date-fns/locale/de";
+import { enGB } from "date-fns/locale/en-GB";
+import { it } from "date-fns/locale/it";
+import i18n from "../locales";
+
+export const UNKNOWN = "–";
+
+const DATE_LOCALES = { en: enGB, de, it };
+const MEGABYTE = 1e6;
+const GIGABYTE = 1e9;
+
+// Building a NumberFormat is slow on Hermes, and lists format many numbers.
+const numberFormats = {};
+
+/** A number in the app's language. */
+export const formatNumber = (value, decimals = 0) =>
+  (numberFormats[`${i18n.language} ${decimals}`] ??= new Intl.NumberFormat(i18n.language, {
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+  })).format(value);
+
+const withUnit = (value, unit, decimals) => `${formatNumber(value, decimals)}\u00A0${unit}`;
+
+/** A length or distance: "850 m", "12.4 km", "230 km". */
+export const formatLength = metres => {
+  if (metres == null) return UNKNOWN;
+  return metres < 999.5 ? withUnit(metres, "m") : withUnit(metres / 1000, "km", metres < 99_950 ? 1 : 0);
+};
+
+/** An altitude, ascent or descent. */
+export const formatHeight = metres => (metres == null ? UNKNOWN : withUnit(metres, "m"));
+
+/** Minutes as "5:12 h". */
+export const formatDuration = minutes => {
+  if (minutes == null) return UNKNOWN;
+  const whole = Math.round(minutes);
+  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, "0")}\u00A0h`;
+};
+
+/** A size in the decimal units that phones use for storage. Something small never reads as nothing. */
+export const formatBytes = bytes => {
+  if (bytes == null) return UNKNOWN;
+  if (bytes >= GIGABYTE) return withUnit(bytes / GIGABYTE, "GB", bytes % GIGABYTE === 0 ? 0 : 1);
+  return bytes === 0 || bytes >= 10 * MEGABYTE
+    ? withUnit(bytes / MEGABYTE, "MB")
+    : withUnit(Math.max(0.1, bytes / MEGABYTE), "MB", 1);
+};
+
+/** How long ago a time was: "3 hours ago". */
+export const formatAge = (time, now = Date.now()) =>
+  formatDistanceStrict(time, now, { addSuffix: true, locale: DATE_LOCALES[i18n.language] });
