@@ -1,0 +1,36 @@
+import { z } from "zod";
+import { bboxTextSchema } from "../geo/bbox.js";
+import { latSchema, lonSchema } from "../geo/position.js";
+import { MAX_SEARCH_LENGTH } from "../tours/schemas.js";
+
+export const SEARCH_RESULTS = 20;
+export const MAX_PLACES_PER_PAGE = 2000;
+
+/** A peak, hut, village or the like. `names` holds every name that it is found by. */
+export const placeSchema = z.object({
+  id: z.string(),
+  kind: z.string(),
+  name: z.string(),
+  names: z.array(z.string()),
+  lon: lonSchema,
+  lat: latSchema,
+  altM: z.number().nullable(),
+});
+
+export const placePageSchema = z.object({ items: z.array(placeSchema), nextCursor: z.string().nullable() });
+
+const optional = schema => z.preprocess(text => (text === "" ? undefined : text), schema.optional());
+const number = schema => optional(z.coerce.number().pipe(schema));
+
+/** The query string of `GET /api/places`. */
+export const placeQuerySchema = z
+  .object({
+    q: z.string().max(MAX_SEARCH_LENGTH).optional(),
+    bbox: optional(bboxTextSchema),
+    lat: number(latSchema),
+    lon: number(lonSchema),
+    cursor: optional(z.string().max(64)),
+    limit: number(z.number().int().min(1).max(MAX_PLACES_PER_PAGE)),
+  })
+  .refine(({ q, bbox }) => q !== undefined || bbox !== undefined, { path: ["q"], error: "give q, bbox or both" })
+  .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), { path: ["lat"], error: "needs lon with it" });

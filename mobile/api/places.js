@@ -1,0 +1,15 @@
+import { placePageSchema } from "@alpine-tours/core/places/schemas.js";
+import http from "./http";
+
+// Someone is waiting with a finger on the keyboard, and the phone may know the place itself.
+const SEARCH_TIMEOUT_MS = 8000;
+
+const getPage = async (params, options) =>
+  placePageSchema.parse((await http.get("/places", { params, anonymous: true, ...options })).data);
+
+/** The best matches for typed text; `near` is an optional `[lon, lat]`. */
+export const getPlaceMatches = async (text, near, signal) =>
+  (await getPage({ q: text, lon: near?.[0], lat: near?.[1] }, { signal, timeout: SEARCH_TIMEOUT_MS })).items;
+
+/** One page of the places in a box. */
+export const getPlacesIn = (bbox, cursor) => getPage({ bbox: bbox.join(), cursor });
