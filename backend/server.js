@@ -1,13 +1,8 @@
 import { buildApp } from "./http/app.js";
-import { openAtlas } from "./region/atlas.js";
+import { regionNameOf, regionPaths, SAMPLE_NAME } from "./region/regionFolder.js";
 import { prepareSample } from "./sample/prepareSample.js";
 
-const hasRealRegion = dataDir => {
-  const atlas = openAtlas(dataDir);
-  const found = atlas.regions.some(region => !region.sample);
-  atlas.close();
-  return found;
-};
+const hasRealRegion = dataDir => regionPaths(dataDir).some(file => regionNameOf(file) !== SAMPLE_NAME);
 
 /** Makes sure that there is a map to show, then listens. Resolves to the app and its address. */
 export const startServer = async (settings, { webDir, onProgress }) => {

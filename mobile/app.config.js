@@ -59,6 +59,8 @@ module.exports = {
     ["expo-secure-store", { faceIDPermission: false }],
     "expo-font",
     "expo-localization",
+    "./plugins/withTileLayerOrder",
+    "./plugins/withTilesOutOfBackup",
     ...(firebaseFiles ? firebasePlugins : []),
   ],
   extra: {

@@ -2,7 +2,7 @@ import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
-import Fastify from "fastify";
+import Fastify, { LogController } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { addMemberHooks } from "../accounts/memberHooks.js";
 import { openDatabase } from "../db/open.js";
@@ -34,7 +34,7 @@ export const buildApp = async (settings, { webDir } = {}) => {
   const app = Fastify({
     logger: { level: settings.logLevel },
     // Addresses of tiles and searches tell where a person is.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     requestTimeout: 120_000,
     frameworkErrors: replyWithError,

@@ -8,6 +8,7 @@ process.env.EXPO_PUBLIC_API_URL = `http://127.0.0.1:${20_000 + (process.pid % 10
 configure({ asyncUtilTimeout: 45_000 });
 
 jest.mock("expo-file-system", () => require("./expoFileSystem"));
+jest.mock("expo-image-manipulator", () => require("./expoImageManipulator"));
 jest.mock("expo-location", () => require("./expoLocation"));
 jest.mock("expo-secure-store", () => require("./expoSecureStore"));
 jest.mock("expo-constants", () => ({
