@@ -1,0 +1,119 @@
+import { tileSpanM } from "#core/geo/mercator.js";
+import {
+  ENTRY,
+  ENTRY_WORDS,
+  FEATURES_PER_OBJECT,
+  GLACIER_LAYER,
+  MAP_LAYERS,
+  cellKeysIn,
+  featureKey,
+  shapeKey,
+} from "../../region/format.js";
+import { WORLD, boundsOf, boundsTouch, worldLat, worldLon } from "../../region/world.js";
+import { CellSink } from "../scratch/cellSink.js";
+import { pointInside, ringArea } from "./geometry.js";
+import { simplify, vertexWeights } from "./simplify.js";
+
+// Beyond this many vertices in all its copies, a shape is stored once and its cells point to it.
+const MAX_COPIED_VERTICES = 1000;
+const FINEST_PIXEL = MAP_LAYERS.at(-2).pixel;
+const AREA_ORDINALS = FEATURES_PER_OBJECT / 2;
+const GLACIER = { kind: "glacier", minZoom: 0, props: {} };
+
+const geometryWords = ({ coords, ends }) => 1 + ends.length + coords.length;
+
+const writeGeometry = (words, start, { coords, ends }) => {
+  let at = start;
+  words[at++] = ends.length;
+  for (let part = 0; part < ends.length; part++) words[at++] = ends[part];
+  for (let index = 0; index < coords.length; index++) words[at++] = coords[index];
+  return words;
+};
+
+const areaM2 = ({ coords, ends }, lat) => {
+  const units = ends.reduce((sum, end, ring) => sum + ringArea(coords, ends[ring - 1] ?? 0, end), 0);
+  return Math.round(units * (tileSpanM(0, lat) / WORLD) ** 2);
+};
+
+/**
+ * Files one task's features under their cells, once per band of zooms. A record is a cell entry whose `GEOMETRY` is
+ * the geometry's length in words, then that geometry, then the JSON of its style.
+ */
+export class FeatureWriter {
+  sink = new CellSink();
+  #shapes = [];
+  #points = [];
+  #places = [];
+
+  constructor(job) {
+    this.job = job;
+  }
+
+  addPoint(key, rule, x, y) {
+    this.#add(key, rule, "point", { coords: [x, y], ends: [1] }, { minX: x, minY: y, maxX: x, maxY: y });
+  }
+
+  addLine(id, rules, line) {
+    const bounds = boundsOf(line.coords);
+    if (!boundsTouch(bounds, this.job.bounds)) return;
+    rules.forEach((rule, index) => this.#add(featureKey(id, index), rule, "line", line, bounds));
+  }
+
+  /** Rules with `asPoint`, and the `place`, are handed to the main thread, which ranks all points together. */
+  addArea(id, rules, area, { tags, place }) {
+    const bounds = area && boundsOf(area.coords);
+    if (!area || !boundsTouch(bounds, this.job.bounds)) return;
+    const inside = place || rules.some(({ asPoint }) => asPoint) ? pointInside(area) : null;
+    const [lon, lat] = inside ? [worldLon(inside.x), worldLat(inside.y)] : [];
+    if (place) this.#places.push({ id, ...place, lon, lat });
+    if (tags.natural === "glacier") this.#add(featureKey(id, 0), GLACIER, "area", area, bounds, [GLACIER_LAYER]);
+    rules.forEach((rule, index) => {
+      const key = featureKey(id, AREA_ORDINALS + index);
+      if (!rule.asPoint) return this.#add(key, rule, "area", area, bounds);
+      const props = { ...rule.props, areaM2: areaM2(area, lat) };
+      this.#points.push({ key, kind: rule.kind, minZoom: rule.minZoom, props, lon, lat });
+    });
+  }
+
+  #add(key, { kind, minZoom, props }, type, geometry, bounds, layers = MAP_LAYERS) {
+    const style = JSON.stringify([kind, type, props ?? {}]);
+    const isPlain = type !== "area" && geometry.coords.length <= 4;
+    let weights = null;
+    for (let index = layers.length - 1; index >= 0 && layers[index].maxZoom >= minZoom; index--) {
+      const layer = layers[index];
+      let shown = geometry;
+      if (layer.pixel > 0 && !isPlain) {
+        shown = simplify(geometry, (weights ??= vertexWeights(geometry, FINEST_PIXEL)), layer.pixel, type === "area");
+        if (!shown) return;
+      }
+      this.#write(layer, key, minZoom, style, shown, bounds);
+    }
+  }
+
+  #write(layer, key, minZoom, style, geometry, bounds) {
+    const cells = cellKeysIn(layer, bounds, this.job.bounds);
+    const isApart = (cells.length * geometry.coords.length) / 2 > MAX_COPIED_VERTICES && cells.length > 1;
+    const length = isApart ? 0 : geometryWords(geometry);
+    const at = this.sink.begin(4 * (ENTRY_WORDS + length) + 3 * style.length);
+    const { words, bytes } = this.sink;
+    words[at + ENTRY.KEY_LOW] = key;
+    words[at + ENTRY.KEY_HIGH] = Math.floor(key / 2 ** 32);
+    words[at + ENTRY.MIN_ZOOM] = Math.ceil(minZoom);
+    words[at + ENTRY.MIN_X] = bounds.minX;
+    words[at + ENTRY.MIN_Y] = bounds.minY;
+    words[at + ENTRY.MAX_X] = bounds.maxX;
+    words[at + ENTRY.MAX_Y] = bounds.maxY;
+    words[at + ENTRY.GEOMETRY] = length;
+    if (isApart) {
+      const data = writeGeometry(new Int32Array(geometryWords(geometry)), 0, geometry);
+      this.#shapes.push({ key: shapeKey(key, layer), data: new Uint8Array(data.buffer) });
+    } else writeGeometry(words, at + ENTRY_WORDS, geometry);
+    const styleAt = 4 * (at + ENTRY_WORDS + length);
+    this.sink.end(4 * (ENTRY_WORDS + length) + bytes.write(style, styleAt), cells);
+  }
+
+  /** Spills the records, and returns what the main thread needs. */
+  finish() {
+    return { buckets: this.sink.flush(this.job), shapes: this.#shapes, points: this.#points, places: this.#places };
+  }
+}

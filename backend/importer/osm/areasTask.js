@@ -1,0 +1,29 @@
+import { objectId } from "../../region/format.js";
+import { FeatureWriter } from "../features/featureWriter.js";
+import { relationArea } from "../features/rings.js";
+import { classifyArea } from "../map-rules/classify.js";
+import { IdTable } from "../scratch/idTable.js";
+import { readSpill } from "../scratch/spill.js";
+import { describeAreaPlace } from "./places.js";
+import { readKeptWay } from "./tables.js";
+
+const RING_ROLES = new Set(["outer", "inner", ""]);
+
+/** Third pass: draws some multipolygons from their kept ways. */
+export default ({ slices, tables, job }) => {
+  const ways = new IdTable(tables.ways);
+  const writer = new FeatureWriter(job);
+  for (const slice of slices) {
+    const { id, tags, members } = JSON.parse(readSpill(job.spill, slice));
+    const roles = new Map(
+      members.filter(({ type, role }) => type === "way" && RING_ROLES.has(role)).map(({ ref, role }) => [ref, role])
+    );
+    const pieces = [...roles].map(([ref, role]) => {
+      const way = readKeptWay(job.spill, ways, ref);
+      return way && { ...way, role };
+    });
+    const area = relationArea(pieces, job.bounds);
+    writer.addArea(objectId("relation", id), classifyArea(tags), area, { tags, place: describeAreaPlace(tags) });
+  }
+  return writer.finish();
+};

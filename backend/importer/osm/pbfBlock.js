@@ -1,0 +1,200 @@
+// The inside of a PBF data block: a table of strings, and groups of nodes, ways or relations.
+import { PbfReader } from "pbf";
+import { MAX_OSM_ID, UNITS_PER_DEGREE } from "../../region/format.js";
+
+const MEMBER_TYPES = ["node", "way", "relation"];
+const NANODEGREES_PER_UNIT = 1e9 / UNITS_PER_DEGREE;
+const [NODE, DENSE_NODES, WAY, RELATION] = [1, 2, 3, 4];
+
+const checkedId = id => {
+  if (!(Math.abs(id) <= MAX_OSM_ID)) throw new Error(`the id ${id} is out of range`);
+  return id;
+};
+
+const messageEnd = pbf => {
+  const end = pbf.readVarint() + pbf.pos;
+  if (!(end <= pbf.length)) throw new Error("a message runs past its block");
+  return end;
+};
+
+const readDeltas = pbf => {
+  const { buf } = pbf;
+  const end = messageEnd(pbf);
+  let count = 0;
+  for (let at = pbf.pos; at < end; at++) if (buf[at] < 0x80) count++;
+  const values = new Float64Array(count);
+  for (let index = 0, value = 0; index < count; index++) values[index] = value += pbf.readSVarint();
+  pbf.pos = end;
+  return values;
+};
+
+const readDeltaList = pbf => {
+  const values = [];
+  for (let end = messageEnd(pbf), value = 0; pbf.pos < end;) values.push((value += pbf.readSVarint()));
+  return values;
+};
+
+/** A parsed block. Each reader decodes only its own kind of object. */
+export class PbfBlock {
+  #bytes;
+  #stringStarts = [];
+  #stringEnds = [];
+  #strings;
+  #groups = [];
+  #granularity = 100;
+  #latOffset = 0;
+  #lonOffset = 0;
+
+  constructor(bytes) {
+    this.#bytes = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+    const pbf = new PbfReader(bytes);
+    for (let field; (field = pbf.nextField());) {
+      if (field === 1) {
+        for (const end = messageEnd(pbf); pbf.nextField(end);) {
+          const stringEnd = messageEnd(pbf);
+          this.#stringStarts.push(pbf.pos);
+          this.#stringEnds.push((pbf.pos = stringEnd));
+        }
+      } else if (field === 2) {
+        const end = messageEnd(pbf);
+        this.#groups.push(bytes.subarray(pbf.pos, (pbf.pos = end)));
+      } else if (field === 17) this.#granularity = pbf.readVarint();
+      else if (field === 19) this.#latOffset = pbf.readVarint(true);
+      else if (field === 20) this.#lonOffset = pbf.readVarint(true);
+    }
+    this.#strings = new Array(this.#stringStarts.length);
+  }
+
+  #string(index) {
+    if (!(index < this.#strings.length)) throw new Error("a tag points past the string table");
+    return (this.#strings[index] ??= this.#bytes.toString("utf8", this.#stringStarts[index], this.#stringEnds[index]));
+  }
+
+  #tags(keys, values) {
+    const tags = {};
+    for (let index = 0; index < keys.length; index++) tags[this.#string(keys[index])] = this.#string(values[index]);
+    return tags;
+  }
+
+  #each(kind, read) {
+    for (const group of this.#groups) {
+      const pbf = new PbfReader(group);
+      for (let field; (field = pbf.nextField());) {
+        if (field !== kind) continue;
+        const end = messageEnd(pbf);
+        read(pbf, end);
+        pbf.pos = end;
+      }
+    }
+  }
+
+  #toUnits(values, offset, limit) {
+    for (let index = 0; index < values.length; index++) {
+      values[index] = Math.round((offset + this.#granularity * values[index]) / NANODEGREES_PER_UNIT);
+      if (!(Math.abs(values[index]) <= limit * UNITS_PER_DEGREE)) throw new Error("a node lies off the globe");
+    }
+    return values;
+  }
+
+  #nodeRun(ids, lons, lats, tagged) {
+    if (lons.length !== ids.length || lats.length !== ids.length) throw new Error("nodes lack their positions");
+    for (let index = 0; index < ids.length; index++) checkedId(ids[index]);
+    return {
+      ids,
+      lons: this.#toUnits(lons, this.#lonOffset, 180),
+      lats: this.#toUnits(lats, this.#latOffset, 90),
+      tagged,
+    };
+  }
+
+  #denseTags(pbf) {
+    const tagged = [];
+    for (let index = 0, end = messageEnd(pbf); pbf.pos < end; index++) {
+      let key = pbf.readVarint();
+      if (key === 0) continue;
+      const tags = {};
+      for (; key !== 0; key = pbf.readVarint()) tags[this.#string(key)] = this.#string(pbf.readVarint());
+      tagged.push({ index, tags });
+    }
+    return tagged;
+  }
+
+  /** Runs of nodes as `{ ids, lons, lats, tagged: [{ index, tags }] }`, with positions in OSM's units. */
+  nodes() {
+    const runs = [];
+    this.#each(DENSE_NODES, (pbf, end) => {
+      const columns = { 1: [], 8: [], 9: [], 10: [] };
+      for (let field; (field = pbf.nextField(end));) {
+        if (field === 10) columns[field] = this.#denseTags(pbf);
+        else if (field in columns) columns[field] = readDeltas(pbf);
+      }
+      if (columns[10].at(-1)?.index >= columns[1].length) throw new Error("tags belong to no node");
+      runs.push(this.#nodeRun(columns[1], columns[9], columns[8], columns[10]));
+    });
+    const [ids, lons, lats, tagged] = [[], [], [], []];
+    this.#each(NODE, (pbf, end) => {
+      const [keys, values] = [[], []];
+      for (let field; (field = pbf.nextField(end));) {
+        if (field === 1) ids.push(pbf.readSVarint());
+        else if (field === 2) pbf.readPackedVarint(keys);
+        else if (field === 3) pbf.readPackedVarint(values);
+        else if (field === 8) lats.push(pbf.readSVarint());
+        else if (field === 9) lons.push(pbf.readSVarint());
+      }
+      if (keys.length > 0) tagged.push({ index: ids.length - 1, tags: this.#tags(keys, values) });
+    });
+    if (ids.length > 0) runs.push(this.#nodeRun(...[ids, lons, lats].map(list => Float64Array.from(list)), tagged));
+    return runs;
+  }
+
+  /** The ways' ids alone. */
+  wayIds() {
+    const ids = [];
+    this.#each(WAY, (pbf, end) => {
+      for (let field; (field = pbf.nextField(end));) if (field === 1) return ids.push(checkedId(pbf.readVarint(true)));
+    });
+    return Float64Array.from(ids);
+  }
+
+  /** `[{ id, tags, nodeIds }]` */
+  ways() {
+    const ways = [];
+    this.#each(WAY, (pbf, end) => {
+      const keys = [];
+      const values = [];
+      let id = NaN;
+      let nodeIds = [];
+      for (let field; (field = pbf.nextField(end));) {
+        if (field === 1) id = pbf.readVarint(true);
+        else if (field === 2) pbf.readPackedVarint(keys);
+        else if (field === 3) pbf.readPackedVarint(values);
+        else if (field === 8) nodeIds = readDeltaList(pbf);
+      }
+      ways.push({ id: checkedId(id), tags: this.#tags(keys, values), nodeIds });
+    });
+    return ways;
+  }
+
+  /** `[{ id, tags, members: [{ type, ref, role }] }]` */
+  relations() {
+    const relations = [];
+    this.#each(RELATION, (pbf, end) => {
+      const lists = { 2: [], 3: [], 8: [], 10: [] };
+      let id = NaN;
+      let refs = [];
+      for (let field; (field = pbf.nextField(end));) {
+        if (field === 1) id = pbf.readVarint(true);
+        else if (field === 9) refs = readDeltaList(pbf);
+        else if (field in lists) pbf.readPackedVarint(lists[field]);
+      }
+      const { 2: keys, 3: values, 8: roles, 10: types } = lists;
+      const members = refs.map((ref, index) => ({
+        type: MEMBER_TYPES[types[index]],
+        ref,
+        role: this.#string(roles[index]),
+      }));
+      relations.push({ id: checkedId(id), tags: this.#tags(keys, values), members });
+    });
+    return relations;
+  }
+}

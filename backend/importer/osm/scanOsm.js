@@ -1,0 +1,78 @@
+import { IdTable, IdTableBuilder } from "../scratch/idTable.js";
+import { inBatches } from "../workers.js";
+import { LINK, NODE, WAY, toSpillWord } from "./tables.js";
+
+const SCAN_TASK = new URL("scanTask.js", import.meta.url);
+const SCAN_BATCH_BYTES = 400_000;
+
+const unionOf = boxes => boxes.reduce((a, b) => a.map((edge, side) => (side < 2 ? Math.min : Math.max)(edge, b[side])));
+
+// Results are in the files' order, so the first copy of an object comes from the file that wins.
+const firstOfEach = objects => {
+  const seen = new Set();
+  return objects.filter(({ id }) => !seen.has(id) && seen.add(id));
+};
+
+/** Notes on each way which relations hold it, and returns the lists of routes that the notes point to. */
+const markMembers = (ways, relations) => {
+  const linkCount = relations.reduce((sum, { isRoute, wayIds }) => sum + (isRoute ? wayIds.length : 0), 1);
+  const links = new Int32Array(new SharedArrayBuffer(4 * LINK.WIDTH * linkCount));
+  let link = LINK.WIDTH;
+  // Each link goes in front, so going backwards leaves the lists in the relations' order.
+  for (const { isArea, isRoute, isTour, wayIds, tagsSlice } of relations.toReversed()) {
+    for (const id of new Set(wayIds)) {
+      if (!ways.seek(id)) continue;
+      if (isArea || isTour) ways.rows[ways.at + WAY.IS_KEPT] = 1;
+      if (!isRoute) continue;
+      links[link + LINK.SPILL_AT] = toSpillWord(tagsSlice[0]);
+      links[link + LINK.LENGTH] = tagsSlice[1];
+      links[link + LINK.NEXT] = ways.rows[ways.at + WAY.ROUTES];
+      ways.rows[ways.at + WAY.ROUTES] = link;
+      link += LINK.WIDTH;
+    }
+  }
+  return links;
+};
+
+/** Reads every block once, and returns the shared tables with what the later passes need. The newest extract wins. */
+export const scanOsm = async (pbfs, { workers, spill }) => {
+  const nodeTable = new IdTableBuilder(NODE.WIDTH);
+  const wayTable = new IdTableBuilder(WAY.WIDTH);
+  const files = pbfs
+    .toSorted((a, b) => b.timestamp - a.timestamp)
+    .map(({ path, fd, ...contents }, rank) => ({ file: { path, fd, rank }, ...contents }));
+  const tasks = files.flatMap(({ file, slices }) =>
+    inBatches(slices, ([, length]) => length, SCAN_BATCH_BYTES).map(batch => ({ file, slices: batch, spill }))
+  );
+  const results = await workers.map(
+    "Reading OpenStreetMap",
+    SCAN_TASK,
+    tasks,
+    ({ nodePages, wayPages, ...rest }, { file }) => {
+      for (const page of nodePages) nodeTable.add(page, file);
+      for (const page of wayPages) wayTable.add(page, file);
+      return { file, ...rest };
+    }
+  );
+
+  const extents = files.map(({ file, bbox }) => {
+    const own = results.filter(result => result.file === file && result.extent[0] !== Infinity);
+    if (own.length === 0) throw new Error(`${file.path} holds no nodes`);
+    return bbox ?? unionOf(own.map(({ extent }) => extent));
+  });
+  const relations = firstOfEach(results.flatMap(result => result.relations));
+  const tables = { nodes: nodeTable.finish(), ways: wayTable.finish() };
+  return {
+    extent: unionOf(extents),
+    tables: { ...tables, routeLinks: markMembers(new IdTable(tables.ways), relations) },
+    wayBlocks: results.flatMap(({ file, waySlices }) => waySlices.map(slice => ({ file, slice }))),
+    nodes: withoutSuperseded(results, new IdTable(tables.nodes)),
+    relations,
+  };
+};
+
+// A node that lost its tags in a newer extract must not come back from an older one.
+const withoutSuperseded = (results, nodeTable) =>
+  firstOfEach(
+    results.flatMap(({ file, nodes }) => nodes.filter(({ id }) => nodeTable.seek(id) && nodeTable.rank === file.rank))
+  );

@@ -1,0 +1,84 @@
+import { UNITS_PER_DEGREE } from "../../region/format.js";
+import { classifyArea, classifyNode } from "../map-rules/classify.js";
+import { toPages } from "../scratch/idTable.js";
+import { writeSpillAll } from "../scratch/spill.js";
+import { isTourNode, isTourRelation } from "../tours/select.js";
+import { PbfBlock } from "./pbfBlock.js";
+import { blamingFile, readBlockBytes } from "./pbfFile.js";
+import { describeAreaPlace, describePlace } from "./places.js";
+import { NODE, WAY } from "./tables.js";
+
+const AREA_TYPES = new Set(["multipolygon", "boundary"]);
+const ROUTE_TYPES = new Set(["route", "boundary"]);
+
+const widen = (extent, { lons, lats }) => {
+  for (let index = 0; index < lons.length; index++) {
+    if (lons[index] < extent[0]) extent[0] = lons[index];
+    if (lats[index] < extent[1]) extent[1] = lats[index];
+    if (lons[index] > extent[2]) extent[2] = lons[index];
+    if (lats[index] > extent[3]) extent[3] = lats[index];
+  }
+};
+
+const notableNodes = ({ ids, lons, lats, tagged }) =>
+  tagged.flatMap(({ index, tags }) => {
+    const drawn = classifyNode(tags);
+    const place = describePlace(tags);
+    const tourTags = isTourNode(tags) ? tags : null;
+    if (drawn.length === 0 && !place && !tourTags) return [];
+    return {
+      id: ids[index],
+      lon: lons[index] / UNITS_PER_DEGREE,
+      lat: lats[index] / UNITS_PER_DEGREE,
+      drawn,
+      place,
+      tourTags,
+    };
+  });
+
+const refsOf = (members, wanted) => members.filter(({ type }) => type === wanted).map(({ ref }) => ref);
+
+// The main thread gets only what it needs to hand out work; the relations themselves wait in the spill.
+const spillRelations = (spill, relations) => {
+  const used = relations
+    .map(relation => {
+      const { tags } = relation;
+      const isArea = AREA_TYPES.has(tags.type) && (classifyArea(tags).length > 0 || describeAreaPlace(tags) !== null);
+      return { relation, isArea, isRoute: ROUTE_TYPES.has(tags.type), isTour: isTourRelation(tags) };
+    })
+    .filter(({ isArea, isRoute, isTour }) => isArea || isRoute || isTour);
+  const pieces = used.flatMap(({ relation }) =>
+    [relation, relation.tags].map(value => Buffer.from(JSON.stringify(value)))
+  );
+  const slices = writeSpillAll(spill, pieces);
+  return used.map(({ relation: { id, members }, ...uses }, index) => ({
+    id,
+    ...uses,
+    slice: slices[2 * index],
+    tagsSlice: slices[2 * index + 1],
+    wayIds: refsOf(members, "way"),
+    relationIds: refsOf(members, "relation"),
+  }));
+};
+
+/** First pass over some blocks of a file: node positions, way ids, notable nodes and relations. */
+export default ({ file, slices, spill }) => {
+  const extent = [Infinity, Infinity, -Infinity, -Infinity];
+  const found = { nodePages: [], wayPages: [], waySlices: [], nodes: [], relations: [] };
+  for (const slice of slices) {
+    const { runs, wayIds, relations } = blamingFile(file.path, () => {
+      const block = new PbfBlock(readBlockBytes(file, slice));
+      return { runs: block.nodes(), wayIds: block.wayIds(), relations: block.relations() };
+    });
+    for (const run of runs) {
+      widen(extent, run);
+      found.nodePages.push(toPages(run.ids, [run.lons, run.lats], NODE.WIDTH));
+      found.nodes.push(notableNodes(run));
+    }
+    if (wayIds.length > 0) found.waySlices.push([slice]);
+    found.wayPages.push(toPages(wayIds, [], WAY.WIDTH));
+    found.relations.push(spillRelations(spill, relations));
+  }
+  const lists = Object.entries(found).map(([name, perBlock]) => [name, perBlock.flat()]);
+  return { ...Object.fromEntries(lists), extent: extent.map(units => units / UNITS_PER_DEGREE) };
+};

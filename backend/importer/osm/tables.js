@@ -1,0 +1,66 @@
+// The shared id tables' columns, and the ways that relations need again, kept in the spill.
+import { SPILL_ALIGNMENT, readSpill } from "../scratch/spill.js";
+
+export const NODE = { LON: 1, LAT: 2, WIDTH: 3 };
+/** `ROUTES` is the first link of the way's list in `routeLinks`; `IS_KEPT` asks for a copy at `SPILL_AT`. */
+export const WAY = { ROUTES: 1, IS_KEPT: 2, SPILL_AT: 3, WIDTH: 4 };
+/** A link names the spilled tags of one route, and the next link (0 ends the list). */
+export const LINK = { SPILL_AT: 0, LENGTH: 1, NEXT: 2, WIDTH: 3 };
+/** Stands for the position of a node that no extract holds. */
+export const MISSING = -(2 ** 31);
+
+const HEADER_BYTES = 8;
+// Most ways fit, so that one read is enough.
+const FIRST_READ_BYTES = 1024;
+
+export const toSpillWord = position => position / SPILL_ALIGNMENT;
+export const fromSpillWord = word => (word >>> 0) * SPILL_ALIGNMENT;
+
+/** `[lon, lat, ...]` of nodes in OSM's units. */
+export const locateNodes = (nodes, nodeIds) => {
+  const positions = new Array(2 * nodeIds.length);
+  for (let index = 0; index < nodeIds.length; index++) {
+    const isFound = nodes.seek(nodeIds[index]);
+    positions[2 * index] = isFound ? nodes.rows[nodes.at + NODE.LON] : MISSING;
+    positions[2 * index + 1] = isFound ? nodes.rows[nodes.at + NODE.LAT] : MISSING;
+  }
+  return positions;
+};
+
+/** A way with its positions, as bytes for the spill. */
+export const packWay = ({ tags, nodeIds }, positions) => {
+  const json = JSON.stringify(tags);
+  const tagsAt = HEADER_BYTES + 16 * nodeIds.length;
+  const bytes = Buffer.allocUnsafe(tagsAt + Buffer.byteLength(json));
+  const view = new DataView(bytes.buffer, bytes.byteOffset);
+  view.setUint32(0, bytes.length, true);
+  view.setUint32(4, nodeIds.length, true);
+  for (let index = 0, at = HEADER_BYTES; index < nodeIds.length; index++, at += 16) {
+    view.setFloat64(at, nodeIds[index], true);
+    view.setInt32(at + 8, positions[2 * index], true);
+    view.setInt32(at + 12, positions[2 * index + 1], true);
+  }
+  bytes.write(json, tagsAt);
+  return bytes;
+};
+
+/** Follows the last kept way of a task, so that a first read never runs past the spill's end. */
+export const WAY_PADDING = Buffer.alloc(FIRST_READ_BYTES);
+const firstRead = Buffer.alloc(FIRST_READ_BYTES);
+
+/** A kept way as `{ id, tags, nodeIds, positions }`, or undefined when no extract holds it. */
+export const readKeptWay = (spill, ways, id) => {
+  if (!ways.seek(id) || ways.rows[ways.at + WAY.IS_KEPT] === 0) return undefined;
+  const position = fromSpillWord(ways.rows[ways.at + WAY.SPILL_AT]);
+  const length = readSpill(spill, [position, FIRST_READ_BYTES], firstRead).readUInt32LE(0);
+  const bytes = length <= FIRST_READ_BYTES ? firstRead : readSpill(spill, [position, length]);
+  const view = new DataView(bytes.buffer, bytes.byteOffset);
+  const tagsAt = HEADER_BYTES + 16 * view.getUint32(4, true);
+  const nodeIds = [];
+  const positions = [];
+  for (let at = HEADER_BYTES; at < tagsAt; at += 16) {
+    nodeIds.push(view.getFloat64(at, true));
+    positions.push(view.getInt32(at + 8, true), view.getInt32(at + 12, true));
+  }
+  return { id, tags: JSON.parse(bytes.toString("utf8", tagsAt, length)), nodeIds, positions };
+};

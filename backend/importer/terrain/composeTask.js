@@ -1,0 +1,81 @@
+import { bboxOverlap } from "#core/geo/bbox.js";
+import { TILE_SAMPLES, columnAt, gridAt, levelStepM, rowAt } from "../../region/terrainFormat.js";
+import { tileBox } from "./lattice.js";
+import { fillSmallVoids, layOver } from "./mend.js";
+import { childrenOf, mergeChildren, rowsOf } from "./pyramid.js";
+import { resample } from "./resample.js";
+
+// Two models of the same ground differ by up to some 20 m. Spread over this distance, that is a few degrees of slope.
+const FADE_M = 250;
+const SMALL_VOID_PIXELS = 8;
+
+/** Sources of about one resolution, coarsest group first. */
+const groupByResolution = sources => {
+  const groups = [];
+  for (const source of sources.toSorted((a, b) => b.resolutionM - a.resolutionM)) {
+    if (source.resolutionM > 0.9 * groups.at(-1)?.[0].resolutionM) groups.at(-1).push(source);
+    else groups.push([source]);
+  }
+  return groups;
+};
+
+/** The samples at `level` of the part of a tile that the region keeps. */
+const keptSamples = (lattice, tile, level) => {
+  const [west, south, east, north] = lattice.extent;
+  const side = TILE_SAMPLES << (tile.level - level);
+  const column = Math.max(tile.column * side, Math.floor(columnAt(lattice, level, west)));
+  const row = Math.max(tile.row * side, Math.floor(rowAt(lattice, level, north)));
+  const width = Math.min((tile.column + 1) * side, Math.ceil(columnAt(lattice, level, east)) + 1) - column;
+  return {
+    column,
+    row,
+    width,
+    height: Math.min((tile.row + 1) * side, Math.ceil(rowAt(lattice, level, south)) + 1) - row,
+  };
+};
+
+/** Builds a tile and all below it, down to `level`, from the sources. Returns their rows and the tile's own heights. */
+export default async ({ lattice, tile, level, sources }) => {
+  const stepM = levelStepM(lattice, level);
+  const groups = groupByResolution(sources);
+  const voidSpanOf = ([{ resolutionM }]) => Math.round(SMALL_VOID_PIXELS * Math.max(1, resolutionM / stepM));
+  const fadeSamples = Math.ceil(FADE_M / stepM);
+  // With this margin, the task next door comes to the same heights along the border.
+  const margin = voidSpanOf(groups[0]) + (groups.length > 1 ? fadeSamples : 0) + 1;
+  const kept = keptSamples(lattice, tile, level);
+  const grid = gridAt(
+    lattice,
+    level,
+    kept.column - margin,
+    kept.row - margin,
+    kept.width + 2 * margin,
+    kept.height + 2 * margin
+  );
+
+  let surface = null;
+  for (const group of groups) {
+    const heights = await resample(group, grid, stepM, FADE_M);
+    fillSmallVoids(heights, grid.width, voidSpanOf(group));
+    if (surface) layOver(surface, heights, grid.width, fadeSamples);
+    else surface = heights;
+  }
+
+  const cutOut = ({ column, row }) => {
+    const heights = new Float32Array(TILE_SAMPLES ** 2).fill(NaN);
+    const [left, top] = [column * TILE_SAMPLES - kept.column, row * TILE_SAMPLES - kept.row];
+    const [from, to] = [Math.max(left, 0), Math.min(left + TILE_SAMPLES, kept.width)];
+    for (let y = Math.max(top, 0); y < Math.min(top + TILE_SAMPLES, kept.height) && from < to; y++) {
+      const at = (y + margin) * grid.width + margin;
+      heights.set(surface.subarray(at + from, at + to), (y - top) * TILE_SAMPLES + from - left);
+    }
+    return heights;
+  };
+  const rows = [];
+  const build = part => {
+    if (!bboxOverlap(tileBox(lattice, part), lattice.extent)) return null;
+    const heights = part.level === level ? cutOut(part) : mergeChildren(childrenOf(part).map(build));
+    rows.push(...rowsOf(part, heights));
+    return heights;
+  };
+  return { heights: build(tile), rows };
+};

@@ -1,0 +1,57 @@
+import { METRES_PER_DEGREE, TILE_SAMPLES, levelStepM } from "../../region/terrainFormat.js";
+
+const ARC_SECONDS = { left: 0, top: 0, stepX: 1 / 3600, stepY: 1 / 3600 };
+// Finer than this shows nothing more at 1:25,000, and costs four times the disk per step.
+const FINEST_STEP_M = 3.5;
+// A level this much coarser than a source still counts as fine enough for it.
+const STEP_SLACK = 1.05;
+// Kept beyond the region's box, so that relief and contours run on to its very edge.
+const MARGIN_DEGREES = 0.01;
+// One sample of the top level is about a pixel at zoom 6.
+const TOP_STEP_M = 800;
+
+// Files write 1/3600 with more or fewer digits. Snapping gives all of them the same lattice.
+const snapStep = step => (Math.abs(1 / step - Math.round(1 / step)) < 1e-3 ? 1 / Math.round(1 / step) : step);
+
+const originNear = (limit, edge, step) => {
+  const steps = Math.round(((edge - limit) / step) * 1e4) / 1e4;
+  return limit + (steps - Math.floor(steps)) * step;
+};
+
+const levelOf = (lattice, resolutionM) => {
+  const fitting = Math.floor(Math.log2((resolutionM * STEP_SLACK) / levelStepM(lattice, 0)));
+  return Math.max(fitting, Math.ceil(Math.log2(FINEST_STEP_M / levelStepM(lattice, 0))));
+};
+
+/**
+ * Chooses a region's lattice, and gives each source the level that holds its detail. The lattice follows the pixels
+ * of the finest source in degrees, so that source is copied and not resampled.
+ */
+export const planLattice = (sources, bbox) => {
+  const inDegrees = sources.filter(({ resolutionM, stepY }) => resolutionM === stepY * METRES_PER_DEGREE);
+  const [model = ARC_SECONDS] = inDegrees.toSorted((a, b) => Math.round(a.resolutionM - b.resolutionM));
+  const [stepLon, stepLat] = [snapStep(model.stepX), snapStep(model.stepY)];
+  const base = {
+    west: originNear(-180, model.left, stepLon),
+    north: originNear(90, model.top, stepLat),
+    stepLon,
+    stepLat,
+  };
+  const levels = sources.map(({ resolutionM }) => levelOf(base, resolutionM));
+  const finest = levels.reduce((a, b) => Math.min(a, b));
+  const fullLevel = levels.reduce((a, b) => Math.max(a, b)) - finest;
+  const scaled = { ...base, stepLon: stepLon * 2 ** finest, stepLat: stepLat * 2 ** finest };
+  const lattice = {
+    ...scaled,
+    fullLevel,
+    topLevel: Math.max(fullLevel, Math.ceil(Math.log2(TOP_STEP_M / levelStepM(scaled, 0)))),
+    extent: bbox.map((edge, side) => edge + (side < 2 ? -MARGIN_DEGREES : MARGIN_DEGREES)),
+  };
+  return { lattice, sources: sources.map((source, index) => ({ ...source, level: levels[index] - finest })) };
+};
+
+/** The box that a tile of the pyramid covers. */
+export const tileBox = ({ west, north, stepLon, stepLat }, { level, column, row }) => {
+  const [width, height] = [stepLon, stepLat].map(step => step * 2 ** level * TILE_SAMPLES);
+  return [west + column * width, north - (row + 1) * height, west + (column + 1) * width, north - row * height];
+};

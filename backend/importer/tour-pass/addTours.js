@@ -1,0 +1,55 @@
+import { readSpill, writeSpill } from "../scratch/spill.js";
+import { inBatches } from "../workers.js";
+
+const TOURS_TASK = new URL("toursTask.js", import.meta.url);
+const BATCHES_PER_THREAD = 6;
+const MIN_BATCH_WAYS = 1000;
+
+/** Groups relations that hold one another, since a stage tour is built together with its stages. */
+const families = relations => {
+  const relatives = new Map(relations.map(relation => [relation.id, { relation, ids: [] }]));
+  for (const { id, relationIds } of relations) {
+    for (const child of relationIds.filter(ref => relatives.has(ref))) {
+      relatives.get(id).ids.push(child);
+      relatives.get(child).ids.push(id);
+    }
+  }
+  const seen = new Set();
+  return relations.flatMap(({ id }) => {
+    if (seen.has(id)) return [];
+    const family = new Set([id]);
+    for (const member of family) for (const other of relatives.get(member).ids) family.add(other);
+    for (const member of family) seen.add(member);
+    return [[...family].map(member => relatives.get(member).relation)];
+  });
+};
+
+const wayCount = relations => relations.reduce((sum, { wayIds }) => sum + wayIds.length, 0);
+
+/** Builds the region's tours, first of relations and then of the named ways that none of those holds. */
+export const addTours = async ({ tables, nodes, relations }, tourWayIds, { workers, spill, writer }) => {
+  const tourNodes = nodes
+    .filter(node => node.tourTags)
+    .map(({ id, tourTags, lon, lat }) => ({ id, tags: tourTags, lon, lat }));
+  const shared = {
+    file: writer.db.name,
+    spill,
+    tables,
+    nodesSlice: writeSpill(spill, Buffer.from(JSON.stringify(tourNodes))),
+  };
+  const routes = relations.filter(({ isTour }) => isTour);
+  const batchWays = Math.max(MIN_BATCH_WAYS, wayCount(routes) / (workers.threads * BATCHES_PER_THREAD));
+  const tasks = inBatches(families(routes), wayCount, batchWays).map(batch => ({
+    ...shared,
+    relationSlices: batch.flat().map(({ slice }) => slice),
+  }));
+
+  // The workers read the file, so the tours wait in the spill until all are built.
+  writer.commit();
+  const results = await workers.map("Building tours", TOURS_TASK, tasks);
+  const routedWays = new Set(results.flatMap(result => [...result.routedWays]));
+  results.push(await workers.run(TOURS_TASK, { ...shared, tourWayIds, routedWays }));
+  const tours = results.flatMap(result => result.tours);
+  for (const tour of tours) writer.addTour(tour, readSpill(spill, tour.slice));
+  return tours.length;
+};

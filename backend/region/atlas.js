@@ -1,0 +1,55 @@
+import { createHash } from "node:crypto";
+import { existsSync } from "node:fs";
+import { createFeatureReader } from "./featureReader.js";
+import { MAP_LAYERS } from "./format.js";
+import { createPlaceReader } from "./placeReader.js";
+import { openRegionFile } from "./regionFile.js";
+import { regionPaths } from "./regionFolder.js";
+import { createTerrainReader } from "./terrainReader.js";
+import { readTours } from "./tourReader.js";
+import { WORLD, worldBounds } from "./world.js";
+
+// The edges that stand in for the far parts of a large area stay this share of a tile away from the box.
+const TRIM_MARGIN_TILES = 1 / 8;
+
+const openRegions = dataDir => {
+  const opened = [];
+  for (const file of regionPaths(dataDir)) {
+    try {
+      opened.push(openRegionFile(file));
+    } catch (error) {
+      // Removed since the folder was listed.
+      if (!existsSync(file)) continue;
+      for (const { db } of opened) db.close();
+      throw error;
+    }
+  }
+  return opened;
+};
+
+/** Opens every region of a data folder, read-only, as one map. The sample shows only while no real region exists. */
+export const openAtlas = dataDir => {
+  const opened = openRegions(dataDir);
+  const real = opened.filter(({ info }) => !info.sample);
+  const regions = real.length > 0 ? real : opened;
+  const readFeatures = createFeatureReader(regions);
+  const { altitudeAt, terrainGrid } = createTerrainReader(regions);
+  const ids = regions.map(({ info }) => info.id);
+
+  return {
+    regions: regions.map(({ info }) => info),
+    version: createHash("sha256").update(ids.join()).digest("hex").slice(0, 12),
+    /** What is drawn at a zoom in a box, largest first; `kinds`, a Set, keeps only those. */
+    features: (zoom, bbox, kinds) => {
+      const layer = MAP_LAYERS.find(({ maxZoom }) => zoom <= maxZoom);
+      return readFeatures(layer, zoom, worldBounds(bbox), (WORLD / 2 ** zoom) * TRIM_MARGIN_TILES, kinds);
+    },
+    terrainGrid,
+    altitudeAt,
+    places: createPlaceReader(regions),
+    tours: () => readTours(regions),
+    close: () => {
+      for (const { db } of opened) db.close();
+    },
+  };
+};

@@ -1,0 +1,56 @@
+import Database from "better-sqlite3";
+import { APPLICATION_ID, FORMAT_VERSION } from "./format.js";
+import { regionNameOf } from "./regionFolder.js";
+import { worldBounds } from "./world.js";
+
+// The readers cache decoded cells, so SQLite only needs to keep its index pages.
+const PAGE_CACHE_KB = 2048;
+
+const readMeta = (db, key) => JSON.parse(db.prepare("SELECT json FROM meta WHERE key = ?").pluck().get(key));
+
+const rebuildCommand = (db, file) => {
+  try {
+    return readMeta(db, "rebuildCommand");
+  } catch {
+    return `alpine-tours import --name "${regionNameOf(file)}" --osm FILE --dem FILE`;
+  }
+};
+
+/** Row-level access to a region's open database. */
+export const readRegion = db => {
+  const blobReader = table => {
+    const statement = db.prepare(`SELECT data FROM ${table} WHERE key = ?`).pluck();
+    return key => statement.get(key);
+  };
+  const info = readMeta(db, "region");
+  return {
+    db,
+    info,
+    bounds: worldBounds(info.bbox),
+    lattice: readMeta(db, "lattice"),
+    cell: blobReader("cells"),
+    shape: blobReader("shapes"),
+    terrainTile: blobReader("terrain"),
+  };
+};
+
+/** Opens a region file read-only. Refuses another format, and names the command that rebuilds the file. */
+export const openRegionFile = file => {
+  const db = new Database(file, { readonly: true, fileMustExist: true });
+  try {
+    if (db.pragma("application_id", { simple: true }) !== APPLICATION_ID) throw new Error("is no region file");
+    const version = db.pragma("user_version", { simple: true });
+    if (version !== FORMAT_VERSION) {
+      throw new Error(`has format ${version}, and this release reads format ${FORMAT_VERSION}`);
+    }
+    // Nothing writes to a finished file, so one lasting read lock saves three system calls a query.
+    db.pragma(`cache_size = -${PAGE_CACHE_KB}`);
+    db.exec("BEGIN");
+    return readRegion(db);
+  } catch (error) {
+    const problem = error.code ? `is damaged (${error.message})` : error.message;
+    const message = `${file} ${problem}. Rebuild it with: ${rebuildCommand(db, file)}`;
+    db.close();
+    throw new Error(message, { cause: error });
+  }
+};
