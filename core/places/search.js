@@ -8,12 +8,16 @@ const KIND_POINTS = { city: 6, town: 4.5, village: 3.5, hut: 3, pass: 2, lake: 2
 const OTHER_KIND_POINTS = 1;
 const PEAK_METRES_PER_POINT = 1200;
 const NEARBY_KM = 10;
+// Each costs a pass over all names. Further words are tested on the few places that remain.
+const SCANNED_WORDS = 3;
 const KM_PER_DEGREE = 111.2;
 
-// The closing space lets the last word be tested as a whole word, like the others.
-const textOf = names => `${searchText(names)} `;
+const WORDS = /[^\s.,/()-]+/g;
 
-/** A place made ready for `searchPlaces`. */
+// A line for each name. Its closing space lets the last word be tested as a whole word, like the others.
+const textOf = names => names.map(name => `${searchText([name])} `).join("\n");
+
+/** A place made ready for `indexPlaces`. */
 export const searchEntry = place => ({
   place,
   text: textOf(place.names),
@@ -21,13 +25,40 @@ export const searchEntry = place => ({
     (KIND_POINTS[place.kind] ?? OTHER_KIND_POINTS) + (place.kind === "peak" ? place.altM / PEAK_METRES_PER_POINT : 0),
 });
 
+/** Search entries as an index. Their texts become one string, which is many times quicker to scan than each alone. */
+export const indexPlaces = entries => {
+  const starts = new Uint32Array(entries.length + 1);
+  entries.forEach(({ text }, row) => (starts[row + 1] = starts[row] + text.length));
+  return {
+    places: entries.map(({ place }) => place),
+    prominence: Float32Array.from(entries, entry => entry.prominence),
+    texts: entries.map(({ text }) => text).join(""),
+    starts,
+  };
+};
+
+// For each place, how many of the query's first words it holds before the first that it lacks.
+const countWordsFound = ({ places, texts, starts }, query) => {
+  const wordsFound = new Uint8Array(places.length);
+  for (const [word, spellings] of requiredSubstrings(query).slice(0, SCANNED_WORDS).entries()) {
+    for (const spelling of spellings) {
+      for (let row = 0, at = texts.indexOf(spelling); at >= 0; at = texts.indexOf(spelling, starts[row + 1])) {
+        while (starts[row + 1] <= at) row++;
+        if (wordsFound[row] === word) wordsFound[row]++;
+      }
+    }
+  }
+  return wordsFound;
+};
+
 const matchScorer = query => {
   const wordStarts = requiredSubstrings(query).map(spellings => spellings.map(spelling => ` ${spelling.trim()}`));
   const wholeWords = wordStarts.map(spellings => spellings.map(spelling => `${spelling} `));
-  const isWholeName = name => parseQuery(name).length <= query.length && matchesQuery(textOf([name]), wholeWords);
-  return ({ text, place }) => {
+  return (text, place) => {
     if (!matchesQuery(text, wordStarts)) return 0;
     if (!matchesQuery(text, wholeWords)) return MATCH_POINTS.wordStarts;
+    const isWholeName = (name, index) =>
+      name.match(WORDS)?.length <= query.length && matchesQuery(text.split("\n")[index], wholeWords);
     return place.names.some(isWholeName) ? MATCH_POINTS.wholeName : MATCH_POINTS.wholeWords;
   };
 };
@@ -46,18 +77,22 @@ const outranks = (score, place, other) => score > other.score || (score === othe
 /**
  * The places that typed text finds, by the rules of the tour search, best first: a whole name before all else, then
  * by how well the words match, how prominent the place is and how close to `near` (`[lon, lat]`) it lies.
+ * Text without a word finds nothing, unless a `bbox` is given: then it finds the most notable places in it.
  */
-export const searchPlaces = (entries, text, { near, bbox, limit = SEARCH_RESULTS } = {}) => {
+export const searchPlaces = (index, text, { near, bbox, limit = SEARCH_RESULTS } = {}) => {
   const query = parseQuery(text);
-  if (query.length === 0) return [];
+  if (query.length === 0 && !bbox) return [];
+  const { places, prominence, texts, starts } = index;
+  const wordsFound = countWordsFound(index, query);
   const [matchPoints, distancePoints] = [matchScorer(query), distanceScorer(near)];
   const best = [];
-  for (let index = 0; index < entries.length; index++) {
-    const entry = entries[index];
-    if (!matchesQuery(entry.text, query)) continue;
-    const { place, prominence } = entry;
+  const scanned = Math.min(query.length, SCANNED_WORDS);
+  for (let row = wordsFound.indexOf(scanned); row >= 0; row = wordsFound.indexOf(scanned, row + 1)) {
+    const place = places[row];
     if (bbox && !bboxContains(bbox, place.lon, place.lat)) continue;
-    const score = matchPoints(entry) + prominence - distancePoints(place);
+    const names = texts.slice(starts[row], starts[row + 1]);
+    if (query.length > scanned && !matchesQuery(names, query)) continue;
+    const score = matchPoints(names, place) + prominence[row] - distancePoints(place);
     let rank = best.length;
     while (rank > 0 && outranks(score, place, best[rank - 1])) rank--;
     if (rank === limit) continue;

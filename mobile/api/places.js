@@ -13,3 +13,10 @@ export const getPlaceMatches = async (text, near, signal) =>
 
 /** One page of the places in a box. */
 export const getPlacesIn = (bbox, cursor) => getPage({ bbox: bbox.join(), cursor });
+
+/** The most notable place in a box, or null if it holds none. */
+export const getNotablePlaceIn = async (bbox, signal) => {
+  const [west, south, east, north] = bbox;
+  const params = { q: "", bbox: bbox.join(), lon: (west + east) / 2, lat: (south + north) / 2, limit: 1 };
+  return (await getPage(params, { signal, timeout: SEARCH_TIMEOUT_MS })).items[0] ?? null;
+};

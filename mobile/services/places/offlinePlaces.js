@@ -1,4 +1,4 @@
-import { searchEntry, searchPlaces } from "@alpine-tours/core/places/search.js";
+import { indexPlaces, searchEntry, searchPlaces } from "@alpine-tours/core/places/search.js";
 import { createStore } from "zustand/vanilla";
 import { getPlacesIn } from "../../api/places";
 import { letScreenDraw, list, readText, remove, writeAtomically } from "../../platform/files";
@@ -10,7 +10,7 @@ const FORMAT_VERSION = 1;
 export const keptPlacesStore = createStore(() => ({ revision: 0 }));
 
 const downloads = new Map();
-let entries = null;
+let index = null;
 
 const fileOf = areaId => `${FOLDER}/${encodeURIComponent(areaId)}.json`;
 
@@ -25,7 +25,7 @@ const readKept = async file => {
 };
 
 const announceChange = () => {
-  entries = null;
+  index = null;
   keptPlacesStore.setState(({ revision }) => ({ revision: revision + 1 }));
 };
 
@@ -56,24 +56,24 @@ export const dropPlacesFor = async areaId => {
   announceChange();
 };
 
-const readEntries = async () => {
+const readIndex = async () => {
   const byId = new Map();
   for (const name of await list(FOLDER)) {
     const kept = await readKept(`${FOLDER}/${name}`);
     if (kept?.version !== FORMAT_VERSION) continue;
-    for (const [index, place] of kept.places.entries()) {
+    for (const [row, place] of kept.places.entries()) {
       if (!byId.has(place.id)) byId.set(place.id, searchEntry(place));
-      if (index % 100 === 0) await letScreenDraw();
+      if (row % 100 === 0) await letScreenDraw();
     }
   }
-  return [...byId.values()];
+  return indexPlaces([...byId.values()]);
 };
 
 /** The best matches among the places of all offline areas, ranked as the server ranks them. */
 export const searchKeptPlaces = async (text, near) => {
-  entries ??= readEntries().catch(error => {
-    entries = null;
+  index ??= readIndex().catch(error => {
+    index = null;
     throw error;
   });
-  return searchPlaces(await entries, text, { near });
+  return searchPlaces(await index, text, { near });
 };
