@@ -51,14 +51,14 @@ const countWordsFound = ({ places, texts, starts }, query) => {
   return wordsFound;
 };
 
-const matchScorer = query => {
+const matchScorer = (query, wordCount) => {
   const wordStarts = requiredSubstrings(query).map(spellings => spellings.map(spelling => ` ${spelling.trim()}`));
   const wholeWords = wordStarts.map(spellings => spellings.map(spelling => `${spelling} `));
   return (text, place) => {
     if (!matchesQuery(text, wordStarts)) return 0;
     if (!matchesQuery(text, wholeWords)) return MATCH_POINTS.wordStarts;
     const isWholeName = (name, index) =>
-      name.match(WORDS)?.length <= query.length && matchesQuery(text.split("\n")[index], wholeWords);
+      name.match(WORDS)?.length <= wordCount && matchesQuery(text.split("\n")[index], wholeWords);
     return place.names.some(isWholeName) ? MATCH_POINTS.wholeName : MATCH_POINTS.wholeWords;
   };
 };
@@ -80,11 +80,12 @@ const outranks = (score, place, other) => score > other.score || (score === othe
  * Text without a word finds nothing, unless a `bbox` is given: then it finds the most notable places in it.
  */
 export const searchPlaces = (index, text, { near, bbox, limit = SEARCH_RESULTS } = {}) => {
-  const query = parseQuery(text);
+  const words = parseQuery(text);
+  const query = [...new Map(words.map(word => [String(word), word])).values()];
   if (query.length === 0 && !bbox) return [];
   const { places, prominence, texts, starts } = index;
   const wordsFound = countWordsFound(index, query);
-  const [matchPoints, distancePoints] = [matchScorer(query), distanceScorer(near)];
+  const [matchPoints, distancePoints] = [matchScorer(query, words.length), distanceScorer(near)];
   const best = [];
   const scanned = Math.min(query.length, SCANNED_WORDS);
   for (let row = wordsFound.indexOf(scanned); row >= 0; row = wordsFound.indexOf(scanned, row + 1)) {
