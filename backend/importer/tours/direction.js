@@ -52,8 +52,8 @@ const namedEndsVote = ({ first, last }, [from, to], region) => {
 const votesFor = ({ sport, tags, sections, main, isListedInOrder }, region) => {
   const ends = { first: main[0][0], last: main.at(-1).at(-1) };
   const uphill = () => uphillVote(ends, region);
-  if (sport === "freeride") return [() => -uphill()];
-  if (sport !== "hike") return [() => onewayVote(main, sections), uphill];
+  if (sport === "freeride" || tags["piste:type"] === "sled") return [() => -uphill()];
+  if (sport !== "hike" && sport !== "other") return [() => onewayVote(main, sections), uphill];
   return [
     () => summitVote(ends, region),
     () => namedEndsVote(ends, titleEnds(tags.name), region),
@@ -76,7 +76,7 @@ const startLoop = (loop, { tags }, region) => {
 };
 
 /**
- * A route's main lines in the direction that people take it. Freeride goes down; ski tours and climbs go up.
+ * A route's main lines in the direction that people take it. Freeride and sledging go down; ski tours and climbs go up.
  * A hike does not start on a summit, and otherwise follows its title, its tags or its members' order.
  */
 export const orientLines = (route, region) => {

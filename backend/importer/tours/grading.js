@@ -53,6 +53,7 @@ const SCALES_BY_SPORT = {
   climbing: ["uiaa", "french"],
   ski_tour: ["piste"],
   freeride: ["piste"],
+  other: ["piste"],
 };
 
 /** Whether cars or bicycles use a way, or it is their pavement. */

@@ -23,7 +23,10 @@ export const relationSport = tags => {
   if (has(tags.route, "via_ferrata")) return "via_ferrata";
   if (has(tags.route, "climbing") || tags.climbing === "route") return "climbing";
   if (has(tags.route, "skitour", "ski_touring")) return "ski_tour";
-  if (has(tags.route, "piste", "ski")) return winterSport(tags);
+  if (has(tags.route, "snowshoe")) return "other";
+  if (has(tags.route, "piste", "ski")) {
+    return winterSport(tags) ?? (has(tags["piste:type"], "hike", "sled") ? "other" : null);
+  }
   return has(tags.route, "hiking", "foot", "mountain_hiking") ? "hike" : null;
 };
 

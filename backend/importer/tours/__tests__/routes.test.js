@@ -1,0 +1,165 @@
+import fc from "fast-check";
+import { place, route, toursOf, way } from "./support/gridRegion.js";
+
+const tourOf = (spotsOfWays, tags, region) => {
+  const ways = spotsOfWays.map((spots, index) => way(index + 1, spots));
+  const ids = ways.map(({ id }) => id);
+  return toursOf({ ways, relations: [route(1, ids, tags)], ...region })[0];
+};
+
+describe("a route's line", () => {
+  test("is the same whatever the order and direction of its members", () => {
+    const pieces = ["A0 A1", "A1 B1 B2", "B2 B3", "B3 C3", "C3 C4"];
+    const shuffled = fc.shuffledSubarray(pieces, { minLength: pieces.length });
+    const check = (order, flips) => {
+      const members = order.map((spots, at) => ((flips >> at) & 1 ? spots.split(" ").reverse().join(" ") : spots));
+      const tour = tourOf(members, { from: "Au" }, { places: [place("village", ["Au"], "A0")] });
+      expect(tour).toMatchObject({ spots: ["A0 A1 B1 B2 B3 C3 C4"], isPartial: false, placeName: "Au" });
+    };
+    fc.assert(fc.property(shuffled, fc.nat(31), check), { seed: 1 });
+  });
+
+  test("covers any tangle of ways once, and draws nothing else", () => {
+    const legs = [..."ABCD"].flatMap((column, at) =>
+      [0, 1, 2].flatMap(row => [`${column}${row} ${column}${row + 1}`, `${column}${row} ${"BCDE"[at]}${row}`])
+    );
+    const check = members => {
+      const drawn = tourOf(members).spots.flatMap(line =>
+        line.split(" ").flatMap((spot, at, spots) => (at > 0 ? [spots[at - 1], spot].sort().join(" ") : []))
+      );
+      expect(drawn.sort()).toEqual(members.toSorted());
+    };
+    fc.assert(fc.property(fc.shuffledSubarray(legs, { minLength: 1 }), check), { seed: 1, numRuns: 200 });
+  });
+
+  test("is not bridged across a gap, which adds no length or ascent", () => {
+    const tour = tourOf(["A4 A5", "A0 A1", "A2 A3"]);
+    expect(tour).toMatchObject({ spots: ["A0 A1", "A2 A3", "A4 A5"], isPartial: true, lengthM: 1500, ascentM: 300 });
+  });
+
+  test("is partial where a way or node is missing, or it leaves the region", () => {
+    expect(tourOf(["A0 A1 ? A3 A4"])).toMatchObject({ spots: ["A0 A1", "A3 A4"], isPartial: true });
+    const covers = (lon, lat) => lat < 47.01;
+    expect(tourOf(["A0 A1 A2 A3"], {}, { covers })).toMatchObject({ spots: ["A0 A1 A2"], isPartial: true });
+    expect(toursOf({ ways: [way(1, "A0 A2")], relations: [route(1, [1, 2])] })[0].isPartial).toBe(true);
+  });
+
+  test.each([{ distance: "7" }, { fixme: "continue to Balzers" }, { name: "Sattel - fixme" }, { roundtrip: "yes" }])(
+    "is partial when its tags say that there is more: %o",
+    tags => expect(tourOf(["A0 A1", "A1 A2"], tags).isPartial).toBe(true)
+  );
+
+  test("runs through a fork, with the branch after it", () => {
+    const tour = tourOf(["A2 B2", "A0 A1 A2 A3 A4"]);
+    expect(tour).toMatchObject({ hasBranches: true, isPartial: false, lengthM: 2500 });
+    expect(tour.spots[0]).toBe("A0 A1 A2 A3 A4");
+  });
+
+  test("leaves out signed variants, and a way's overshoot at a junction", () => {
+    const ways = [way(1, "A0 A2 A2.05"), way(2, "A2 C2"), way(3, "A0 C2", { sac_scale: "difficult_alpine_hiking" })];
+    const [tour] = toursOf({ ways, relations: [route(1, [1, 2, "w3 alternative"])] });
+    expect(tour).toMatchObject({ spots: ["A0 A2 C2"], hasBranches: false, sport: "hike" });
+  });
+
+  test("of a round trip comes back along its way in", () => {
+    const tour = tourOf(["A1 B1 B2", "A0 A1", "A1 A2 B2"], { roundtrip: "yes" });
+    expect(tour.spots[0]).toMatch(/^A0 A1 .. B2 .. A1 A0$/);
+    expect(tour).toMatchObject({ isPartial: false, hasBranches: false });
+  });
+
+  test("passes a way twice when it is listed twice", () => {
+    const ways = [way(1, "A0 A1"), way(2, "A1 A2"), way(3, "A1 B1")];
+    expect(toursOf({ ways, relations: [route(1, [1, 2, 2, 3])] })[0].spots).toEqual(["A0 A1 A2 A1 B1"]);
+  });
+
+  test("does not climb the hill above a tunnel", () => {
+    const altitudeAt = (lon, lat) => (lat > 47.005 && lat < 47.008 ? 1300 : 1000);
+    const ways = [way(1, "A0 A1"), way(2, "A1 A2", { tunnel: "yes" }), way(3, "A2 A3")];
+    expect(toursOf({ ways, relations: [route(1, [1, 2, 3])], altitudeAt })[0].ascentM).toBe(0);
+  });
+});
+
+describe("a hike's direction", () => {
+  const places = [place("village", ["Steg"], "A0"), place("hut", ["Pfälzerhütte"], "A4")];
+
+  test("follows its title, however that is spelt", () => {
+    const tour = tourOf(["A0 A2", "A2 A4"], { name: "Pfaelzerhuette - Gritsch - Steg", from: "Steg" }, { places });
+    expect(tour).toMatchObject({ placeName: "Pfälzerhütte", ascentM: 0, descentM: 400 });
+  });
+
+  test("never starts on a summit, whose surveyed height is the highest point", () => {
+    const region = { places: [places[0], place("peak", ["Galinakopf"], "A4", 1430)] };
+    const tour = tourOf(["A4 A2", "A2 A0"], { name: "Galinakopf - Steg" }, region);
+    expect(tour).toMatchObject({ placeName: "Steg", ascentM: 400, maxAltM: 1430 });
+  });
+});
+
+describe("a route's title and names", () => {
+  const places = [
+    place("village", ["Urtijëi", "Ortisei", "St. Ulrich"], "A0"),
+    place("hut", ["Raschötzhütte"], "A2"),
+    place("hut", ["Brogleshütte"], "A4"),
+    place("peak", ["Seceda"], "C2"),
+  ];
+  const unnamed = tags => tourOf(["A0 A4"], { name: undefined, ...tags }, { places });
+
+  test("come from its ends or its number when it has no name", () => {
+    expect(unnamed({ from: "Au", to: "Joch" }).title).toBe("Au – Joch");
+    expect(unnamed({ ref: "35" }).title).toBe("Urtijëi – Brogleshütte (35)");
+    expect(unnamed({})).toBeUndefined();
+  });
+
+  test("hold the places on the way in all languages, and no description is made up", () => {
+    expect(tourOf(["A0 A4"], {}, { places })).toMatchObject({
+      placeName: "Urtijëi",
+      searchNames: ["Ortisei", "St. Ulrich", "Raschötzhütte", "Brogleshütte"],
+      description: null,
+    });
+  });
+});
+
+test("quality counts a tour's merits", () => {
+  const places = [place("hut", ["Hütte"], "A5")];
+  expect(tourOf(["A0 A5"], { network: "rwn" }, { places }).quality).toBe(6);
+  const ways = [way(1, "A0 C0", { highway: "residential" })];
+  expect(toursOf({ ways, relations: [route(1, [1, 2])] })[0].quality).toBe(1);
+});
+
+test.each([{ route: "bicycle" }, { state: "proposed" }, { "disused:route": "hiking" }, { type: "network" }])(
+  "%o is no tour",
+  tags => expect(tourOf(["A0 A2"], tags)).toBeUndefined()
+);
+
+describe("a route made of routes", () => {
+  const ways = [way(1, "A0 A2"), way(2, "A5 A2", { sac_scale: "alpine_hiking" }), way(3, "A5 C5 C3")];
+  const stages = [route(11, [1]), route(12, [2]), route(13, [3])];
+  const build = (members, more = []) => {
+    const tours = toursOf({ ways, relations: [route(10, members, { type: "superroute" }), ...stages, ...more] });
+    return Object.fromEntries(tours.map(tour => [tour.id, tour]));
+  };
+
+  test("lists its stages in order, each going on from the last, with summed totals", () => {
+    const { r10, r11, r12, r13 } = build(["r11", "r12", "r13"]);
+    expect(r10).toMatchObject({ stageIds: ["r11", "r12", "r13"], spots: ["A0 A2 A5 C5 C3"], isPartial: false });
+    expect(r10).toMatchObject({ grade: "T4", hasUngradedSections: true });
+    expect(r13).toMatchObject({ parentTourId: "r10", stageIndex: 2, spots: ["A5 C5 C3"] });
+    for (const total of ["lengthM", "ascentM", "descentM", "durationMin"]) {
+      expect(r10[total]).toBe(r11[total] + r12[total] + r13[total]);
+    }
+    expect(r10.profile.at(-1)[0]).toBe(r10.lengthM);
+  });
+
+  test("orders stages that are listed out of order", () => {
+    expect(build(["r12", "r13", "r11"]).r10.stageIds).toEqual(["r11", "r12", "r13"]);
+  });
+
+  test("is partial when a stage is missing, and no tour when only one is left", () => {
+    expect(build(["r11", "r99", "r13"]).r10).toMatchObject({ isPartial: true, spots: ["A0 A2", expect.any(String)] });
+    const { r10, r11 } = build(["r11", "r98", "r99"]);
+    expect([r10, r11.parentTourId]).toEqual([undefined, null]);
+  });
+
+  test("may hold itself without harm", () => {
+    expect(build(["r11", "r12", "r10", "r20"], [route(20, ["r10"])]).r10.stageIds).toEqual(["r11", "r12"]);
+  });
+});
