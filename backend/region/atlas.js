@@ -7,6 +7,7 @@ import { openRegionFile } from "./regionFile.js";
 import { regionPaths } from "./regionFolder.js";
 import { createTerrainReader } from "./terrainReader.js";
 import { readTours } from "./tourReader.js";
+import { createTrailGraph } from "./trailGraph.js";
 import { WORLD, worldBounds } from "./world.js";
 
 // The edges that stand in for the far parts of a large area stay this share of a tile away from the box.
@@ -48,6 +49,7 @@ export const openAtlas = dataDir => {
     altitudeAt,
     places: createPlaceReader(regions),
     tours: () => readTours(regions),
+    trails: createTrailGraph(regions, altitudeAt),
     close: () => {
       for (const { db } of opened) db.close();
     },

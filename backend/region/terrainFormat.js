@@ -27,6 +27,14 @@ export const gridAt = (lattice, level, column, row, width, height) => {
   return { width, height, west, north: lattice.north - (row + 0.5) * stepLat, stepLon, stepLat };
 };
 
+/** The columns and rows, ends included, of a grid's samples that lie in a box. */
+export const samplesIn = ({ width, height, west, north, stepLon, stepLat }, bbox) => ({
+  firstColumn: Math.max(0, Math.ceil((bbox[0] - west) / stepLon)),
+  lastColumn: Math.min(width - 1, Math.floor((bbox[2] - west) / stepLon)),
+  firstRow: Math.max(0, Math.ceil((north - bbox[3]) / stepLat)),
+  lastRow: Math.min(height - 1, Math.floor((north - bbox[1]) / stepLat)),
+});
+
 /** A tile's heights as 16-bit steps above its lowest point, or null when all are unknown. */
 export const encodeTerrainTile = heights => {
   let lowest = Infinity;

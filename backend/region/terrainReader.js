@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
 import { bboxContains } from "#core/geo/bbox.js";
 import { createRegionTerrain } from "./regionTerrain.js";
-import { columnAt, gridAt, levelStepM, rowAt } from "./terrainFormat.js";
+import { columnAt, gridAt, levelStepM, rowAt, samplesIn } from "./terrainFormat.js";
 
 const CACHE_BYTES = 32 * 2 ** 20;
 const MARGIN_SAMPLES = 3;
@@ -19,15 +19,21 @@ const blankGrid = (lattice, level, [west, south, east, north]) => {
   return { column, row, grid: { heights, ...gridAt(lattice, level, column, row, width, height) } };
 };
 
-/** Fills the grid's unknown samples inside `bbox` from one region's terrain. */
-const fillFrom = (terrain, level, bbox, { heights, width, height, west, north, stepLon, stepLat }) => {
-  const firstColumn = Math.max(0, Math.ceil((bbox[0] - west) / stepLon));
-  const lastColumn = Math.min(width - 1, Math.floor((bbox[2] - west) / stepLon));
-  const lastRow = Math.min(height - 1, Math.floor((north - bbox[1]) / stepLat));
-  for (let row = Math.max(0, Math.ceil((north - bbox[3]) / stepLat)); row <= lastRow; row++) {
+/**
+ * Fills the grid's unknown samples from one region's terrain. Beyond `ownBox`, the box of the region that the grid
+ * was copied from, this region's own ground also replaces known ones: coarse samples are off at a region's rim.
+ */
+const fillFrom = ({ terrain, level }, grid, ownBox) => {
+  const { heights, width, west, north, stepLon, stepLat } = grid;
+  const { firstColumn, lastColumn, firstRow, lastRow } = samplesIn(grid, terrain.lattice.extent);
+  for (let row = firstRow; row <= lastRow; row++) {
+    const lat = north - row * stepLat;
     for (let column = firstColumn, at = row * width + column; column <= lastColumn; column++, at++) {
-      if (Number.isNaN(heights[at]))
-        heights[at] = terrain.heightAt(west + column * stepLon, north - row * stepLat, level);
+      const lon = west + column * stepLon;
+      const isTakenOver = !bboxContains(ownBox, lon, lat) && bboxContains(terrain.bbox, lon, lat);
+      if (!isTakenOver && !Number.isNaN(heights[at])) continue;
+      const height = terrain.heightAt(lon, lat, level);
+      if (!Number.isNaN(height)) heights[at] = height;
     }
   }
 };
@@ -61,9 +67,8 @@ export const createTerrainReader = regions => {
     const { column, row, grid } = blankGrid(finest.terrain.lattice, finest.level, bbox);
     finest.terrain.copySamples(finest.level, column, row, grid);
     for (const source of sources) {
-      const { terrain, level } = source;
-      if (source !== finest || level < terrain.lattice.fullLevel)
-        fillFrom(terrain, level, terrain.lattice.extent, grid);
+      if (source !== finest || source.level < source.terrain.lattice.fullLevel)
+        fillFrom(source, grid, finest.terrain.bbox);
     }
     return grid;
   };

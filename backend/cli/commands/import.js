@@ -1,3 +1,4 @@
+import { Option } from "commander";
 import { bboxTextSchema } from "#core/geo/bbox.js";
 import { readSettings } from "../../settings.js";
 import { createProgress, endProgressLine } from "../progress.js";
@@ -8,25 +9,36 @@ const parseBox = text => {
   return data;
 };
 
+const sourcesOf = async ({ recipe, name, osm, dem, bbox, credit }) => {
+  if (recipe !== undefined) return (await import("../../importer/inputs/recipe.js")).readRecipe(recipe);
+  if (name === undefined || !osm || !dem) throw new Error("Give --recipe, or all of --name, --osm and --dem");
+  return { name, osmFiles: osm, demFiles: dem, bbox, credits: credit };
+};
+
 export default program =>
   program
     .command("import")
-    .description("build a region from OpenStreetMap extracts and terrain files; the same name replaces it")
+    .description("build a region from OpenStreetMap extracts and terrain; the same name replaces that region")
+    .addOption(
+      new Option(
+        "--recipe <file>",
+        "a JSON file with the settings below, or a shipped one such as liechtenstein"
+      ).conflicts(["name", "osm", "dem", "bbox", "credit"])
+    )
     .option("--name <name>", "the region's name")
-    .option("--osm <files...>", ".osm.pbf extracts")
-    .option("--dem <files...>", "terrain as GeoTIFF, .hgt or .hgt.zip")
+    .option("--osm <files...>", ".osm.pbf extracts, as paths or addresses")
+    .option("--dem <files...>", "GeoTIFF, .hgt or .hgt.zip terrain, as paths, folders or addresses")
     .option("--bbox <w,s,e,n>", "the box to cover (default: the extracts')", parseBox)
     .option("--credit <texts...>", "data credits for the map's credit line")
-    .action(async ({ name, osm, dem, bbox, credit }) => {
+    .option("--refresh", "download again what has changed since it was kept")
+    .action(async options => {
+      const sources = await sourcesOf(options);
       const { importRegion } = await import("../../importer/importRegion.js");
       const { dataDir } = readSettings();
       const region = await importRegion({
+        ...sources,
         dataDir,
-        name,
-        osmFiles: osm,
-        demFiles: dem,
-        bbox,
-        credits: credit,
+        refresh: options.refresh,
         onProgress: createProgress(),
       });
       endProgressLine();

@@ -1,3 +1,4 @@
+import { boxAround } from "../coverage.js";
 import { IdTable, IdTableBuilder } from "../scratch/idTable.js";
 import { inBatches } from "../workers.js";
 import { LINK, NODE, WAY, toSpillWord } from "./tables.js";
@@ -5,13 +6,17 @@ import { LINK, NODE, WAY, toSpillWord } from "./tables.js";
 const SCAN_TASK = new URL("scanTask.js", import.meta.url);
 const SCAN_BATCH_BYTES = 400_000;
 
-const unionOf = boxes => boxes.reduce((a, b) => a.map((edge, side) => (side < 2 ? Math.min : Math.max)(edge, b[side])));
-
 // Results are in the files' order, so the first copy of an object comes from the file that wins.
 const firstOfEach = objects => {
   const seen = new Set();
   return objects.filter(({ id }) => !seen.has(id) && seen.add(id));
 };
+
+// A node that lost its tags in a newer extract must not come back from an older one.
+const withoutSuperseded = (results, nodeTable) =>
+  firstOfEach(
+    results.flatMap(({ file, nodes }) => nodes.filter(({ id }) => nodeTable.seek(id) && nodeTable.rank === file.rank))
+  );
 
 /** Notes on each way which relations hold it, and returns the lists of routes that the notes point to. */
 const markMembers = (ways, relations) => {
@@ -58,21 +63,15 @@ export const scanOsm = async (pbfs, { workers, spill }) => {
   const extents = files.map(({ file, bbox }) => {
     const own = results.filter(result => result.file === file && result.extent[0] !== Infinity);
     if (own.length === 0) throw new Error(`${file.path} holds no nodes`);
-    return bbox ?? unionOf(own.map(({ extent }) => extent));
+    return bbox ?? boxAround(own.map(({ extent }) => extent));
   });
   const relations = firstOfEach(results.flatMap(result => result.relations));
   const tables = { nodes: nodeTable.finish(), ways: wayTable.finish() };
   return {
-    extent: unionOf(extents),
+    extent: boxAround(extents),
     tables: { ...tables, routeLinks: markMembers(new IdTable(tables.ways), relations) },
     wayBlocks: results.flatMap(({ file, waySlices }) => waySlices.map(slice => ({ file, slice }))),
     nodes: withoutSuperseded(results, new IdTable(tables.nodes)),
     relations,
   };
 };
-
-// A node that lost its tags in a newer extract must not come back from an older one.
-const withoutSuperseded = (results, nodeTable) =>
-  firstOfEach(
-    results.flatMap(({ file, nodes }) => nodes.filter(({ id }) => nodeTable.seek(id) && nodeTable.rank === file.rank))
-  );

@@ -1,6 +1,7 @@
 import path from "node:path";
 import { bboxOverlap } from "#core/geo/bbox.js";
 import { TILE_SAMPLES, columnAt, levelStepM, rowAt } from "../../region/terrainFormat.js";
+import { widened } from "../coverage.js";
 import { planLattice, tileBox } from "./lattice.js";
 import { childrenOf, mergeChildren, rowsOf } from "./pyramid.js";
 
@@ -33,7 +34,7 @@ const topTiles = lattice => {
 /** Plans the tasks, and merges each four finished siblings into their parent. `done` takes the tile's heights. */
 const planTile = (lattice, tile, candidates, writer, done) => {
   const box = bboxOverlap(tileBox(lattice, tile), lattice.extent);
-  const reach = box?.map((edge, side) => edge + (side < 2 ? -REACH_DEGREES : REACH_DEGREES));
+  const reach = box && widened(box, REACH_DEGREES);
   const sources = box ? candidates.filter(({ bbox }) => bboxOverlap(bbox, reach)) : [];
   if (sources.length === 0) {
     done(null);
@@ -53,25 +54,23 @@ const planTile = (lattice, tile, candidates, writer, done) => {
   );
 };
 
-/** Writes the pyramid of heights for a box. Returns the resolution of the coarsest source, which slopes can trust. */
+/** Writes the pyramid of heights for a box. The resolution is the coarsest that shows, which is what slopes can trust. */
 export const addTerrain = async (allSources, bbox, { workers, writer }) => {
   const { lattice, sources } = planLattice(allSources, bbox);
   const tasks = topTiles(lattice).flatMap(tile => planTile(lattice, tile, sources, writer, () => {}));
-  const doneOf = new Map(tasks.map(({ input, done }) => [input, done]));
-  const counts = await workers.map(
+  const doneOf = new Map(tasks.map(({ input, done }) => [{ ...input, bbox }, done]));
+  const resolutions = await workers.map(
     "Building the terrain",
     COMPOSE_TASK,
     [...doneOf.keys()],
-    ({ heights, rows }, input) => {
+    ({ heights, rows, resolutionM }, input) => {
       writer.addTerrain(rows);
       doneOf.get(input)(heights);
-      return rows.length;
+      return resolutionM;
     }
   );
-  if (counts.every(count => count === 0)) throw new Error("The terrain files hold no heights inside the region's box");
+  const coarsestM = resolutions.reduce((a, b) => Math.max(a, b), 0);
+  if (coarsestM === 0) throw new Error("The terrain files hold no heights inside the region's box");
   writer.setMeta("lattice", lattice);
-  const inBox = sources.filter(source => bboxOverlap(source.bbox, bbox));
-  return Math.round(
-    inBox.reduce((coarsest, { resolutionM }) => Math.max(coarsest, resolutionM), levelStepM(lattice, 0))
-  );
+  return { terrainResolutionM: Math.round(Math.max(coarsestM, levelStepM(lattice, 0))), usedSources: sources };
 };

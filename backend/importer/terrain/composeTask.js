@@ -1,5 +1,5 @@
 import { bboxOverlap } from "#core/geo/bbox.js";
-import { TILE_SAMPLES, columnAt, gridAt, levelStepM, rowAt } from "../../region/terrainFormat.js";
+import { TILE_SAMPLES, columnAt, gridAt, levelStepM, rowAt, samplesIn } from "../../region/terrainFormat.js";
 import { tileBox } from "./lattice.js";
 import { fillSmallVoids, layOver } from "./mend.js";
 import { childrenOf, mergeChildren, rowsOf } from "./pyramid.js";
@@ -34,8 +34,19 @@ const keptSamples = (lattice, tile, level) => {
   };
 };
 
-/** Builds a tile and all below it, down to `level`, from the sources. Returns their rows and the tile's own heights. */
-export default async ({ lattice, tile, level, sources }) => {
+const someSampleIn = (bbox, grid, test) => {
+  const { firstColumn, lastColumn, firstRow, lastRow } = samplesIn(grid, bbox);
+  for (let row = firstRow; row <= lastRow; row++) {
+    for (let column = firstColumn; column <= lastColumn; column++) if (test(row * grid.width + column)) return true;
+  }
+  return false;
+};
+
+/**
+ * Builds a tile and all below it, down to `level`, from the sources. Returns their rows, the tile's own heights, and
+ * the coarsest resolution that shows inside `bbox` (0 when nothing does).
+ */
+export default async ({ lattice, bbox, tile, level, sources }) => {
   const stepM = levelStepM(lattice, level);
   const groups = groupByResolution(sources);
   const voidSpanOf = ([{ resolutionM }]) => Math.round(SMALL_VOID_PIXELS * Math.max(1, resolutionM / stepM));
@@ -53,9 +64,13 @@ export default async ({ lattice, tile, level, sources }) => {
   );
 
   let surface = null;
+  let resolutionM = 0;
   for (const group of groups) {
     const heights = await resample(group, grid, stepM, FADE_M);
     fillSmallVoids(heights, grid.width, voidSpanOf(group));
+    const showsThrough =
+      surface && someSampleIn(bbox, grid, at => Number.isNaN(heights[at]) && !Number.isNaN(surface[at]));
+    if (!showsThrough && someSampleIn(bbox, grid, at => !Number.isNaN(heights[at]))) resolutionM = group[0].resolutionM;
     if (surface) layOver(surface, heights, grid.width, fadeSamples);
     else surface = heights;
   }
@@ -77,5 +92,5 @@ export default async ({ lattice, tile, level, sources }) => {
     rows.push(...rowsOf(part, heights));
     return heights;
   };
-  return { heights: build(tile), rows };
+  return { heights: build(tile), rows, resolutionM };
 };

@@ -107,6 +107,7 @@ export const describeGeoTiff = path =>
       noData: image.getGDALNoData(),
       scale: Number(band.SCALE ?? 1),
       offset: Number(band.OFFSET ?? 0),
+      copyright: (await image.fileDirectory.loadValue("Copyright"))?.replaceAll("\0", ""),
     };
   });
 

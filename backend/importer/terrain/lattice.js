@@ -1,4 +1,7 @@
-import { METRES_PER_DEGREE, TILE_SAMPLES, levelStepM } from "../../region/terrainFormat.js";
+import { bboxOverlap } from "#core/geo/bbox.js";
+import { TILE_SAMPLES, levelStepM } from "../../region/terrainFormat.js";
+import { widened } from "../coverage.js";
+import { isGeographic } from "./projections.js";
 
 const ARC_SECONDS = { left: 0, top: 0, stepX: 1 / 3600, stepY: 1 / 3600 };
 // Finer than this shows nothing more at 1:25,000, and costs four times the disk per step.
@@ -27,8 +30,10 @@ const levelOf = (lattice, resolutionM) => {
  * Chooses a region's lattice, and gives each source the level that holds its detail. The lattice follows the pixels
  * of the finest source in degrees, so that source is copied and not resampled.
  */
-export const planLattice = (sources, bbox) => {
-  const inDegrees = sources.filter(({ resolutionM, stepY }) => resolutionM === stepY * METRES_PER_DEGREE);
+export const planLattice = (allSources, bbox) => {
+  const extent = widened(bbox, MARGIN_DEGREES);
+  const sources = allSources.filter(source => bboxOverlap(source.bbox, extent));
+  const inDegrees = sources.filter(({ epsg }) => isGeographic(epsg));
   const [model = ARC_SECONDS] = inDegrees.toSorted((a, b) => Math.round(a.resolutionM - b.resolutionM));
   const [stepLon, stepLat] = [snapStep(model.stepX), snapStep(model.stepY)];
   const base = {
@@ -45,7 +50,7 @@ export const planLattice = (sources, bbox) => {
     ...scaled,
     fullLevel,
     topLevel: Math.max(fullLevel, Math.ceil(Math.log2(TOP_STEP_M / levelStepM(scaled, 0)))),
-    extent: bbox.map((edge, side) => edge + (side < 2 ? -MARGIN_DEGREES : MARGIN_DEGREES)),
+    extent,
   };
   return { lattice, sources: sources.map((source, index) => ({ ...source, level: levels[index] - finest })) };
 };

@@ -1,0 +1,41 @@
+// An input is the path of a file, the path of a folder of such files, or an http(s) address.
+import { readdirSync, statSync } from "node:fs";
+import path from "node:path";
+import { download } from "./download.js";
+
+export const OSM_INPUT = { label: "OpenStreetMap", inFolder: /\.pbf$/i };
+export const TERRAIN_INPUT = { label: "terrain", inFolder: /\.(tiff?|hgt|hgt\.zip)$/i };
+
+/** Whether an input is to be downloaded. */
+export const isAddress = input => /^https?:\/\//i.test(input);
+
+const expand = (input, { label, inFolder }) => {
+  if (isAddress(input)) {
+    if (!URL.canParse(input)) throw new Error(`${input} is not a valid address`);
+    return input;
+  }
+  if (/^\w{2,}:\/\//.test(input)) throw new Error(`${input} is not supported: an address starts with http or https`);
+  const stats = statSync(input, { throwIfNoEntry: false });
+  if (!stats) throw new Error(`${input} does not exist`);
+  if (!stats.isDirectory()) return input;
+  const names = readdirSync(input, { recursive: true }).filter(
+    name => inFolder.test(name) && !path.basename(name).startsWith(".")
+  );
+  if (names.length === 0) throw new Error(`The folder ${input} holds no ${label} file`);
+  return names.sort().map(name => path.join(input, name));
+};
+
+/** Checks that the inputs exist, and lists the files of folders. Nothing is downloaded yet. */
+export const listInputs = (inputs, kind) => {
+  if (!inputs?.length) throw new Error(`A region needs at least one ${kind.label} file`);
+  return [...new Set(inputs.flatMap(input => expand(input, kind)))];
+};
+
+/** The listed inputs as files on this machine. */
+export const fetchInputs = async (inputs, { dataDir, ...options }) => {
+  const files = [];
+  for (const input of inputs) {
+    files.push(isAddress(input) ? await download(input, path.join(dataDir, "downloads"), options) : input);
+  }
+  return files;
+};
