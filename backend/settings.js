@@ -1,6 +1,10 @@
 import { existsSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { z } from "zod";
+
+// Four workers keep the whole server under 1 GB.
+const DEFAULT_TILE_WORKERS = Math.min(4, availableParallelism());
 
 const commaList = z.string().transform(text => text.split(",").map(item => item.trim()));
 
@@ -10,6 +14,8 @@ const environmentSchema = z.object({
   ALPINE_DATA_DIR: z.string().default("data"),
   TRUSTED_PROXIES: commaList.default([]),
   ALLOWED_ORIGINS: commaList.default([]),
+  TILE_WORKERS: z.coerce.number().int().min(1).max(256).default(DEFAULT_TILE_WORKERS),
+  TILE_CACHE_MB: z.coerce.number().int().min(1).default(8000),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info"]).default("warn"),
 });
 
@@ -37,6 +43,8 @@ export const readSettings = (environment = process.env) => {
     dataDir: path.resolve(data.ALPINE_DATA_DIR),
     trustedProxies: data.TRUSTED_PROXIES,
     allowedOrigins: data.ALLOWED_ORIGINS,
+    tileWorkers: data.TILE_WORKERS,
+    tileCacheBytes: data.TILE_CACHE_MB * 1e6,
     logLevel: data.LOG_LEVEL,
   };
 };

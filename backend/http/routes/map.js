@@ -1,0 +1,9 @@
+import { mapInfoSchema } from "#core/tiles/schemas.js";
+
+export default async app => {
+  app.get("/api/map", { schema: { response: { 200: mapInfoSchema } } }, async (_request, reply) => {
+    const { version, atlas } = app.tiles.edition;
+    reply.header("cache-control", "no-cache");
+    return { version, regions: atlas.regions, credits: [...new Set(atlas.regions.flatMap(({ credits }) => credits))] };
+  });
+};

@@ -1,0 +1,86 @@
+import Database from "better-sqlite3";
+import { tileChecksum } from "#core/offline/batch.js";
+
+// The server and `prerender` may write at once; each write holds the lock for well under a millisecond.
+const LOCK_WAIT_MS = 250;
+const PAGE_BYTES = 8192;
+// Finer ages would turn every read into a write.
+const AGE_STEP_S = 600;
+
+// Pictures have a table of their own, so that looking up sizes and ages reads few pages.
+const SCHEMA = `
+  CREATE TABLE IF NOT EXISTS tiles (id INTEGER PRIMARY KEY, key TEXT NOT NULL UNIQUE, size, crc32, usedAt);
+  CREATE INDEX IF NOT EXISTS tilesByAge ON tiles (usedAt);
+  CREATE TABLE IF NOT EXISTS pictures (id INTEGER PRIMARY KEY REFERENCES tiles ON DELETE CASCADE, bytes BLOB);
+`;
+
+const STATEMENTS = {
+  read: "SELECT id, crc32, usedAt, bytes FROM tiles JOIN pictures USING (id) WHERE key = ?",
+  sizeOf: "SELECT size FROM tiles WHERE key = ?",
+  touch: "UPDATE tiles SET usedAt = ? WHERE id = ?",
+  remove: "DELETE FROM tiles WHERE key = ?",
+  addTile: "INSERT INTO tiles (key, size, crc32, usedAt) VALUES (?, ?, ?, ?)",
+  addPicture: "INSERT INTO pictures (id, bytes) VALUES (?, ?)",
+  evict: "DELETE FROM tiles WHERE id = (SELECT id FROM tiles ORDER BY usedAt, id LIMIT 1)",
+  usedPages: "SELECT page_count - freelist_count AS pages FROM pragma_page_count, pragma_freelist_count",
+};
+
+const nowS = () => Math.floor(Date.now() / 1000);
+
+const prepare = db => {
+  // Syncing would stall the server, and a tile that a power cut damages fails its checksum and is drawn again.
+  for (const pragma of [`page_size = ${PAGE_BYTES}`, "journal_mode = WAL", "synchronous = OFF", "foreign_keys = ON"]) {
+    db.pragma(pragma);
+  }
+  db.exec(SCHEMA);
+  return Object.fromEntries(Object.entries(STATEMENTS).map(([name, text]) => [name, db.prepare(text)]));
+};
+
+/** One SQLite file of tiles, held to `maxBytes` by dropping those unused for longest. */
+export class TileStore {
+  #db;
+  #sql;
+  #maxBytes;
+
+  constructor(file, maxBytes) {
+    this.#maxBytes = maxBytes;
+    this.#db = new Database(file, { timeout: LOCK_WAIT_MS });
+    try {
+      this.#sql = prepare(this.#db);
+    } catch (error) {
+      this.close();
+      throw error;
+    }
+  }
+
+  get usedBytes() {
+    return this.#sql.usedPages.get().pages * PAGE_BYTES;
+  }
+
+  /** `{ bytes, crc32 }`, or undefined when the tile is absent or damaged. */
+  read(key) {
+    const row = this.#sql.read.get(key);
+    if (!row || tileChecksum(row.bytes) !== row.crc32) return undefined;
+    if (nowS() - row.usedAt > AGE_STEP_S) this.#sql.touch.run(nowS(), row.id);
+    return { bytes: row.bytes, crc32: row.crc32 };
+  }
+
+  sizeOf(key) {
+    return this.#sql.sizeOf.get(key)?.size;
+  }
+
+  write(key, { bytes, crc32 }) {
+    const replace = () => {
+      this.#sql.remove.run(key);
+      while (this.usedBytes + bytes.length > this.#maxBytes) {
+        if (this.#sql.evict.run().changes === 0) return;
+      }
+      this.#sql.addPicture.run(this.#sql.addTile.run(key, bytes.length, crc32, nowS()).lastInsertRowid, bytes);
+    };
+    this.#db.transaction(replace).immediate();
+  }
+
+  close() {
+    this.#db.close();
+  }
+}

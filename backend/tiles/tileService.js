@@ -1,0 +1,88 @@
+import { setMaxListeners } from "node:events";
+import path from "node:path";
+import { tileChecksum } from "#core/offline/batch.js";
+import { TileCache, tileKey } from "./cache/tileCache.js";
+import { mapVersionOf, readStyleVersion } from "./mapVersion.js";
+import { DrawQueue } from "./workers/drawQueue.js";
+import { TileWorker } from "./workers/tileWorker.js";
+
+const rethrow = error => {
+  throw new Error(`The tile cache failed: ${error.message}`, { cause: error });
+};
+
+/** An AbortController whose signal any number of tile requests may share. */
+export const sharedAbortController = () => {
+  const controller = new AbortController();
+  setMaxListeners(0, controller.signal);
+  return controller;
+};
+
+/** Gives tiles `{ style, format, z, x, y }` from the cache or from the workers, always of the present regions. */
+export class TileService {
+  #regions;
+  #cacheOptions;
+  #styleVersion = readStyleVersion();
+  #queue;
+  #edition = null;
+  #isClosed = false;
+
+  /** `regions.atlas` is read at each use. With `onCacheError`, trouble with the disk cache costs speed but no tile. */
+  constructor({ regions, dataDir, workerCount, cacheBytes, onCacheError = rethrow }) {
+    this.#regions = regions;
+    this.#cacheOptions = { folder: path.join(dataDir, "tiles"), maxBytes: cacheBytes, onError: onCacheError };
+    this.workers = Array.from({ length: workerCount }, () => new TileWorker(dataDir));
+    this.#queue = new DrawQueue(this.workers);
+  }
+
+  /** The map as it is now: `{ version, atlas, cache }`. Another object stands here once a region has changed. */
+  get edition() {
+    const { atlas } = this.#regions;
+    if (this.#edition?.atlas !== atlas) {
+      this.#edition?.cache.close();
+      for (const worker of this.workers) worker.renew();
+      const version = mapVersionOf(atlas.version, this.#styleVersion);
+      this.#edition = { version, atlas, cache: new TileCache({ ...this.#cacheOptions, version }) };
+    }
+    return this.#edition;
+  }
+
+  /** `{ bytes, crc32, version }` if the tile has been drawn, else undefined. */
+  cached(tile) {
+    const { cache, version } = this.edition;
+    const picture = cache.read(tile);
+    return picture && { ...picture, version };
+  }
+
+  /**
+   * Has a tile drawn, given `{ priority, signal }`, and resolves to `{ bytes, crc32, version }`.
+   * While a region is being replaced, that version can be another than the present one.
+   */
+  draw(tile, waiting) {
+    return this.#queue.request(
+      `${this.edition.version} ${tileKey(tile)}`,
+      worker => this.#drawOn(worker, tile),
+      waiting
+    );
+  }
+
+  /** The cached tile, else a newly drawn one. */
+  async get(tile, waiting) {
+    return this.cached(tile) ?? this.draw(tile, waiting);
+  }
+
+  close() {
+    this.#isClosed = true;
+    for (const worker of this.workers) worker.stop();
+    this.#edition?.cache.close();
+  }
+
+  async #drawOn(worker, tile) {
+    if (this.#isClosed) throw new Error("The server is closing.");
+    const { bytes, atlasVersion } = await worker.draw(tile);
+    const picture = { bytes, crc32: tileChecksum(bytes) };
+    const version = mapVersionOf(atlasVersion, this.#styleVersion);
+    if (version === this.edition.version) this.edition.cache.write(tile, picture);
+    else worker.renew();
+    return { ...picture, version };
+  }
+}

@@ -1,0 +1,21 @@
+// A drawing process: answers each tile that it is sent with the encoded picture, on the regions that it found at start.
+import { openAtlas } from "../../region/atlas.js";
+import { drawTile } from "../draw/drawTile.js";
+import { encodeTile } from "../draw/encode.js";
+
+const atlas = openAtlas(process.argv[2]);
+
+process.on("message", async ({ format, ...tile }) => {
+  const answer = {};
+  try {
+    answer.bytes = await encodeTile(await drawTile(atlas, tile), format);
+  } catch (error) {
+    answer.failure = error.stack;
+  }
+  // The server may have gone meanwhile, and then nobody is left to tell.
+  process.send({ ...answer, atlasVersion: atlas.version, memoryBytes: process.memoryUsage.rss() }, () => {});
+});
+
+// Ctrl-C reaches the whole process group; the server first finishes its requests, then ends its workers.
+process.on("SIGINT", () => {});
+process.on("disconnect", () => process.exit());
