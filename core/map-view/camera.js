@@ -41,13 +41,31 @@ export const paddedCamera = (camera, padding) => {
   return { ...camera, center: positionAtOffset(camera, (right - left) / 2, (bottom - top) / 2) };
 };
 
-/** The closest north-up camera that shows a whole box clear of `padding`, as far as the zoom limits allow. */
-export const cameraForBbox = ([west, south, east, north], size, { padding, minZoom, maxZoom }) => {
-  const { top, right, bottom, left } = { ...NO_PADDING, ...padding };
+// A box's centre, and the zooms at which it is exactly as wide and as high as a size.
+const spanOf = ([west, south, east, north], { width, height }) => {
   const [minX, minY, maxX, maxY] = [mercatorX(west), mercatorY(north), mercatorX(east), mercatorY(south)];
-  const freeWidth = Math.max(1, size.width - left - right);
-  const freeHeight = Math.max(1, size.height - top - bottom);
-  const exactZoom = Math.log2(Math.min(freeWidth / (maxX - minX), freeHeight / (maxY - minY)) / TILE_POINTS);
-  const zoom = Math.max(minZoom, Math.min(maxZoom, Math.floor(exactZoom / ZOOM_STEP) * ZOOM_STEP));
-  return paddedCamera({ center: [lonAtX((minX + maxX) / 2), latAtY((minY + maxY) / 2)], zoom, heading: 0 }, padding);
+  return {
+    center: [lonAtX((minX + maxX) / 2), latAtY((minY + maxY) / 2)],
+    widthZoom: Math.log2(Math.max(1, width) / (maxX - minX) / TILE_POINTS),
+    heightZoom: Math.log2(Math.max(1, height) / (maxY - minY) / TILE_POINTS),
+  };
+};
+
+/** A zoom held within `{ minZoom, maxZoom }`. */
+export const clampZoom = (zoom, { minZoom, maxZoom }) => Math.max(minZoom, Math.min(maxZoom, zoom));
+
+/** The closest north-up camera that shows a whole box clear of `padding`, as far as the zoom limits allow. */
+export const cameraForBbox = (bbox, size, { padding, ...limits }) => {
+  const { top, right, bottom, left } = { ...NO_PADDING, ...padding };
+  const free = { width: size.width - left - right, height: size.height - top - bottom };
+  const { center, widthZoom, heightZoom } = spanOf(bbox, free);
+  const zoom = Math.floor(Math.min(widthZoom, heightZoom) / ZOOM_STEP) * ZOOM_STEP;
+  return paddedCamera({ center, zoom: clampZoom(zoom, limits), heading: 0 }, padding);
+};
+
+/** The farthest north-up camera whose whole view lies within a box, as far as the zoom limits allow. */
+export const cameraWithinBbox = (bbox, size, limits) => {
+  const { center, widthZoom, heightZoom } = spanOf(bbox, size);
+  const zoom = Math.ceil(Math.max(widthZoom, heightZoom) / ZOOM_STEP) * ZOOM_STEP;
+  return { center, zoom: clampZoom(zoom, limits), heading: 0 };
 };

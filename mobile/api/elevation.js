@@ -1,0 +1,6 @@
+import { elevationSchema } from "@alpine-tours/core/elevation/schemas.js";
+import http from "./http";
+
+/** Altitudes along `points` (`{ lat, lon }`), every 25 m and at the end: `[{ distanceM, lat, lon, altM }]`. */
+export const getElevation = async (points, signal) =>
+  elevationSchema.parse((await http.post("/elevation", { points }, { anonymous: true, signal })).data).samples;

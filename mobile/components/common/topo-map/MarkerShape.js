@@ -1,0 +1,43 @@
+import { memo } from "react";
+import { SPORT_ICONS } from "../../../constants/sportIcons";
+import { MapMarker } from "../../../platform/mapShapes";
+import { colors, sizes } from "../../../styles/theme";
+import ClusterBadge from "./ClusterBadge";
+import Dot from "./Dot";
+import Pin, { PIN_ANCHOR, PIN_SIZE } from "./Pin";
+
+const BOX = { size: { width: sizes.target, height: sizes.target }, anchor: { x: 0.5, y: 0.5 } };
+const PIN = { size: PIN_SIZE, anchor: PIN_ANCHOR };
+
+const KINDS = {
+  cluster: { ...BOX, zIndex: 1, draw: ({ count }) => <ClusterBadge count={count} /> },
+  tour: {
+    ...PIN,
+    zIndex: 2,
+    draw: ({ sport, isSelected }) => (
+      <Pin icon={SPORT_ICONS[sport]} color={isSelected ? colors.route : colors.accent} isLarge={isSelected} />
+    ),
+  },
+  start: { ...PIN, zIndex: 3, draw: () => <Pin icon="flag-variant" color={colors.accent} /> },
+  spot: { ...BOX, zIndex: 5, draw: () => <Dot color={colors.text} /> },
+};
+
+const MarkerShape = ({ marker }) => {
+  const { id, position, kind, sport, count, isSelected, label, onPress } = marker;
+  const { draw, zIndex, ...box } = KINDS[kind];
+  return (
+    <MapMarker
+      key={[kind, sport, count, isSelected].join()}
+      {...box}
+      position={position}
+      zIndex={isSelected ? zIndex + 1 : zIndex}
+      label={label}
+      testID={`marker-${id}`}
+      onPress={onPress}
+    >
+      {draw(marker)}
+    </MapMarker>
+  );
+};
+
+export default memo(MarkerShape);

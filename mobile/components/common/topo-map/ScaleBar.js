@@ -1,0 +1,31 @@
+import { scaleBar } from "@alpine-tours/core/map-view/scaleBar.js";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text, View } from "react-native";
+import { colors, spacing, type } from "../../../styles/theme";
+import { formatNumber } from "../../../utils/format";
+import { useLiveCamera } from "./liveCamera";
+
+const MAX_WIDTH = 100;
+
+const ScaleBar = () => {
+  const { t } = useTranslation("map");
+  const { lengthM, width } = scaleBar(
+    useLiveCamera(camera => camera),
+    MAX_WIDTH
+  );
+  const length = lengthM < 1000 ? `${lengthM}\u00A0m` : `${formatNumber(lengthM / 1000)}\u00A0km`;
+  return (
+    <View accessible role="img" aria-label={t("scale", { length })} testID="map-scale" style={styles.plate}>
+      <Text style={styles.length}>{length}</Text>
+      <View testID="map-scale-bar" style={[styles.bar, { width }]} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  plate: { padding: spacing.xs, paddingTop: 1, borderRadius: spacing.xs, backgroundColor: colors.surfaceVeil },
+  length: { ...type.caption, marginBottom: -3, fontWeight: "600", color: colors.text, textAlign: "center" },
+  bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.text },
+});
+
+export default ScaleBar;
