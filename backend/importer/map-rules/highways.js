@@ -1,5 +1,6 @@
+import { ferrataGradeText, parseFerrataScale, parseSacScale } from "#core/tours/grades.js";
 import { isClosedToWalkers } from "../osm/tags.js";
-import { feature, isSet } from "./feature.js";
+import { feature, isSet, namesOf } from "./feature.js";
 
 const ROADS = new Map([
   ["motorway", ["motorway", 6]],
@@ -20,15 +21,6 @@ const ROADS = new Map([
   ["service", ["lane", 14]],
 ]);
 const PATHS = new Set(["path", "footway", "steps", "bridleway", "cycleway"]);
-const SAC_GRADES = new Map([
-  ["strolling", 1],
-  ["hiking", 1],
-  ["mountain_hiking", 2],
-  ["demanding_mountain_hiking", 3],
-  ["alpine_hiking", 4],
-  ["demanding_alpine_hiking", 5],
-  ["difficult_alpine_hiking", 6],
-]);
 const NETWORK_ZOOMS = new Map([
   ["iwn", 11],
   ["nwn", 11],
@@ -36,17 +28,17 @@ const NETWORK_ZOOMS = new Map([
 const PAVED = /^(paved|asphalt|concrete|paving_stones|sett)/;
 const MAX_REF_LENGTH = 5;
 
-const gradeOf = tags => {
-  const grades = (tags.sac_scale ?? "").split(/\s*[;,]\s*/).map(value => SAC_GRADES.get(value.toLowerCase()) ?? 0);
-  return Math.max(...grades) || null;
+const ferrata = (tags, isClosed) => {
+  const level = parseFerrataScale(tags.via_ferrata_scale);
+  return feature("ferrata", 12, { isClosed, name: namesOf(tags).name, grade: level && ferrataGradeText(level) });
 };
 
 const way = tags => {
   const level = { isBridge: isSet(tags.bridge), isTunnel: isSet(tags.tunnel) && tags.tunnel !== "building_passage" };
   const isClosed = isClosedToWalkers(tags);
-  const grade = gradeOf(tags);
+  const grade = parseSacScale(tags.sac_scale);
   if (tags.highway === "via_ferrata" || (PATHS.has(tags.highway) && tags.via_ferrata_scale !== undefined)) {
-    return feature("ferrata", 12, { isClosed, name: tags.name?.slice(0, 60), scale: tags.via_ferrata_scale });
+    return ferrata(tags, isClosed);
   }
   if (ROADS.has(tags.highway)) {
     const [kind, minZoom] = ROADS.get(tags.highway);

@@ -1,0 +1,16 @@
+import sharp from "sharp";
+import { TILE_PX } from "#core/tiles/grid.js";
+
+// Each tile is encoded once, and the worker pool already keeps every core busy.
+sharp.cache(false);
+sharp.concurrency(1);
+
+const ENCODERS = {
+  webp: image => image.webp({ quality: 80, effort: 2 }),
+  // Halved colour resolution turns thin contours grey.
+  jpg: image => image.jpeg({ quality: 80, chromaSubsampling: "4:4:4" }),
+};
+
+/** A drawn tile as a `webp` or `jpg` file. */
+export const encodeTile = ({ data, channels }, format) =>
+  ENCODERS[format](sharp(data, { raw: { width: TILE_PX, height: TILE_PX, channels } })).toBuffer();

@@ -1,0 +1,43 @@
+import { latAtY, lonAtX, tileSpanM } from "#core/geo/mercator.js";
+import { WORLD } from "../../region/world.js";
+import { SIZE } from "./raster/surface.js";
+
+/**
+ * A tile-sized window on a zoom's map. `left` and `top` are in pixels from the world's corner; a feature's
+ * coordinate times `scale`, less those, is its pixel in the window.
+ */
+export const frameAt = (zoom, left, top) => {
+  const worldPx = SIZE * 2 ** zoom;
+  const lonAt = x => lonAtX((left + x) / worldPx);
+  const latAt = y => latAtY((top + y) / worldPx);
+  return {
+    zoom,
+    left,
+    top,
+    worldPx,
+    scale: worldPx / WORLD,
+    lonAt,
+    latAt,
+    metresPerPxAt: y => tileSpanM(zoom, latAt(y)) / SIZE,
+    bbox: (marginPx = 0) => [lonAt(-marginPx), latAt(SIZE + marginPx), lonAt(SIZE + marginPx), latAt(-marginPx)],
+  };
+};
+
+/** Features by their kind. */
+export const groupByKind = features => {
+  const groups = new Map();
+  for (const feature of features) {
+    const group = groups.get(feature.kind);
+    if (group) group.push(feature);
+    else groups.set(feature.kind, [feature]);
+  }
+  return groups;
+};
+
+/** A number from 0 to 1 that looks random, and is the same for the same whole numbers. */
+export const noiseAt = (a, b, c = 0) => {
+  let hash = Math.imul(a, 0x27d4eb2d) ^ Math.imul(b, 0x165667b1) ^ Math.imul(c + 1, 0x9e3779b1);
+  hash = Math.imul(hash ^ (hash >>> 15), 0x85ebca6b);
+  hash = Math.imul(hash ^ (hash >>> 13), 0xc2b2ae35);
+  return ((hash ^ (hash >>> 16)) >>> 8) / 2 ** 24;
+};

@@ -1,0 +1,25 @@
+// A label takes up boxes `[left, top, right, bottom]`, in pixels.
+
+export const boxAround = (x, y, halfWidth, halfHeight = halfWidth) => [
+  x - halfWidth,
+  y - halfHeight,
+  x + halfWidth,
+  y + halfHeight,
+];
+
+export const overlaps = (a, b) => a[0] < b[2] && a[2] > b[0] && a[1] < b[3] && a[3] > b[1];
+
+/** The smallest box that holds all the boxes. */
+export const hullOf = boxes => {
+  const hull = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const box of boxes) {
+    hull[0] = Math.min(hull[0], box[0]);
+    hull[1] = Math.min(hull[1], box[1]);
+    hull[2] = Math.max(hull[2], box[2]);
+    hull[3] = Math.max(hull[3], box[3]);
+  }
+  return hull;
+};
+
+/** A box for each character of text that is turned or curved. */
+export const boxesOfRun = ({ shaped, places }) => places.map(({ x, y }) => boxAround(x, y, shaped.size * 0.52));

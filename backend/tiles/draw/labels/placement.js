@@ -1,0 +1,110 @@
+// Labels are placed as if the whole zoom were laid out at once, most important first. A label's fate depends only
+// on the more important ones near it, so it is worked out on demand and comes out the same from every tile.
+import { LRUCache } from "lru-cache";
+import { isCovered } from "#core/tiles/coverage.js";
+import { frameAt } from "../frame.js";
+import { SIZE } from "../raster/surface.js";
+import { boxAround, hullOf, overlaps } from "./boxes.js";
+import { candidatesIn, MAX_REACH_PX, OVERHANG_PX } from "./candidates.js";
+
+const CACHED_CANDIDATES = 6000;
+const EMPTY_CELL_COST = 8;
+// Cells lie half a tile off the tiles' grid, so four of them hold all that can reach into a tile.
+const CELL_OFFSET_PX = SIZE / 2;
+
+const precedence = (a, b) => a.rank - b.rank || a.flaw - b.flaw || a.x - b.x || a.y - b.y || a.serial - b.serial;
+const grown = ([left, top, right, bottom], by) => [left - by, top - by, right + by, bottom + by];
+
+const caches = new WeakMap();
+const cellCacheOf = atlas => {
+  if (!caches.has(atlas)) {
+    caches.set(
+      atlas,
+      new LRUCache({
+        maxSize: CACHED_CANDIDATES,
+        sizeCalculation: cell => Math.min(CACHED_CANDIDATES / 16, cell.length + EMPTY_CELL_COST),
+      })
+    );
+  }
+  return caches.get(atlas);
+};
+
+const createPlacer = (atlas, style, zoom) => {
+  const cache = cellCacheOf(atlas);
+  // The cache may drop a cell at any time, but one tile must not decide its labels twice.
+  const inUse = new Map();
+
+  const cellAt = (column, row) => {
+    const place = row * 2 ** (zoom + 1) + column;
+    if (!inUse.has(place)) {
+      const key = `${style.name} ${zoom} ${place}`;
+      const frame = frameAt(zoom, column * SIZE + CELL_OFFSET_PX, row * SIZE + CELL_OFFSET_PX);
+      inUse.set(place, cache.get(key) ?? candidatesIn(atlas, style, frame).sort(precedence));
+      cache.set(key, inUse.get(place));
+    }
+    return inUse.get(place);
+  };
+
+  const cellsIn = ([left, top, right, bottom]) => {
+    const cells = [];
+    for (let row = Math.floor((top - CELL_OFFSET_PX) / SIZE); row * SIZE + CELL_OFFSET_PX < bottom; row++) {
+      for (let column = Math.floor((left - CELL_OFFSET_PX) / SIZE); column * SIZE + CELL_OFFSET_PX < right; column++) {
+        cells.push(cellAt(column, row));
+      }
+    }
+    return cells;
+  };
+
+  const isBeatenIn = (anchorBox, candidate, beats) => {
+    for (const cell of cellsIn(anchorBox)) {
+      for (const rival of cell) {
+        if (precedence(rival, candidate) >= 0) break;
+        if (beats(rival)) return true;
+      }
+    }
+    return false;
+  };
+
+  const isRepeat = candidate => {
+    const { x, y, words, repeatPx } = candidate;
+    const repeats = rival =>
+      rival.words === words && Math.hypot(rival.x - x, rival.y - y) < repeatPx && layoutOf(rival);
+    return repeatPx > 0 && isBeatenIn(boxAround(x, y, repeatPx), candidate, repeats);
+  };
+
+  // A tile beyond the map is never served, and would cut the label off.
+  const isOnMap = ([left, top, right, bottom]) =>
+    [left, right].every(x =>
+      [top, bottom].every(y => isCovered(atlas.regions, { z: zoom, x: Math.floor(x / SIZE), y: Math.floor(y / SIZE) }))
+    );
+
+  const fits = (candidate, { boxes }) => {
+    const hull = hullOf(boxes);
+    const collides = rival =>
+      overlaps(rival.reach, hull) &&
+      layoutOf(rival)?.boxes.some(taken => overlaps(taken, hull) && boxes.some(box => overlaps(box, taken)));
+    return !isBeatenIn(grown(hull, MAX_REACH_PX), candidate, collides) && isOnMap(hull);
+  };
+
+  const layoutOf = candidate => {
+    if (candidate.layout === undefined) {
+      candidate.layout = isRepeat(candidate)
+        ? null
+        : (candidate.layouts().find(layout => fits(candidate, layout)) ?? null);
+    }
+    return candidate.layout;
+  };
+
+  return { cellsIn, layoutOf };
+};
+
+/** The labels that reach into a tile, each `{ x, y, words, layout }` in pixels of the world, least important first. */
+export const labelsIn = (atlas, style, { zoom, left, top }) => {
+  const { cellsIn, layoutOf } = createPlacer(atlas, style, zoom);
+  const tile = [left, top, left + SIZE, top + SIZE];
+  const view = grown(tile, OVERHANG_PX);
+  return cellsIn(grown(tile, MAX_REACH_PX))
+    .flatMap(cell => cell.filter(({ reach }) => overlaps(reach, view)))
+    .filter(candidate => layoutOf(candidate)?.boxes.some(box => overlaps(box, view)))
+    .sort((a, b) => precedence(b, a));
+};

@@ -1,0 +1,73 @@
+import { PX_PER_POINT } from "../raster/surface.js";
+import { shapeText, straightRun } from "../raster/text.js";
+import { boxAround } from "./boxes.js";
+
+const LINE_HEIGHT = 1.02;
+const WRAP_FROM_CHARACTERS = 17;
+const MAX_LINE_CHARACTERS = 26;
+const PADDING_PX = 2;
+// Where text may stand around its icon, best first: [right, down, cost].
+const AROUND_ICON = [
+  [0, -1, 0],
+  [1, 0, 2],
+  [-1, 0, 4],
+  [0, 1, 5],
+  [1, -1, 6],
+  [-1, -1, 7],
+  [1, 1, 8],
+  [-1, 1, 9],
+];
+const AROUND_SPOT = [[0, 0, 0], ...AROUND_ICON.map(([right, down, cost]) => [right, down, cost + 14])];
+
+const shorten = line => (line.length > MAX_LINE_CHARACTERS ? `${line.slice(0, MAX_LINE_CHARACTERS - 1)}…` : line);
+
+// Breaks at the space or hyphen nearest the middle, and once more if a half is still too long.
+const wrap = (text, limit = WRAP_FROM_CHARACTERS) => {
+  const breaks = [...text.matchAll(/(?<=\S{3})[ -](?=\S.{2})/g)].map(({ index }) => index + 1);
+  if (text.length < limit || breaks.length === 0) return [shorten(text)];
+  const at = breaks.reduce((best, next) =>
+    Math.abs(next - text.length / 2) < Math.abs(best - text.length / 2) ? next : best
+  );
+  const halves = [text.slice(0, at).trim(), text.slice(at)];
+  return limit === WRAP_FROM_CHARACTERS ? halves.flatMap(half => wrap(half, MAX_LINE_CHARACTERS)) : halves.map(shorten);
+};
+
+const linesOf = ({ name, otherNames = [], eleM, grade }, text) => {
+  const detail = eleM ?? grade;
+  return [
+    ...(name ? wrap(name) : []).map(line => shapeText(line, text)),
+    ...otherNames.flatMap(other => wrap(other)).map(line => shapeText(line, { ...text, size: text.size * 0.9 })),
+    ...(detail === undefined ? [] : [shapeText(String(detail), { font: "italic", size: text.size * 0.9 })]),
+  ].slice(0, 6);
+};
+
+const runsAt = (lines, color, [left, top, right], align) => {
+  let lineTop = top + PADDING_PX;
+  return lines.map(shaped => {
+    const slack = (right - left - shaped.width) / 2 - PADDING_PX;
+    const y = Math.round(lineTop + (shaped.size * LINE_HEIGHT) / 2);
+    lineTop += shaped.size * LINE_HEIGHT;
+    return straightRun(shaped, color, (left + right) / 2 - align * slack, y);
+  });
+};
+
+/**
+ * The ways to set a point's icon and text, each `{ boxes, cost, runs(), icon }`, in pixels of the world.
+ * `text` is the rule's text style in pixels, or null where the zoom shows none.
+ */
+export const pointLayouts = ({ x, y, props, text, icon, growth, mayStandAlone }) => {
+  const radius = icon ? icon.radius * growth * PX_PER_POINT : 0;
+  const iconBoxes = icon ? [boxAround(x, y, radius + 1)] : [];
+  const lines = text ? linesOf(props, text) : [];
+  const alone =
+    icon && (mayStandAlone || lines.length === 0) ? [{ boxes: iconBoxes, cost: Infinity, runs: () => [], icon }] : [];
+  if (lines.length === 0) return alone;
+  const halfWidth = Math.max(...lines.map(({ width }) => width)) / 2 + PADDING_PX;
+  const halfHeight = lines.reduce((sum, { size }) => sum + size * LINE_HEIGHT, 0) / 2 + PADDING_PX;
+  const layouts = (icon ? AROUND_ICON : AROUND_SPOT).map(([right, down, cost]) => {
+    const gap = right !== 0 && down !== 0 ? radius * 0.6 : radius + 1;
+    const box = boxAround(x + right * (halfWidth + gap), y + down * (halfHeight + gap), halfWidth, halfHeight);
+    return { boxes: [box, ...iconBoxes], cost, runs: () => runsAt(lines, text.color, box, right), icon };
+  });
+  return [...layouts, ...alone];
+};

@@ -1,0 +1,65 @@
+// Draws features by the style's tables.
+import { fitsProps, growthAt, showsAt } from "#core/map-style/style.js";
+import { markGround, paintPattern, paintSpans, spansOf } from "./raster/fill.js";
+import { paintMask, uncover } from "./raster/mask.js";
+import { patternSprite } from "./raster/sprites.js";
+import { coverLines, coverMarks } from "./raster/stroke.js";
+import { GROUND, PX_PER_POINT } from "./raster/surface.js";
+
+/** Fills spans with an area symbol's colour and pattern. */
+export const fillArea = (spans, { fill, pattern, ground }, zoom) => {
+  if (fill) paintSpans(spans, fill);
+  if (showsAt(pattern, zoom)) paintPattern(spans, patternSprite(pattern));
+  if (ground) markGround(spans, GROUND[ground]);
+};
+
+/** Draws the areas of each symbol in turn. */
+export const drawAreas = (symbols, byKind, frame) => {
+  for (const symbol of symbols) {
+    const areas = byKind.get(symbol.kind);
+    if (!areas || !showsAt(symbol, frame.zoom)) continue;
+    const spans = spansOf(areas, frame);
+    if (showsAt(symbol.edge, frame.zoom)) {
+      // Only the outer half of the stroke stays, so no line shows where two areas meet.
+      coverLines(areas, frame, { width: 2 * symbol.edge.width * PX_PER_POINT });
+      if (!symbol.fill) uncover(spans);
+      paintMask(symbol.edge.color);
+    }
+    fillArea(spans, symbol, frame.zoom);
+  }
+};
+
+const matchLines = (symbols, byKind, zoom, accepts) => {
+  const matches = symbols.filter(symbol => showsAt(symbol, zoom)).map(symbol => ({ symbol, lines: [] }));
+  for (const kind of new Set(matches.map(({ symbol }) => symbol.kind))) {
+    const ofKind = matches.filter(({ symbol }) => symbol.kind === kind);
+    for (const line of byKind.get(kind) ?? []) {
+      if (accepts(line.props)) ofKind.find(({ symbol }) => fitsProps(symbol, line.props))?.lines.push(line);
+    }
+  }
+  return matches.filter(({ lines }) => lines.length > 0);
+};
+
+/** Draws the lines that `accepts` picks by their props: every symbol's first stroke, then the second, then marks. */
+export const drawLines = (symbols, byKind, frame, accepts = () => true) => {
+  const matches = matchLines(symbols, byKind, frame.zoom, accepts);
+  const passes = Math.max(0, ...matches.map(({ symbol }) => symbol.strokes.length));
+  const scaler = symbol => points => points * growthAt(symbol, frame.zoom) * PX_PER_POINT;
+  for (let pass = 0; pass < passes; pass++) {
+    for (const { symbol, lines } of matches) {
+      if (pass >= symbol.strokes.length) continue;
+      const { color, width, dash, cap } = symbol.strokes[pass];
+      coverLines(lines, frame, { width: scaler(symbol)(width), dash: dash?.map(scaler(symbol)), cap });
+      paintMask(color);
+    }
+  }
+  for (const { symbol, lines } of matches) {
+    if (!symbol.marks) continue;
+    const { color, every, strokes } = symbol.marks;
+    coverMarks(lines, frame, {
+      every: scaler(symbol)(every),
+      strokes: strokes.map(stroke => stroke.map(scaler(symbol))),
+    });
+    paintMask(color);
+  }
+};

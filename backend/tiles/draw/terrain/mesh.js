@@ -1,0 +1,112 @@
+// Terrain comes on a grid of degrees. A mesh is the same surface at every few pixels of a tile and its margin;
+// neighbouring tiles share their nodes, and pixels are interpolated linearly between them.
+import { tileSpanM } from "#core/geo/mercator.js";
+import { SIZE } from "../raster/surface.js";
+
+// Choosing the terrain's level at one latitude keeps it from changing between two rows of tiles.
+const REFERENCE_LAT = 47;
+const FINE_MESH_TO_ZOOM = 12;
+const SAMPLE_SPACING_STEPS = 1.5;
+
+/** Cubic weights. `smooth` (B-spline) shows no trace of the grid; `exact` (Catmull-Rom) keeps each sample's value. */
+export const KERNELS = {
+  smooth: t => [
+    (1 - t) ** 3 / 6,
+    (4 - 6 * t * t + 3 * t ** 3) / 6,
+    (1 + 3 * t + 3 * t * t - 3 * t ** 3) / 6,
+    t ** 3 / 6,
+  ],
+  exact: t => [
+    (-t * (1 - t) ** 2) / 2,
+    1 - 2.5 * t * t + 1.5 * t ** 3,
+    t / 2 + 2 * t * t - 1.5 * t ** 3,
+    (-t * t * (1 - t)) / 2,
+  ],
+};
+
+/** The metres that a pixel spans in the Alps. */
+export const alpinePixelM = zoom => tileSpanM(zoom, REFERENCE_LAT) / SIZE;
+
+/** Where the nodes of a mesh lie: `step` pixels apart, `side` in a row, and `margin` of them before the tile. */
+export const meshLayout = (step, margin) => ({ step, margin, side: SIZE / step + 1 + 2 * margin });
+
+const buffers = new Map();
+
+/** A working array that is reused for the next tile. */
+export const scratch = (name, length) => {
+  if (!(buffers.get(name)?.length >= length)) buffers.set(name, new Float32Array(length));
+  return buffers.get(name);
+};
+
+const tapsFor = ({ step, margin, side }, sampleAt, kernel) => {
+  const firsts = new Int32Array(side);
+  const weights = new Float64Array(side * 4);
+  for (let node = 0; node < side; node++) {
+    const position = sampleAt((node - margin) * step);
+    firsts[node] = Math.floor(position) - 1;
+    weights.set(kernel(position - Math.floor(position)), node * 4);
+  }
+  return { firsts, weights };
+};
+
+const resampleRow = (values, start, { firsts, weights }, into, at) => {
+  for (let node = 0, tap = 0; node < firsts.length; node++, tap += 4) {
+    const from = start + firsts[node];
+    into[at + node] =
+      values[from] * weights[tap] +
+      values[from + 1] * weights[tap + 1] +
+      values[from + 2] * weights[tap + 2] +
+      values[from + 3] * weights[tap + 3];
+  }
+};
+
+const mixRows = (rows, side, { firsts, weights }, row, into) => {
+  const a = weights[row * 4];
+  const b = weights[row * 4 + 1];
+  const c = weights[row * 4 + 2];
+  const d = weights[row * 4 + 3];
+  for (let from = firsts[row] * side, to = row * side, end = to + side; to < end; from++, to++) {
+    into[to] = rows[from] * a + rows[from + side] * b + rows[from + 2 * side] * c + rows[from + 3 * side] * d;
+  }
+};
+
+/** Values on a terrain grid, at the nodes of a mesh. A node near an unknown sample is NaN. */
+export const resample = (values, grid, frame, layout, kernel, into) => {
+  const { side } = layout;
+  const across = tapsFor(layout, x => (frame.lonAt(x) - grid.west) / grid.stepLon, kernel);
+  const down = tapsFor(layout, y => (grid.north - frame.latAt(y)) / grid.stepLat, kernel);
+  const rows = scratch("rows", grid.height * side);
+  for (let row = 0; row < grid.height; row++) resampleRow(values, row * grid.width, across, rows, row * side);
+  for (let row = 0; row < side; row++) mixRows(rows, side, down, row, into);
+  return into;
+};
+
+/** The heights under a tile. */
+export const heightMesh = (atlas, frame) => {
+  const layout = frame.zoom <= FINE_MESH_TO_ZOOM ? meshLayout(2, 1) : meshLayout(4, 6);
+  const { step, margin, side } = layout;
+  const grid = atlas.terrainGrid(frame.bbox(step * margin), alpinePixelM(frame.zoom) * step * SAMPLE_SPACING_STEPS);
+  const heights = resample(grid.heights, grid, frame, layout, KERNELS.smooth, scratch("heights", side * side));
+  return { step, margin, side, heights };
+};
+
+/** A mesh's values between its nodes, at a pixel position; NaN beyond the margin. */
+export const valueAt = ({ step, margin, side }, values, x, y) => {
+  const u = x / step + margin;
+  const v = y / step + margin;
+  if (!(u >= 0 && v >= 0 && u < side - 1 && v < side - 1)) return NaN;
+  const at = (v | 0) * side + (u | 0);
+  const across = u - (u | 0);
+  const upper = values[at] + (values[at + 1] - values[at]) * across;
+  const lower = values[at + side] + (values[at + side + 1] - values[at + side]) * across;
+  return upper + (lower - upper) * (v - (v | 0));
+};
+
+/** The rise per pixel to the east and to the south, in metres. */
+export const gradientAt = (mesh, x, y) => {
+  const { heights, step } = mesh;
+  return {
+    east: (valueAt(mesh, heights, x + step / 2, y) - valueAt(mesh, heights, x - step / 2, y)) / step,
+    south: (valueAt(mesh, heights, x, y + step / 2) - valueAt(mesh, heights, x, y - step / 2)) / step,
+  };
+};

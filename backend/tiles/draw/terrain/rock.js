@@ -1,0 +1,80 @@
+// Rock is drawn as broken strokes down the fall line and scree as trails of stones, both heavier in shade.
+// Each mark belongs to a cell of a world-wide lattice, so the two tiles that share it draw the same.
+import { noiseAt } from "../frame.js";
+import { paintMask } from "../raster/mask.js";
+import { coverStroke } from "../raster/stroke.js";
+import { GROUND, ground, SIZE } from "../raster/surface.js";
+import { gradientAt, valueAt } from "./mesh.js";
+import { FLAT_TONE } from "./relief.js";
+
+const CELL_PX = 8;
+const REACH_PX = 12;
+
+const clamp = value => (value < 0 ? 0 : value >= SIZE ? SIZE - 1 : value | 0);
+
+const isNear = (material, x, y) =>
+  ground[clamp(y) * SIZE + clamp(x)] === material ||
+  ground[clamp(y - 6) * SIZE + clamp(x - 6)] === material ||
+  ground[clamp(y - 6) * SIZE + clamp(x + 6)] === material ||
+  ground[clamp(y + 6) * SIZE + clamp(x - 6)] === material ||
+  ground[clamp(y + 6) * SIZE + clamp(x + 6)] === material;
+
+const rockMark = ({ x, y, downX, downY, steepness, darkness, column, row }) => {
+  if (noiseAt(column, row, 2) > 0.62 + darkness * 0.6) return;
+  const length = 3 + (2 + 5 * steepness) * noiseAt(column, row, 3) + 2 * steepness;
+  const width = 0.75 + darkness * 1.5 + noiseAt(column, row, 4) * 0.5;
+  const kink = (noiseAt(column, row, 5) - 0.5) * 3.5;
+  const midX = x - downY * kink;
+  const midY = y + downX * kink;
+  coverStroke(x - downX * length * 0.8, y - downY * length * 0.8, midX, midY, width * 0.8, width);
+  coverStroke(midX, midY, x + downX * length, y + downY * length, width, 0.35);
+  if (noiseAt(column, row, 6) > 0.3) return;
+  const topX = x - downX * length * 0.8;
+  const topY = y - downY * length * 0.8;
+  coverStroke(topX, topY, topX + downY * 4.5 + downX * kink, topY - downX * 4.5 + downY * kink, width * 0.8, 0.5);
+};
+
+const screeMark = ({ x, y, downX, downY, darkness, column, row }) => {
+  if (noiseAt(column, row, 2) > 0.6 + darkness * 0.6) return;
+  const size = 1.5 + darkness * 0.6 + noiseAt(column, row, 3) ** 3 * 1.2;
+  // The larger stones roll furthest.
+  for (let stone = -1; stone <= 1; stone++) {
+    if (stone < 0 && noiseAt(column, row, 4) > 0.35 + darkness) continue;
+    const stoneX = x + downX * stone * 4.2;
+    const stoneY = y + downY * stone * 4.2;
+    coverStroke(stoneX, stoneY, stoneX, stoneY, size * (0.8 + stone * 0.2));
+  }
+};
+
+const MARKS = { rock: rockMark, scree: screeMark };
+
+/** Draws the texture of `rock` or `scree` wherever the ground is made of it. */
+export const paintRockTexture = (name, mesh, tones, frame, { ink, opacity }) => {
+  const material = GROUND[name];
+  const pixelM = frame.metresPerPxAt(SIZE / 2);
+  const beyond = Math.ceil(REACH_PX / CELL_PX);
+  for (let down = -beyond; down < SIZE / CELL_PX + beyond; down++) {
+    for (let across = -beyond; across < SIZE / CELL_PX + beyond; across++) {
+      if (!isNear(material, (across + 0.5) * CELL_PX, (down + 0.5) * CELL_PX)) continue;
+      const column = frame.left / CELL_PX + across;
+      const row = frame.top / CELL_PX + down;
+      const x = (across + noiseAt(column, row, 0)) * CELL_PX;
+      const y = (down + noiseAt(column, row, 1)) * CELL_PX;
+      const { east, south } = gradientAt(mesh, x, y);
+      const rise = Math.sqrt(east * east + south * south);
+      const isSloping = rise > 0;
+      const tone = isSloping ? valueAt(mesh, tones, x, y) : FLAT_TONE;
+      MARKS[name]({
+        x,
+        y,
+        downX: isSloping ? -east / rise : 0,
+        downY: isSloping ? -south / rise : 1,
+        steepness: isSloping ? Math.min(1, rise / pixelM) : 0,
+        darkness: 1 - tone / 255,
+        column,
+        row,
+      });
+    }
+  }
+  paintMask(ink, opacity, material);
+};

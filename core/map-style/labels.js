@@ -1,0 +1,61 @@
+// Labels, most important first: a label gives way to those above it. Sizes are in points at zoom 14.
+// `repeat` is the least distance between two labels that say the same.
+
+const GROWTH = [0.84, 0.84, 0.86, 0.88, 0.9, 0.92, 0.94, 0.97, 1, 1.03, 1.08, 1.12];
+
+/** The label rules of a style, and how text grows with the zoom. */
+export const labelStyles = (c, isWinter) => {
+  const text = (font, size, color = c.ink, more) => ({ font, size, color, ...more });
+  const point = (kind, style, more) => ({ kind, icon: kind, text: style, ...more });
+  const name = (kind, style, more) => ({ kind, text: style, ...more });
+  const along = (kind, style, more) => ({ kind, text: style, along: "beside", repeat: 190, ...more });
+  const small = color => text("regular", 10, color, { fromZoom: 15 });
+  const liftText = text("italic", 10, c.lift, { fromZoom: isWinter ? 13 : 14 });
+  return {
+    growth: GROWTH,
+    halo: { color: c.halo, width: 1.3 },
+    notice: text("semibold", 10, c.softInk),
+    rules: [
+      name("city", text("bold", 17), { icon: "town", iconToZoom: 10 }),
+      name("town", text("bold", 14.5), { icon: "town", iconToZoom: 10 }),
+      point("hut", text("bold", 11.5, c.hut, { fromZoom: 12 })),
+      point("bivouac", text("semibold", 11, c.hut, { fromZoom: 13 })),
+      point("peak", text("semibold", 12), { aloneFromZoom: 13 }),
+      point("pass", text("italic", 11), { aloneFromZoom: 13 }),
+      name("village", text("semibold", 13.5)),
+      name("glacierName", text("italic", 12, c.waterText, { spacing: 0.06 })),
+      name("lakeName", text("italic", 11.5, c.waterText)),
+      point("ferrata", text("semibold", 10.5, c.ferrata, { fromZoom: 13 }), { repeat: 150 }),
+      name("hamlet", text("regular", 12)),
+      point("station"),
+      point("castle", small(c.ink)),
+      point("inn", text("regular", 10.5, c.hut)),
+      point("shelter"),
+      point("spring", text("italic", 10, c.waterText, { fromZoom: 15 })),
+      point("parking", undefined, { repeat: 30 }),
+      point("busStop", text("regular", 9.5, c.softInk, { fromZoom: 17 }), { repeat: 24 }),
+      point("hospital"),
+      point("church"),
+      along("cableCar", liftText),
+      along("chairLift", liftText),
+      along("dragLift", liftText),
+      along("river", text("italic", 12, c.waterText, { fromZoom: 11, spacing: 0.08 })),
+      point("ruin", small(c.ink)),
+      point("waterfall", text("italic", 10, c.waterText, { fromZoom: 15 })),
+      point("cave", small(c.ink)),
+      point("crag", small(c.softInk)),
+      point("campsite"),
+      name("farm", text("regular", 10.5)),
+      along("stream", text("italic", 10.5, c.waterText, { fromZoom: 14, spacing: 0.03 })),
+      along("landName", text("italic", 11.5, c.softInk, { spacing: 0.2 }), { along: "on" }),
+      along("arete", text("italic", 10.5, c.ink, { fromZoom: 14, spacing: 0.08 })),
+      name("locality", text("italic", 10.5, c.softInk, { spacing: 0.04 })),
+      ...(isWinter ? [] : [along("hikingRoute", text("semibold", 9, c.hut, { fromZoom: 14 }), { along: "badge" })]),
+      point("chapel"),
+      point("drinkingWater"),
+      point("viewpoint"),
+      point("tower"),
+      point("cross"),
+    ],
+  };
+};

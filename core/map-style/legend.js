@@ -1,0 +1,126 @@
+// The legend, derived from the style tables. Symbols are in points, for a swatch of 40 by 24.
+import { circle, filled, stroked } from "./shapes.js";
+import { STYLES } from "./style.js";
+
+const WIDTH = 40;
+const HEIGHT = 24;
+const ICON_IDS = {
+  huts: ["hut", "bivouac", "inn", "shelter", "campsite", "hospital"],
+  land: ["peak", "pass", "cave", "crag", "viewpoint"],
+  water: ["spring", "drinkingWater", "waterfall"],
+  transport: ["station", "busStop", "parking"],
+  built: ["church", "chapel", "cross", "castle", "ruin", "tower"],
+};
+const TRAIL_IDS = ["t1", "t2", "t3", "t4", "t5", "t6", "ungraded", "faintTrail", "ferrata", "closedWay"];
+const SNOW_IDS = ["skiTour", "pisteEasy", "pisteIntermediate", "pisteAdvanced", "pisteFreeride", "pisteUngraded"];
+
+const placed = (paths, x = WIDTH / 2, y = HEIGHT / 2) => paths.map(path => ({ ...path, d: `M${x} ${y}${path.d}` }));
+const steps = (length, every) => Array.from({ length: Math.round(length / every) }, (_, at) => (at + 0.5) * every);
+
+// One path for all repeats of each of the shape's paths.
+const repeated = (paths, spots) =>
+  paths.map(path => ({ ...path, d: spots.map(([x, y]) => `M${x} ${y}${path.d}`).join("") }));
+const everywhere = (paths, size) =>
+  repeated(
+    paths,
+    steps(WIDTH, size).flatMap(x => steps(HEIGHT, size).map(y => [x, y]))
+  );
+
+const markPath =
+  color =>
+  ([fromAlong, fromAcross, toAlong, toAcross, width, endWidth = width]) =>
+    fromAlong === toAlong && fromAcross === toAcross
+      ? filled(circle(width / 2, fromAlong, fromAcross), color)
+      : stroked(
+          `m${fromAlong} ${fromAcross}l${toAlong - fromAlong} ${toAcross - fromAcross}`,
+          color,
+          (width + endWidth) / 2
+        );
+
+const lineSymbol = ({ strokes, marks }) => ({
+  strokes,
+  ...(marks && {
+    paths: repeated(
+      marks.strokes.map(markPath(marks.color)),
+      steps(WIDTH, marks.every).map(x => [x, HEIGHT / 2])
+    ),
+  }),
+});
+
+const areaSymbol = ({ fill, pattern, edge }) => {
+  const inset = edge?.width / 2;
+  const outline =
+    edge && stroked(`M${inset} ${inset}H${WIDTH - inset}V${HEIGHT - inset}H${inset}z`, edge.color, edge.width);
+  return {
+    ...(fill && { fill }),
+    paths: [...(pattern ? everywhere(pattern.paths, pattern.size) : []), ...(edge ? [outline] : [])],
+  };
+};
+
+const terrainEntries = ({ terrain: { contours, rock }, colors }) => {
+  const contour = (id, color, { width }, fill) => ({
+    id,
+    symbol: { ...(fill && { fill }), strokes: [{ color, width }] },
+  });
+  const hachures = [stroked("m-1.5 -3l0.6 2.6l-0.4 2.6m3.2 -3.4l0.5 4.4", rock.ink, 0.6)];
+  const stones = [filled(circle(0.4, -1, -1.5), rock.ink), filled(circle(0.6, 1, 1), rock.ink)];
+  return [
+    contour("contour", contours.colors.soil, contours.minor),
+    contour("indexContour", contours.colors.soil, contours.index),
+    contour("rockContour", contours.colors.rock, contours.minor, colors.rock),
+    contour("iceContour", contours.colors.ice, contours.minor, colors.glacier),
+    { id: "rock", symbol: { fill: colors.rock, paths: everywhere(hachures, 6) } },
+    { id: "scree", symbol: { fill: colors.scree, paths: everywhere(stones, 5) } },
+  ];
+};
+
+const trailNumber = ({ colors }) => ({
+  id: "trailNumber",
+  symbol: {
+    paths: placed([
+      {
+        d: "m-3 -5.5h6a5.5 5.5 0 0 1 0 11h-6a5.5 5.5 0 0 1 0 -11z",
+        fill: colors.white,
+        stroke: colors.hut,
+        strokeWidth: 0.6,
+      },
+      stroked("m-4 -1.8l1.6 -1.2v6m2.6 -6h3.8l-2.4 6", colors.hut, 1),
+    ]),
+  },
+});
+
+/** The groups of a style's legend, `[{ id, entries: [{ id, symbol: { fill, fillOpacity, strokes, paths } }] }]`. */
+export const legendFor = styleName => {
+  const style = STYLES[styleName];
+  const { tunnels, bridges, ...lineGroups } = style.lines;
+  const pick =
+    (symbols, toSymbol) =>
+    (...ids) =>
+      ids.flatMap(id => symbols.filter(symbol => symbol.id === id).map(symbol => ({ id, symbol: toSymbol(symbol) })));
+  const lines = pick(Object.values(lineGroups).flat(), lineSymbol);
+  const areas = pick(Object.values(style.areas).flat(), areaSymbol);
+  const icons = group => ICON_IDS[group].map(id => ({ id, symbol: { paths: placed(style.icons[id].paths) } }));
+  const street = (id, symbols) => ({ id, symbol: lineSymbol(symbols.find(symbol => symbol.id === "street")) });
+  const { slope } = style.terrain;
+  const routes = lines("hikingRoute");
+  const groups = {
+    slope: slope?.classes.map(({ id, color }) => ({ id, symbol: { fill: color, fillOpacity: slope.opacity } })) ?? [],
+    snow: lines(...SNOW_IDS, "nordic", "sled", "winterWalk"),
+    trails: [...lines(...TRAIL_IDS), ...routes, ...(routes.length > 0 ? [trailNumber(style)] : [])],
+    huts: icons("huts"),
+    terrain: [...terrainEntries(style), ...lines("cliff", "arete"), ...icons("land")],
+    cover: areas("forest", "scrub", "meadow", "orchard", "vineyard", "wetland", "glacier"),
+    water: [...areas("lake"), ...lines("river", "stream", "seasonalStream"), ...icons("water")],
+    transport: [
+      ...lines("motorway", "mainRoad", "linkRoad", "street", "track", "roughTrack", "footway"),
+      street("bridge", bridges),
+      street("tunnel", tunnels),
+      ...lines("rail", "cableCar", "chairLift", "dragLift", "goodsLift"),
+      ...icons("transport"),
+    ],
+    built: [...areas("building", "settlement"), ...icons("built"), ...lines("powerLine", "barrier")],
+    borders: [...areas("wildlifeZone", "reserve"), ...lines("countryBorder", "stateBorder")],
+    gaps: areas("noTerrain", "noMap"),
+  };
+  return Object.entries(groups).flatMap(([id, entries]) => (entries.length > 0 ? [{ id, entries }] : []));
+};
