@@ -40,6 +40,23 @@ export const newArea = fields => ({
 /** The tiles that an area was asked to hold, whether or not the map covers them. */
 export const shapeOf = ({ shape, bbox }) => shape ?? runsInBbox(bbox);
 
+/** An area that also holds the ground and styles of a new one, queued to fetch them. */
+export const grownBy = (area, addition) => {
+  const styles = [...new Set([...area.styles, ...addition.styles])];
+  return {
+    ...area,
+    state: "queued",
+    task: area.task === "download" ? "download" : "update",
+    failure: null,
+    mayUseMobileData: addition.mayUseMobileData,
+    estimatedBytes: Math.max(area.estimatedBytes, addition.estimatedBytes),
+    bbox: addition.bbox,
+    shape: unionRuns(shapeOf(area), shapeOf(addition)),
+    styles,
+    runs: Object.fromEntries(styles.map(style => [style, runsOwnedBy([area, addition], style)])),
+  };
+};
+
 /** The tiles of one style that belong to any of the areas. */
 export const runsOwnedBy = (areas, style) => unionRuns(...areas.map(area => area.runs[style] ?? []));
 

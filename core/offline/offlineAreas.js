@@ -1,5 +1,4 @@
-import { unionRuns } from "../tiles/tileRuns.js";
-import { isSampleMap, isUnderWay, MAX_AREA_NAME_LENGTH, missingTiles, newArea, shapeOf } from "./area.js";
+import { grownBy, isSampleMap, isUnderWay, MAX_AREA_NAME_LENGTH, missingTiles, newArea } from "./area.js";
 import { createQueue } from "./download/queue.js";
 import { wait as realWait } from "./download/wait.js";
 import { OfflineRefusal } from "./limits.js";
@@ -53,7 +52,7 @@ export const createOfflineAreas = ({ files, server, extras, format, publish, wai
   const commit = async change => {
     await whenOpen(async () => {
       const { areas } = shelf.index();
-      change();
+      await change();
       await shelf.save().catch(cause => {
         shelf.change({ areas });
         throw new OfflineRefusal("writeFailed", { cause });
@@ -65,7 +64,10 @@ export const createOfflineAreas = ({ files, server, extras, format, publish, wai
   const changeIf = (id, isAllowed, fieldsFor) =>
     commit(() => {
       const area = shelf.area(id);
-      if (area && isAllowed(area)) shelf.changeArea(id, fieldsFor(area));
+      if (!area || !isAllowed(area)) return;
+      const fields = fieldsFor(area);
+      if (fields.state && fields.state !== area.state) queue.interrupt(id);
+      shelf.changeArea(id, fields);
     });
 
   const dropSamples = async mapInfo => {
@@ -80,8 +82,10 @@ export const createOfflineAreas = ({ files, server, extras, format, publish, wai
   const queue = createQueue({ shelf, server, extras, wait, onMapInfo: dropSamples, publish });
 
   const remove = async id => {
-    queue.interrupt(id);
-    await whenOpen(() => deleteAreas(shelf, area => area.id === id, extras.drop));
+    await whenOpen(() => {
+      queue.interrupt(id);
+      return deleteAreas(shelf, area => area.id === id, extras.drop);
+    });
     queue.wake();
   };
 
@@ -103,34 +107,27 @@ export const createOfflineAreas = ({ files, server, extras, format, publish, wai
     /** Reads the index and finishes what a crash interrupted. Never rejects: `status` tells how it went. */
     open: () => open().catch(error => publish({ status: error.reason ?? "unreadable" })),
 
-    /** See planArea. */
-    plan: (choice, mapInfo, signal) => open().then(() => planArea({ shelf, server }, choice, mapInfo, signal)),
+    /** See planArea. Sample tiles go first, so that a real area never inherits one. */
+    async plan(choice, mapInfo, signal) {
+      await open();
+      await dropSamples(mapInfo);
+      return planArea({ shelf, server }, choice, mapInfo, signal);
+    },
 
     /** Queues what a plan describes. An `id` that exists already has that area grow by it. */
     async add(plan, { id, name, tourId = null, mayUseMobileData = false }) {
       if (plan.refusal) throw new OfflineRefusal(plan.refusal);
-      queue.interrupt(id);
       await commit(() => {
+        queue.interrupt(id);
         const before = shelf.area(id);
         const area = newArea({ ...plan.area, id, name: cleanName(name), tourId, mayUseMobileData });
-        if (!before) return shelf.change({ areas: [...shelf.index().areas, area] });
-        return shelf.changeArea(id, {
-          state: "queued",
-          task: before.task === "download" ? "download" : "update",
-          failure: null,
-          mayUseMobileData,
-          bbox: area.bbox,
-          shape: unionRuns(shapeOf(before), shapeOf(area)),
-          runs: { ...area.runs, ...before.runs },
-          styles: [...new Set([...before.styles, ...area.styles])],
-        });
+        if (before) shelf.changeArea(id, grownBy(before, area));
+        else shelf.change({ areas: [...shelf.index().areas, area] });
+        return shelf.recount();
       });
     },
 
-    pause(id) {
-      queue.interrupt(id);
-      return changeIf(id, isUnderWay, () => ({ state: "paused" }));
-    },
+    pause: id => changeIf(id, isUnderWay, () => ({ state: "paused" })),
 
     /** Queues a paused or failed area again, or lets a waiting one use mobile data. */
     resume,
@@ -138,7 +135,6 @@ export const createOfflineAreas = ({ files, server, extras, format, publish, wai
     /** Deletes an area that was never ready; any other keeps its tiles. */
     cancel(id) {
       if (shelf.area(id)?.task === "download") return remove(id);
-      queue.interrupt(id);
       return changeIf(
         id,
         area => area.task !== null,
@@ -180,6 +176,7 @@ export const createOfflineAreas = ({ files, server, extras, format, publish, wai
       for (const { id } of failed) await resume(id);
     },
 
+    halt: queue.halt,
     idle: queue.idle,
   };
 };

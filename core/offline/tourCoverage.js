@@ -1,5 +1,7 @@
 import { sampleLine } from "../elevation/sampleLine.js";
+import { bboxAround } from "../geo/bbox.js";
 import { linesOf } from "../geo/distance.js";
+import { tileSpanM } from "../geo/mercator.js";
 import { isCovered } from "../tiles/coverage.js";
 import { MAX_OFFLINE_ZOOM, MIN_ZOOM, tileAt } from "../tiles/grid.js";
 import { hasTile, runsAlong } from "../tiles/tileRuns.js";
@@ -12,8 +14,17 @@ const LINE_RADIUS_M = 30;
 /** The map style that a sport needs, in any month. */
 export const styleForSport = sport => (isWinterSport(sport) ? "winter" : "summer");
 
-/** The tiles that a tour's download holds. */
-export const corridorRuns = geometry => runsAlong(geometry, CORRIDOR_RADIUS_M);
+/** What to download for a tour: a corridor along its line, and the box around that for its places. */
+export const tourChoice = ({ geometry, sport }) => {
+  const [west, south, east, north] = bboxAround(linesOf(geometry).flat());
+  const marginLon = (360 * CORRIDOR_RADIUS_M) / tileSpanM(0, north);
+  const marginLat = (360 * CORRIDOR_RADIUS_M) / tileSpanM(0, 0);
+  return {
+    bbox: [west - marginLon, south - marginLat, east + marginLon, north + marginLat],
+    shape: runsAlong(geometry, CORRIDOR_RADIUS_M),
+    styles: [styleForSport(sport)],
+  };
+};
 
 /** The tiles that the line itself runs over, at every stored zoom. */
 export const lineRuns = geometry => runsAlong(geometry, LINE_RADIUS_M);

@@ -83,3 +83,6 @@ export const letScreenDraw = async () => {
   await new Promise(resolve => setTimeout(resolve));
   busySince = Date.now();
 };
+
+/** Whether the system may delete the files when storage runs low. */
+export const mayFilesBeEvicted = async () => false;

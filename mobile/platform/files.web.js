@@ -60,3 +60,6 @@ export const claimFiles = async onWait => {
 
 /** For long loops over files. IndexedDB never blocks the page, so there is nothing to wait for. */
 export const letScreenDraw = async () => {};
+
+/** Whether the browser may delete the files when storage runs low. */
+export const mayFilesBeEvicted = async () => !(await navigator.storage?.persisted());

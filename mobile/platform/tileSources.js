@@ -23,6 +23,9 @@ export const storedTileSource = style => ({
   ...(IS_IOS ? {} : { maximumNativeZ: MAX_OFFLINE_ZOOM }),
 });
 
+/** An address that an Image can show a downloaded tile from. */
+export const storedTileUri = async (style, tile) => uriIn(Paths.document, tilePath(style, tile, TILE_FORMAT));
+
 /** An address that the map view can load a PNG from with no network. A bundled image has none on Android. */
 export const fixedTileUrl = async (name, base64) => {
   const path = `${OFFLINE_FOLDER}/${name}.png`;
@@ -40,7 +43,7 @@ const cropper = {
 
   async make(set, style, tile) {
     const { parent, square } = cropSource(tile);
-    const context = ImageManipulator.manipulate(uriIn(Paths.document, tilePath(style, parent, TILE_FORMAT)));
+    const context = ImageManipulator.manipulate(await storedTileUri(style, parent));
     let image;
     try {
       image = await context.crop(square).resize({ width: TILE_PX, height: TILE_PX }).renderAsync();

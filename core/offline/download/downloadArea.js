@@ -1,5 +1,5 @@
 import { coveredRuns, hasTile, intersectRuns, tilesOf, unionRuns } from "../../tiles/tileRuns.js";
-import { isSampleMap, missingTiles, shapeOf } from "../area.js";
+import { isSampleMap, isUnderWay, missingTiles, shapeOf } from "../area.js";
 import { OfflineRefusal } from "../limits.js";
 import { editionOf, isOutdated } from "../storage/edition.js";
 import { fetchInBatches } from "./fetchInBatches.js";
@@ -98,7 +98,7 @@ export const downloadArea = async (context, id, mapInfo) => {
     await shelf.recount();
     const area = shelf.area(id);
     const outcome = signal.aborted ? "interrupted" : result.outcome;
-    if (area && area.state !== "paused" && area.task !== null) {
+    if (area && isUnderWay(area)) {
       shelf.changeArea(id, closingFields(area, { ...result, outcome, mapInfo, hasExtras }));
     }
     await shelf.saveIfPossible();

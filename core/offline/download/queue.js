@@ -103,6 +103,13 @@ export const createQueue = ({ shelf, server, extras, wait, onMapInfo, publish })
       wake();
     },
 
+    /** Stops all work until the next `setConnection`. */
+    halt() {
+      connection = { ...connection, isOnline: false };
+      job?.controller.abort();
+      resting?.abort();
+    },
+
     /** Resolves once there is nothing more that the queue can do. */
     async idle() {
       while (loop) await loop;

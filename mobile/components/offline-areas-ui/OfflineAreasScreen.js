@@ -1,0 +1,80 @@
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, Text, View } from "react-native";
+import { useMemberAction } from "../../hooks/useMemberAction";
+import { useOfflineAreas } from "../../hooks/useOfflineAreas";
+import { useOfflineStorage } from "../../hooks/useOfflineStorage";
+import { dismissSampleNote } from "../../services/offline/actions";
+import { readingColumn, spacing, type } from "../../styles/theme";
+import ActionButton from "../common/ActionButton";
+import Notice from "../common/Notice";
+import ScreenTitle from "../common/ScreenTitle";
+import StateMessage from "../common/StateMessage";
+import AreaCard from "./sections/AreaCard";
+import StorageSummary from "./sections/StorageSummary";
+
+/** The downloaded areas, newest first, and the way to a new one. */
+const OfflineAreasScreen = ({ navigation }) => {
+  const { t } = useTranslation("offline");
+  const { areas } = useOfflineAreas();
+  const { status, totalBytes, wereSamplesRemoved, mayBeEvicted } = useOfflineStorage();
+  const asMember = useMemberAction();
+  const showOnMap = useCallback(({ bbox }) => navigation.navigate("Map", { bbox }), [navigation]);
+
+  const add = {
+    testID: "offline-add",
+    icon: "plus",
+    label: t("add"),
+    disabled: status !== "open",
+    onPress: () => asMember(() => navigation.navigate("AreaPicker")),
+  };
+
+  return (
+    <View style={styles.screen}>
+      <ScreenTitle title={t("title")} />
+      {status !== "open" && status !== "opening" && (
+        <Notice testID="offline-status" tone="warning" text={t(`status.${status}`)} style={styles.notice} />
+      )}
+      {wereSamplesRemoved && (
+        <Notice
+          text={t("samplesRemoved")}
+          action={{ label: t("actions.dismiss"), onPress: dismissSampleNote }}
+          style={styles.notice}
+        />
+      )}
+      {areas.length === 0 && status === "opening" && <StateMessage state="loading" />}
+      {areas.length === 0 && status === "open" && (
+        <StateMessage
+          state="empty"
+          icon="download-circle-outline"
+          title={t("empty.title")}
+          text={t("empty.text")}
+          action={add}
+        />
+      )}
+      {areas.length > 0 && (
+        <>
+          <FlatList
+            data={[...areas].reverse()}
+            renderItem={({ item }) => <AreaCard area={item} onShow={showOnMap} />}
+            ListHeaderComponent={<StorageSummary totalBytes={totalBytes} />}
+            ListFooterComponent={mayBeEvicted ? <Text style={type.subtitle}>{t("mayBeEvicted")}</Text> : null}
+            initialNumToRender={5}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.list}
+          />
+          <ActionButton {...add} style={styles.add} />
+        </>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { ...readingColumn, flex: 1 },
+  notice: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+  list: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  add: { marginHorizontal: spacing.lg, marginVertical: spacing.md },
+});
+
+export default OfflineAreasScreen;

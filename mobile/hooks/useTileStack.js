@@ -1,0 +1,71 @@
+import { stackLayers } from "@alpine-tours/core/tiles/stack.js";
+import { stackNotice } from "@alpine-tours/core/tiles/stackNotice.js";
+import { useEffect, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+import { tileCropper } from "../platform/tileSources";
+import { cropsStore, prepareCrops } from "../services/offline/crops";
+import { greyTileStore, prepareGreyTile } from "../services/offline/greyTile";
+import { mountableLayers } from "../services/offline/layers";
+import { spotCheck } from "../services/offline/spotCheck";
+import { offlineStore } from "../services/offline/store";
+import { useConnection } from "./useConnection";
+import { useMapInfo } from "./useMapInfo";
+
+// A running download changes the areas with every batch, which a map need not hear of.
+const selectTiles = ({ stored, revisions, status }) => ({ stored, revisions, isOpening: status === "opening" });
+
+const useGreyTile = () => {
+  const language = useTranslation().i18n.resolvedLanguage;
+  useEffect(() => {
+    prepareGreyTile(language);
+  }, [language]);
+  return useStore(greyTileStore, urls => urls[language]);
+};
+
+const useCrops = ({ stack, stored, revisions, view, route }) => {
+  useEffect(() => {
+    const sources = stack
+      .filter(layer => layer.kind === "crops")
+      .map(({ style }) => ({ style, revision: revisions[style], stored: stored[style] }));
+    if (sources.length === 0) return undefined;
+    const controller = new AbortController();
+    prepareCrops({ sources, view, route }, controller.signal);
+    return () => controller.abort();
+  }, [stack, stored, revisions, view, route]);
+  return useStore(cropsStore);
+};
+
+/**
+ * The tile layers for a map, bottom to top, for TileLayers, and the notice for FallbackNotice.
+ * `view` is `{ zoom, bbox }` at rest, or null; `route` is a geometry that the viewer is likely to follow.
+ */
+export const useTileStack = ({ style, view, route }) => {
+  const { status: connection } = useConnection();
+  const mapInfo = useMapInfo();
+  const { stored, revisions, isOpening } = useStore(offlineStore, useShallow(selectTiles));
+  const regions = mapInfo?.regions ?? null;
+
+  const { stack, notice } = useMemo(() => {
+    const situation = { connection, style, stored, view, regions, needsCrops: tileCropper !== null };
+    return {
+      stack: stackLayers(situation),
+      notice: stackNotice({ ...situation, areas: offlineStore.getState().areas }),
+    };
+  }, [connection, style, stored, view, regions]);
+
+  useEffect(() => {
+    for (const layer of stack) if (view && layer.kind === "stored") spotCheck(layer.style, view);
+  }, [stack, view]);
+
+  const greyTileUrl = useGreyTile();
+  const crops = useCrops({ stack, stored, revisions, view, route });
+  const mapVersion = mapInfo?.version;
+  const layers = useMemo(
+    () => mountableLayers(stack, { revisions, crops, greyTileUrl, mapVersion }),
+    [stack, revisions, crops, greyTileUrl, mapVersion]
+  );
+
+  return { layers, notice: isOpening ? null : notice };
+};

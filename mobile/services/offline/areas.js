@@ -1,0 +1,24 @@
+import { createOfflineAreas } from "@alpine-tours/core/offline/offlineAreas.js";
+import { estimateTileBytes, getTileBatch } from "../../api/offline";
+import * as files from "../../platform/files";
+import { TILE_FORMAT as format } from "../../platform/tileSources";
+import { dropToursFor, keepToursFor } from "../catalogue/tourDetails";
+import { refreshMapInfo } from "../mapInfo";
+import { dropPlacesFor, keepPlacesFor } from "../places/offlinePlaces";
+import { offlineStore } from "./store";
+
+/** The app's offline areas; their state is in offlineStore. */
+export const offlineAreas = createOfflineAreas({
+  files,
+  format,
+  publish: offlineStore.setState,
+  server: {
+    fetchMapInfo: refreshMapInfo,
+    fetchTiles: (style, tiles, signal) => getTileBatch({ style, format, tiles }, signal),
+    estimateBytes: (style, runs, signal) => estimateTileBytes({ style, format, runs }, signal),
+  },
+  extras: {
+    keep: ({ id, bbox, tourId }) => Promise.all([keepPlacesFor({ id, bbox }), keepToursFor({ id, bbox, tourId })]),
+    drop: id => Promise.all([dropPlacesFor(id), dropToursFor(id)]),
+  },
+});

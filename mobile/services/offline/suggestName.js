@@ -1,0 +1,14 @@
+import { getNotablePlaceIn } from "../../api/places";
+import i18n from "../../locales";
+
+/** A name for a box that holds no named place. */
+export const nameByPosition = ([west, south, east, north]) =>
+  i18n.t("picker.unnamed", {
+    ns: "offline",
+    lat: ((south + north) / 2).toFixed(2),
+    lon: ((west + east) / 2).toFixed(2),
+  });
+
+/** The name of the most notable place in a box, else its position. */
+export const suggestName = async (bbox, signal) =>
+  (await getNotablePlaceIn(bbox, signal).catch(() => null))?.name ?? nameByPosition(bbox);
