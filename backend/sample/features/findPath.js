@@ -14,7 +14,8 @@ export const GAITS = {
   ski: { gradient: 0.42, slope: 36, hairpinM: 160, strayM: 450, crossingM: 60, iceCost: 0 },
 };
 
-const FOLLOWING_COST = 0.55;
+// Per metre of an existing way. A new one costs about twice that on average ground.
+const FOLLOWING_COST = 1.5;
 const REACH = [-3, -2, -1, 0, 1, 2, 3];
 
 // 32 headings, so that a way can cross a steep slope at a gentle angle.
@@ -30,7 +31,7 @@ const STEPS = REACH.flatMap(dx => REACH.map(dy => [dx, dy]))
 const squared = value => value * value;
 
 /** The cells of the easiest way between two cells. It likes to follow `links`: cell -> Map of the cells joined to it. */
-export const findPath = ({ heights, slopes, water, ice, wet }, from, to, gait, links = new Map()) => {
+export const findPath = ({ heights, slopes, water, ice, wet, obstacles }, from, to, gait, links = new Map()) => {
   const [[fromX, fromY], [toX, toY]] = [pointOf(from), pointOf(to)];
   const strayScale = squared(CELL_M) / (gapM([fromX, fromY], [toX, toY]) * gait.strayM);
   const costs = new Float32Array(heights.length).fill(Infinity);
@@ -58,7 +59,7 @@ export const findPath = ({ heights, slopes, water, ice, wet }, from, to, gait, l
         const climb = squared(squared((heights[next] - heights[cell]) / lengthM / gait.gradient)) / 3;
         const ground = squared(squared(slopes[next] / gait.slope)) + (ice[next] > 0 ? gait.iceCost : 0);
         const ahead = arrival ? (squared(CELL_M) * (dx * arrival.dx + dy * arrival.dy)) / lengthM / arrival.lengthM : 1;
-        cost += lengthM * (1 + climb + ground + stray) + (gait.hairpinM * (1 - ahead)) / 2;
+        cost += lengthM * (1 + climb + ground + stray + obstacles[next]) + (gait.hairpinM * (1 - ahead)) / 2;
         cost += gait.crossingM * (wet[next] + wet[cell + halfway]);
       }
       if (cost >= costs[next]) continue;

@@ -1,5 +1,18 @@
 import { contours } from "d3-contour";
-import { blur, CELL_M, cellAt, cellsAround, gapM, HEIGHT, makeField, pointAtKm, ramp, WIDTH } from "../grid.js";
+import {
+  blur,
+  CELL_M,
+  cellAt,
+  cellsAround,
+  clamp,
+  gapM,
+  HEIGHT,
+  makeField,
+  pointAtKm,
+  pointOf,
+  ramp,
+  WIDTH,
+} from "../grid.js";
 import { GLACIER, LAKES } from "../plan/landscape.js";
 import { WILDLIFE_ZONE } from "../plan/sites.js";
 import { createNoise } from "../random.js";
@@ -14,6 +27,13 @@ const areaM2 = ring =>
   (Math.abs(ring.slice(1).reduce((sum, [x, y], index) => sum + x * ring[index][1] - y * ring[index][0], 0)) / 2) *
   CELL_M ** 2;
 
+// Outlines keep clear of the cells' centres, and so of one another, by more than thinning moves them.
+const offCentre = coordinate => {
+  const whole = Math.floor(coordinate - 0.5);
+  const fraction = coordinate - 0.5 - whole;
+  return fraction === 0 ? whole : whole + clamp(fraction, 0.15, 0.85);
+};
+
 // The polygons within which a field is positive. A patch too small to map is left out, and so is such a hole.
 const patchesOf = field =>
   contours()
@@ -23,21 +43,23 @@ const patchesOf = field =>
     .map(rings =>
       rings
         .filter(ring => areaM2(ring) > SMALLEST_PATCH_M2)
-        .map(ring => thin(ring, 0.15).map(([x, y]) => [x - 0.5, y - 0.5]))
+        .map(ring =>
+          thin(
+            ring.map(point => point.map(offCentre)),
+            0.1
+          )
+        )
     );
 
-// Fields, pastures and pistes: 1 where no forest grows.
-const clearingsOf = ({ sites }, pistes) => {
-  const clearings = makeField(() => 0);
-  const clear = (point, radiusM) => {
+// 1 at the centres of some `[point, radiusM]` circles, fading out around their rims.
+const nearness = circles => {
+  const field = makeField(() => 0);
+  for (const [point, radiusM] of circles) {
     for (const cell of cellsAround(point, radiusM * 1.6)) {
-      const awayM = gapM(point, [cell % WIDTH, Math.floor(cell / WIDTH)]);
-      clearings[cell] = Math.max(clearings[cell], ramp(awayM, radiusM * 1.6, radiusM * 0.2));
+      field[cell] = Math.max(field[cell], ramp(gapM(point, pointOf(cell)), radiusM * 1.6, radiusM * 0.2));
     }
-  };
-  for (const { point, clearingM } of Object.values(sites)) if (clearingM) clear(point, clearingM);
-  for (const point of pistes.flat()) clear(point, 50);
-  return clearings;
+  }
+  return field;
 };
 
 // Rubble from steep rock runs down the fall line, and thins out on its way.
@@ -65,14 +87,18 @@ const addCliffs = (osm, { heights, slopes }) => {
 };
 
 /** Adds forest, scrub, pasture, rock, scree, ice, lakes, built-up ground and the wildlife zone. */
-export const addLandCover = (osm, land, { builtUp, pistes }) => {
+export const addLandCover = (osm, land, { builtUp, crags, pistes }) => {
   const { heights, ice, water } = land;
   const slopes = blur(land.slopes, 2);
   const gullies = blur(
     land.catchment.map(cells => ramp(cells, 40, 500)),
     2
   );
-  const clearings = clearingsOf(land, pistes);
+  const clearings = nearness([
+    ...Object.values(land.sites).flatMap(({ point, clearingM }) => (clearingM ? [[point, clearingM]] : [])),
+    ...pistes.flat().map(point => [point, 50]),
+  ]);
+  const walls = nearness(crags.flat().map(point => [point, 160]));
   const houses = blur(builtUp, 3);
   const [broad, fine] = [createNoise(40, 1300, 2), createNoise(41, 300, 3)].map(noise => makeField(noise));
 
@@ -80,7 +106,10 @@ export const addLandCover = (osm, land, { builtUp, pistes }) => {
   const open = makeField((x, y, cell) => Math.min(-ice[cell], -water[cell]) * 5);
   const bareness = makeField((x, y, cell) => heights[cell] - GRASSLINE_M + 110 * broad[cell] + 70 * fine[cell]);
   const rock = makeField((x, y, cell) =>
-    Math.min(open[cell], 25 * (slopes[cell] - 52 + 17 * ramp(bareness[cell], -600, 400) + 2 * fine[cell]))
+    Math.min(
+      open[cell],
+      25 * (slopes[cell] - 52 + 17 * walls[cell] + 17 * ramp(bareness[cell], -600, 400) + 2 * fine[cell])
+    )
   );
   const rubble = rubbleBelow(rock, land);
   const scree = makeField((x, y, cell) =>

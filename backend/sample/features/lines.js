@@ -1,4 +1,6 @@
 import simplify from "simplify-js";
+import { CELL_M } from "../grid.js";
+import { createNoise } from "../random.js";
 
 /** A line without the points that lie within `tolerance` cells of it. */
 export const thin = (points, tolerance) =>
@@ -25,6 +27,16 @@ export const relax = points =>
     index === 0 || index === points.length - 1
       ? point
       : between(point, between(points[index - 1], points[index + 1], 0.5), 0.6)
+  );
+
+const SWAY = [createNoise(50, 130), createNoise(51, 130)];
+
+/** A line that sways by up to `reachM` as a trodden path does, with the same ends. */
+export const waver = (points, reachM) =>
+  points.map((point, index) =>
+    index === 0 || index === points.length - 1
+      ? point
+      : SWAY.map((noise, axis) => point[axis] + (noise(...point) * reachM) / CELL_M)
   );
 
 /** The longest runs of neighbouring items that pass a test. */

@@ -1,6 +1,6 @@
 import { pointOf } from "../grid.js";
 import { findPathVia } from "./findPath.js";
-import { round } from "./lines.js";
+import { round, waver } from "./lines.js";
 
 /** The roads and paths as one connected network, in which ways that meet share a node. */
 export const createNetwork = land => {
@@ -15,7 +15,9 @@ export const createNetwork = land => {
     for (const stop of via.slice(1)) {
       for (const cell of findPathVia(land, [cells.at(-1), stop], gait, links).slice(1)) {
         const previous = cells.at(-1);
-        cells.push(cell);
+        // A way that touches a stop and comes straight back only passes by.
+        if (cell === cells.at(-2)) cells.pop();
+        else cells.push(cell);
         if (links.get(previous)?.has(cell)) continue;
         const link = { tags: tagsAt(cell) };
         join(previous, cell, link);
@@ -40,7 +42,7 @@ export const createNetwork = land => {
         const cells = [start, second];
         while (!endsWay(cells.at(-1)))
           cells.push([...links.get(cells.at(-1)).keys()].find(cell => cell !== cells.at(-2)));
-        const points = round(cells.map(pointOf));
+        const points = round(waver(cells.map(pointOf), tags.highway === "path" ? 6 : 2));
         const way = osm.addWay(points, tags);
         cells.slice(1).forEach((cell, index) => (links.get(cells[index]).get(cell).way = way));
         ways.push({ points, tags });

@@ -2,7 +2,7 @@ import { pointOf } from "../grid.js";
 import { DESCRIPTIONS, ROCK_ROUTES, SNOW_ROUTES, WALKS } from "../plan/tours.js";
 import { APPROACHES, LIFTS, PISTES, ROADS, TRACKS } from "../plan/ways.js";
 import { findPathVia, GAITS } from "./findPath.js";
-import { relax, round } from "./lines.js";
+import { relax, round, waver } from "./lines.js";
 import { createNetwork } from "./network.js";
 import { layStreets } from "./villages.js";
 
@@ -56,9 +56,16 @@ export const addNetwork = (osm, land) => {
 
 const traceOf = (via, gait, land) => findPathVia(land, cellsOf(via, land), gait).map(pointOf);
 
-/** Adds the via ferratas, climbs, and tours on snow, which keep to no path. */
-export const addOpenRoutes = (osm, land) => {
-  for (const { name, tags, via } of ROCK_ROUTES) osm.addWay(round(traceOf(via, GAITS.rock, land)), { ...tags, name });
+/** Adds the via ferratas and climbs. Returns their lines, which run over bare rock. */
+export const addRockRoutes = (osm, land) =>
+  ROCK_ROUTES.map(({ name, tags, via }) => {
+    const points = traceOf(via, GAITS.rock, land);
+    osm.addWay(round(waver(points, 14)), { ...tags, name });
+    return points;
+  });
+
+/** Adds the tours on snow, which keep to no path. */
+export const addSnowRoutes = (osm, land) => {
   for (const { name, tags, via } of SNOW_ROUTES) {
     const gait = ["hike", "sled"].includes(tags["piste:type"]) ? GAITS.track : GAITS.ski;
     const way = osm.addWay(round(relax(traceOf(via, gait, land))), tags);

@@ -25,7 +25,7 @@ const coursesOf = ({ downstream, catchment }) => {
   });
 };
 
-/** Adds the streams, each drawn downhill. Returns a field that is 1 in the beds of those that run all year. */
+/** Adds the streams, each drawn downhill. Returns a field that is 1 in their beds, and less in those that fall dry. */
 export const addStreams = (osm, terrain) => {
   const { catchment, ice, water } = terrain;
   const drawnAt = new Map();
@@ -41,5 +41,7 @@ export const addStreams = (osm, terrain) => {
       });
     }
   });
-  return makeField((x, y, cell) => (catchment[cell] >= ALL_YEAR && ice[cell] < 0 ? 1 : 0));
+  return makeField((x, y, cell) =>
+    catchment[cell] >= SOURCE && ice[cell] < 0 ? Math.min(1, catchment[cell] / ALL_YEAR) : 0
+  );
 };

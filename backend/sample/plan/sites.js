@@ -2,7 +2,8 @@ const site = (tags, extras) => (at, name, moreTags) => ({ at, tags: { ...tags, n
 
 // A site settles on the best ground near its planned place: the highest for a peak, level and dry for a house.
 const peak = site({ natural: "peak" }, { ground: "highest", hasEle: true });
-const pass = site({ natural: "saddle", mountain_pass: "yes" }, { hasEle: true });
+const pass = crossing => site({ natural: "saddle", mountain_pass: "yes" }, { crossing, hasEle: true });
+const [northSouthPass, eastWestPass] = [pass([0, 1]), pass([1, 0])];
 const hut = site({ tourism: "alpine_hut" }, { ground: "level", hasEle: true, houses: 1 });
 const bivouac = site({ tourism: "wilderness_hut" }, { ground: "level", hasEle: true });
 const alm = site({ amenity: "restaurant" }, { ground: "level", houses: 4, clearingM: 260 });
@@ -10,6 +11,7 @@ const farm = site({ place: "farm" }, { ground: "level", houses: 5, clearingM: 24
 const village = (radiusM, place = "village") => site({ place }, { ground: "level", radiusM, clearingM: radiusM * 1.5 });
 const station = at => ({ at, tags: { aerialway: "station" }, ground: "level", houses: 1, clearingM: 120 });
 const unnamed = at => ({ at });
+const shore = at => ({ at, ground: "level" });
 
 const bilingual = (de, it) => [`${de} - ${it}`, { "name:de": de, "name:it": it }];
 
@@ -23,6 +25,10 @@ export const SITES = {
 
   sonnhof: farm([6.3, 2.7], "Sonnleithöfe"),
   eggerhof: farm([8.9, 3.3], "Quendelhof"),
+  hochhof: farm([8.5, 1.9], "Hochvelm"),
+  auhof: farm([11.4, 1.8], "Erlachhof"),
+  waldhof: farm([5.2, 3.3], "Waldeben"),
+  kaser: farm([7.6, 4.4], "Birkhahnkaser"),
   jochalm: alm([2.2, 3.0], "Arnikaalm"),
   sonnalm: alm([6.0, 1.9], "Dohlenalm"),
   seealm: alm([4.6, 5.85], "Bärwurzalm"),
@@ -55,11 +61,12 @@ export const SITES = {
   dohlenstein: peak([4.6, 0.9], "Dohlenwand"),
   sonnkogel: peak([6.4, 1.2], "Sonnleitkogel"),
 
-  arnikajoch: pass([2.7, 4.5], "Arnikajoch"),
-  murmelscharte: pass([7, 7.4], "Murmelscharte"),
-  urfalljoch: pass([10.1, 6.8], "Urfalljoch"),
-  zirmjoch: pass([8.3, 10.7], ...bilingual("Zirmauer Joch", "Passo Pradalba")),
-  nordjoch: pass([3, 1], "Raufußsattel"),
+  arnikajoch: northSouthPass([2.7, 4.5], "Arnikajoch"),
+  murmelscharte: eastWestPass([7, 7.4], "Murmelscharte"),
+  urfalljoch: eastWestPass([10.1, 6.8], "Urfalljoch"),
+  zirmjoch: northSouthPass([8.3, 10.7], ...bilingual("Zirmauer Joch", "Passo Pradalba")),
+  schmugglerscharte: northSouthPass([10.7, 9.6], "Schmugglerscharte"),
+  nordjoch: northSouthPass([3, 1], "Raufußsattel"),
 
   talstation: station([7.95, 3.45]),
   mittelstation: station([9.1, 4.5]),
@@ -67,8 +74,12 @@ export const SITES = {
   liftfuss: station([8.55, 5.6]),
 
   talausgang: unnamed([12.2, 0.55]),
-  westufer: unnamed([5.3, 4.65]),
-  ostufer: unnamed([5.7, 5.05]),
+  westufer: shore([5.3, 4.65]),
+  ostufer: shore([5.7, 5.05]),
+  hochwald: unnamed([7.5, 1.6]),
+  ostwald: unnamed([9.9, 3.2]),
+  zufluss: shore([5.05, 5.4]),
+  abfluss: shore([5.85, 4.25]),
   gletschertor: unnamed([3.85, 7.3]),
   firnbecken: unnamed([2.6, 9.0]),
   kanzelfuss: unnamed([6.7, 4.85]),
@@ -82,4 +93,4 @@ export const SITES = {
 };
 
 /** Ground where wildlife is left alone in winter. */
-export const WILDLIFE_ZONE = { at: [7.45, 4.9], radiusM: 520, name: "Wildruhezone Birkhahnwald" };
+export const WILDLIFE_ZONE = { at: [7.65, 5.5], radiusM: 450, name: "Wildruhezone Birkhahnwald" };

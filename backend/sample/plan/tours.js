@@ -2,15 +2,15 @@
 
 /** On foot, easiest first, with the SAC grade of the paths that each adds to the network. */
 export const WALKS = [
-  { name: "Smaragdsee-Runde", grade: 1, ref: "1", via: "seeblick ostufer westufer seeblick" },
+  { name: "Smaragdsee-Runde", grade: 1, ref: "1", via: "seeblick ostufer zufluss westufer abfluss seeblick" },
   { name: "Arnikaalm von Hintervelm", grade: 1, ref: "2", via: "hintervelm jochalm" },
   { name: "Höfeweg St. Orlen", grade: 1, ref: "3", via: "sonnhof orlen eggerhof velmach" },
   { name: "Gletschertor des Velmferners", grade: 2, ref: "10", via: "seeblick seealm gletschertor fernerhuette" },
   { name: "Sonnleitkogel", grade: 2, ref: "12", via: "orlen sonnhof sonnalm sonnkogel" },
   { name: "Zirmauer Joch - Passo Pradalba", grade: 2, ref: "14", via: "zirmau zirmalm zirmjoch" },
-  { name: "Raufußsattel", grade: 2, ref: "15", via: "hintervelm nordjoch jochalm" },
+  { name: "Raufußsattel", grade: 2, ref: "15", via: "hintervelm nordjoch" },
   { name: "Urfallhütte", grade: 2, ref: "16", via: "velmach urfallalm urfallhuette" },
-  { name: "3-Almen-Weg", grade: 2, ref: "18", via: "sonnalm hintervelm jochalm arnikajoch seealm" },
+  { name: "3-Almen-Weg", grade: 2, ref: "18", via: "jochalm arnikajoch seealm ostufer seeblick sonnhof sonnalm" },
   {
     name: "Velmtaler Höhenweg",
     stages: [
@@ -28,7 +28,7 @@ export const WALKS = [
   { name: "Jochweg zur Urfallhütte", grade: 3, ref: "22", via: "zirmau urfalljoch urfallhuette" },
   { name: "Orlenspitze", grade: 4, ref: "31", via: "zirmau murmelscharte orlenspitze" },
   { name: "Steinbockwarte", grade: 4, ref: "32", via: "steinbockhuette steinbock" },
-  { name: "Alter Schmugglerpfad", grade: null, via: "sonnkogel velmach" },
+  { name: "Alter Schmugglerpfad", grade: null, via: "urfallhuette schmugglerscharte" },
   { name: "Großer Velmer", grade: 5, via: "fernerhuette firnbecken velmspitze" },
   { name: "Äußerer Firnzahn", grade: 5, via: "fernerhuette biwak firnkogel" },
   { name: "Nebelhut-Überschreitung", grade: 6, via: "steinbockhuette dreiferner eiskopf firnbecken fernerhuette" },

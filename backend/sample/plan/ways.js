@@ -6,6 +6,9 @@ export const ROADS = [
   { via: "orlen hintervelm", tags: { highway: "tertiary" } },
   { via: "orlen seeblick", tags: { highway: "tertiary" } },
   { via: "orlen sonnhof", tags: { highway: "unclassified" } },
+  { via: "velmach hochhof", tags: { highway: "unclassified" } },
+  { via: "velmach auhof", tags: { highway: "unclassified" } },
+  { via: "hintervelm waldhof", tags: { highway: "unclassified" } },
   { via: "talstation eggerhof", tags: { highway: "unclassified" } },
 ];
 
@@ -15,7 +18,9 @@ export const TRACKS = [
   "seeblick ostufer seealm",
   "zirmau zirmalm",
   "velmach urfallalm",
-  "eggerhof mittelstation",
+  "eggerhof ostwald mittelstation",
+  "hochhof hochwald",
+  "orlen kaser",
 ];
 
 export const LIFTS = [
@@ -40,5 +45,13 @@ export const APPROACHES = [
   ["seealm ybenfuss", 3],
   ["urfallhuette uebelfuss", 3],
   ["murmelscharte orlenkante", 4],
-  ["hintervelm westufer", null],
+  ["orlen hochwald sonnalm", 2],
+  ["kaser kanzelfuss", 2],
+  ["mittelstation urfallalm", 2],
+  ["sonnkogel dohlenstein nordjoch rauhkopf jochalm", 3],
+  ["zirmjoch cirmal", 4],
+  ["urfalljoch quarz", 4],
+  ["murmelscharte murmelkopf", 5],
+  ["waldhof westufer", null],
+  ["hochhof orlen", null],
 ];

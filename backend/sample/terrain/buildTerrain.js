@@ -8,9 +8,9 @@ const COARSE = 4;
 
 // Coarse to fine: side valleys, then gullies, then crags and runnels.
 const STAGES = [
-  { bumpM: 70, sizeM: 1700, rounds: 14, strength: 0.016 },
-  { bumpM: 11, sizeM: 420, rounds: 7, strength: 0.035 },
-  { bumpM: 3, sizeM: 130, rounds: 3, strength: 0.05 },
+  { bumpM: 80, crestM: 10, sizeM: 1700, rounds: 14, strength: 0.017 },
+  { bumpM: 10, crestM: 26, sizeM: 520, rounds: 7, strength: 0.035 },
+  { bumpM: 3, crestM: 7, sizeM: 150, rounds: 3, strength: 0.05 },
 ];
 
 const coarseField = valueAt =>
@@ -52,14 +52,15 @@ const erode = (heights, flank, strength, random) => {
 };
 
 const weather = ({ heights, flank }, random) => {
-  for (const [stage, { bumpM, sizeM, rounds, strength }] of STAGES.entries()) {
+  for (const [stage, { bumpM, crestM, sizeM, rounds, strength }] of STAGES.entries()) {
     if (stage > 0) [heights, flank] = [refine(heights), refine(flank)];
     const scale = WIDTH / widthOf(heights);
     const noise = createNoise(10 + stage, sizeM, 2);
     heights = makeField((x, y, cell) => {
-      const ruggedness = stage === 0 ? 1 - ramp(flank[cell], 0.6, 1) : 0.3 + ramp(heights[cell], 1900, 2900);
+      const ruggedness = stage === 0 ? 1 : 0.4 + ramp(heights[cell], 1900, 2900);
+      const reachM = bumpM + (crestM - bumpM) * ramp(flank[cell], 0.6, 1);
       const bump = 1 - 2 * Math.abs(noise(x * scale, y * scale));
-      return heights[cell] + bump * bumpM * ruggedness * ramp(flank[cell], 0, 0.35);
+      return heights[cell] + bump * reachM * ruggedness * ramp(flank[cell], 0, 0.35);
     }, widthOf(heights));
     for (let round = 0; round < rounds; round++) erode(heights, flank, strength, random);
   }
@@ -84,10 +85,10 @@ const addGlacier = (heights, mountains, random) => {
 
 const addLakes = (heights, random) => {
   const water = makeField(() => -100);
-  const noise = createNoise(21, 420, 2);
+  const noise = createNoise(22, 520, 3);
   for (const lake of LAKES) {
     const depths = distanceField(segmentsOf([lake], random)).map((distanceM, cell) =>
-      distanceM > 300 ? -300 : 0.15 * lake.floorM * noise(...pointOf(cell)) - distanceM
+      distanceM > 300 ? -300 : 0.25 * lake.floorM * noise(...pointOf(cell)) - distanceM
     );
     const levelM = heights.reduce((lowest, altM, cell) => (depths[cell] > 0 ? Math.min(lowest, altM) : lowest), 9000);
     depths.forEach((depth, cell) => {
@@ -98,11 +99,20 @@ const addLakes = (heights, random) => {
   return water;
 };
 
+// On even valley floors streams would run straight and side by side. Swells bend them, and beds draw them together.
+const carveBeds = (heights, random) => {
+  const noise = createNoise(23, 330, 2);
+  heights.forEach((altM, cell) => (heights[cell] += 2.5 * noise(...pointOf(cell))));
+  const beds = drain(heights, random).catchment.map(cells => 22 * ramp(Math.sqrt(cells), 25, 170));
+  blur(beds, 12).forEach((depthM, cell) => (heights[cell] -= depthM));
+};
+
 /** The sample's ground: fields of `heights`, `slopes`, `ice` and `water`, and how it drains (see `drain`). */
 export const buildTerrain = () => {
   const random = createRandom(1);
   const mountains = shapeMountains(random);
   const heights = weather(mountains, random);
+  carveBeds(heights, random);
   const ice = addGlacier(heights, mountains, random);
   const water = addLakes(heights, random);
   const drainage = drain(heights, random);

@@ -11,13 +11,17 @@ const bend = (from, to, random) => {
   return [...bend(from, middle, random), ...bend(middle, to, random)];
 };
 
+/** A line of the plan as `[column, row, metres high]`. */
+export const verticesOf = line =>
+  line
+    .split(", ")
+    .map(vertex => vertex.split(" ").map(Number))
+    .map(vertex => [...pointAtKm(vertex), vertex[2] ?? 0]);
+
 /** The plan's lines as short, winding segments that still pass through every vertex. */
 export const segmentsOf = (lines, random) =>
   lines.flatMap(({ line, floorM = 0 }) => {
-    const vertices = line
-      .split(", ")
-      .map(vertex => vertex.split(" ").map(Number))
-      .map(vertex => [...pointAtKm(vertex), vertex[2] ?? 0]);
+    const vertices = verticesOf(line);
     return vertices
       .slice(1)
       .flatMap((to, index) => bend(vertices[index], to, random))
