@@ -31,7 +31,7 @@ export const openCatalogue = bytes => {
   const { header, columns } = unpackFile(bytes);
   const count = columns.letters.length;
   const { ids, row } = readRows(columns);
-  const allIds = once(ids.all);
+  const indicesById = once(() => ids.all().reduce((indices, id, index) => indices.set(id, index), new Map()));
   const startLons = once(() => inDegrees(columns.lonsE6));
   const startLats = once(() => inDegrees(columns.latsE6));
   return {
@@ -41,7 +41,7 @@ export const openCatalogue = bytes => {
     revision: header.revision,
     count,
     row,
-    indexOf: id => allIds().indexOf(id),
+    indexOf: id => indicesById().get(id) ?? -1,
     letters: selection => lettersIn(selection, columns.letters),
     get startLons() {
       return startLons();

@@ -35,6 +35,13 @@ const startingIn = (rows, { lonsE6, latsE6 }, [west, south, east, north]) => {
   return kept.subarray(0, count);
 };
 
+const rowsWithCode = (codes, code) => {
+  const rows = new Uint32Array(codes.length);
+  let count = 0;
+  for (let row = codes.indexOf(code); row >= 0; row = codes.indexOf(code, row + 1)) rows[count++] = row;
+  return rows.subarray(0, count);
+};
+
 const arranged = (rows, order, places) => {
   const isTaken = new Uint8Array(order.length);
   const count = rows.length;
@@ -86,6 +93,13 @@ export const createSelector = (columns, count) => {
   const select = ({ q, sort = "name", lat, lon, ...filters } = {}) => {
     const { order, places } = sort === "distance" ? sortingFrom(lon, lat) : sortings[sort];
     const query = parseQuery(q);
+    if (query.length === 0 && filters.sports?.length === 1) {
+      const rows = filtered(rowsWithCode(columns.sports, SPORTS.indexOf(filters.sports[0])), {
+        ...filters,
+        sports: [],
+      });
+      return sort === "name" ? rows : arranged(rows, order(), places());
+    }
     if (query.length === 0) return filtered(order(), filters);
     const [rarest, ...others] = wordIndex()(query).sort((a, b) => a.rows.length - b.rows.length);
     const matches = others.reduce((rows, { has }) => withFlag(rows, has), rarest.rows);

@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text, View } from "react-native";
+import { EQUIPMENT } from "../../../constants/equipment";
+import { colors, radii, spacing, type } from "../../../styles/theme";
+import DetailSection from "../elements/DetailSection";
+
+/** What a sport calls for, labelled as general. */
+const EquipmentList = ({ sport }) => {
+  const { t } = useTranslation("tours");
+  return (
+    <DetailSection testID="equipment" title={t("detail.equipment")}>
+      <Text style={type.subtitle}>{t("detail.equipmentNote")}</Text>
+      <View style={styles.items}>
+        {EQUIPMENT[sport].map(item => (
+          <Text key={item} style={styles.item}>
+            {t(`equipment.${item}`)}
+          </Text>
+        ))}
+      </View>
+    </DetailSection>
+  );
+};
+
+const styles = StyleSheet.create({
+  items: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  item: {
+    ...type.label,
+    flexShrink: 1,
+    overflow: "hidden",
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radii.tile,
+    backgroundColor: colors.tile,
+  },
+});
+
+export default EquipmentList;

@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text, View } from "react-native";
+import { colors, spacing, type } from "../../../styles/theme";
+import TourRow from "../../tour-list-ui/elements/TourRow";
+import { useRowMetrics } from "../../tour-list-ui/rowMetrics";
+import DetailSection from "../elements/DetailSection";
+
+/** A stage tour's stages in order, each opening its own page. */
+const StageList = ({ stages, onOpen }) => {
+  const { t } = useTranslation("tours");
+  const metrics = useRowMetrics();
+  return (
+    <DetailSection title={t("detail.stages")}>
+      <View>
+        {stages.map((stage, index) => (
+          <TourRow
+            key={stage.id}
+            testID="stage-row"
+            tour={stage}
+            metrics={metrics}
+            lead={<Text style={styles.number}>{index + 1}</Text>}
+            style={styles.row}
+            onOpen={onOpen}
+          />
+        ))}
+      </View>
+    </DetailSection>
+  );
+};
+
+const styles = StyleSheet.create({
+  number: { ...type.heading, color: colors.accent },
+  row: { paddingVertical: spacing.sm },
+});
+
+export default StageList;

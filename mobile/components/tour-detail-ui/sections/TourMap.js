@@ -1,0 +1,71 @@
+import { bboxAround } from "@alpine-tours/core/geo/bbox.js";
+import { linesOf } from "@alpine-tours/core/geo/distance.js";
+import { isWinterSport } from "@alpine-tours/core/tours/sports.js";
+import { useMemo, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { colors, spacing } from "../../../styles/theme";
+import RoundButton from "../../common/RoundButton";
+import TopoMap from "../../common/TopoMap";
+
+/**
+ * A tour's line on the map, with its start, the profile's `spot`, and the `gaps` that lack an offline map.
+ * With `onEnlarge` it is a still preview; without, it can be moved and shows the position.
+ */
+const TourMap = ({ tour, spot, gaps, onEnlarge, style }) => {
+  const { t } = useTranslation("tours");
+  const map = useRef(null);
+  const { geometry, startLon, startLat } = tour;
+  const initialView = useMemo(() => ({ bbox: bboxAround(linesOf(geometry).flat()) }), [geometry]);
+
+  const lines = useMemo(
+    () => [
+      { id: "casing", geometry, color: colors.surface, width: 7 },
+      { id: "tour", geometry, color: colors.route, width: 4 },
+      ...(gaps.length > 0
+        ? [{ id: "gaps", geometry: { type: "MultiLineString", coordinates: gaps }, color: colors.danger, width: 4 }]
+        : []),
+    ],
+    [geometry, gaps]
+  );
+  const markers = useMemo(
+    () => [
+      { id: "start", kind: "start", position: [startLon, startLat], label: t("detail.start") },
+      ...(spot ? [{ id: "spot", kind: "spot", position: [spot.lon, spot.lat], label: t("detail.spot") }] : []),
+    ],
+    [startLon, startLat, spot, t]
+  );
+
+  const button = onEnlarge
+    ? { testID: "enlarge-map", icon: "arrow-expand", label: t("detail.enlargeMap"), onPress: onEnlarge }
+    : {
+        testID: "whole-tour",
+        icon: "fit-to-screen-outline",
+        label: t("detail.wholeTour"),
+        onPress: () => map.current?.fit(initialView.bbox),
+      };
+
+  return (
+    <View style={style}>
+      <TopoMap
+        ref={map}
+        testID="tour-map"
+        mapStyle={isWinterSport(tour.sport) ? "winter" : "summer"}
+        initialView={initialView}
+        interactive={!onEnlarge}
+        showsPosition={!onEnlarge}
+        route={geometry}
+        lines={lines}
+        markers={markers}
+      >
+        <RoundButton style={styles.button} {...button} />
+      </TopoMap>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: { position: "absolute", right: spacing.sm, bottom: 36 },
+});
+
+export default TourMap;

@@ -1,0 +1,64 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWideWindow } from "../../../hooks/useWideWindow";
+import { radii, readingColumn, sizes, spacing } from "../../../styles/theme";
+import Notice from "../../common/Notice";
+import ElevationProfile from "./ElevationProfile";
+import LargeMap from "./LargeMap";
+import MissingDetail from "./MissingDetail";
+import TourCaveats from "./TourCaveats";
+import TourFacts from "./TourFacts";
+import TourHeading from "./TourHeading";
+import TourMap from "./TourMap";
+import TourNotes from "./TourNotes";
+
+const NO_GAPS = [];
+
+/** A tour of which `useTour` knows at least the facts. In a wide window its map sits beside the page. */
+const TourPage = ({ tour, onOpen }) => {
+  const { t } = useTranslation("tours");
+  const { bottom } = useSafeAreaInsets();
+  const { facts, detail, isWithdrawn } = tour;
+  const isBeside = useWideWindow() && detail !== null;
+  const [spot, setSpot] = useState(null);
+  const [gaps, setGaps] = useState(NO_GAPS);
+  const [isEnlarged, setEnlarged] = useState(false);
+  const shown = { tour: detail, spot, gaps };
+
+  return (
+    <View style={styles.screen}>
+      <ScrollView
+        testID="tour-page"
+        tabIndex={0}
+        style={isBeside && styles.panel}
+        contentContainerStyle={[styles.page, { paddingBottom: bottom + spacing.xl }]}
+      >
+        <View style={styles.top}>
+          <TourHeading tour={facts} />
+          {isWithdrawn && <Notice testID="tour-withdrawn" tone="warning" text={t("detail.withdrawn")} />}
+          <TourFacts tour={facts} />
+          <TourCaveats tour={facts} />
+          {!detail && <MissingDetail {...tour} style={styles.preview} />}
+          {detail && !isBeside && <TourMap {...shown} style={styles.preview} onEnlarge={() => setEnlarged(true)} />}
+          {detail && <ElevationProfile profile={detail.profile} spot={spot} onSpot={setSpot} />}
+        </View>
+        <TourNotes facts={facts} detail={detail} onGaps={setGaps} onOpen={onOpen} />
+      </ScrollView>
+      {isBeside && <TourMap {...shown} style={styles.map} />}
+      {isEnlarged && detail && <LargeMap {...shown} onSpot={setSpot} onClose={() => setEnlarged(false)} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: "row" },
+  panel: { flexGrow: 0, flexShrink: 0, width: sizes.panel + 2 * spacing.lg },
+  page: { ...readingColumn, gap: spacing.xl, padding: spacing.lg },
+  top: { gap: spacing.md },
+  preview: { height: 260, overflow: "hidden", borderRadius: radii.card },
+  map: { flex: 1 },
+});
+
+export default TourPage;

@@ -1,0 +1,31 @@
+import { distanceM } from "@alpine-tours/core/geo/distance.js";
+import { memo, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { readingColumn, spacing } from "../../../styles/theme";
+import TourRow from "./TourRow";
+
+/** The catalogue's tour at `index`, read only now that it is shown, `top` points down the list. */
+const PlacedRow = ({ catalogue, index, top, metrics, origin, favouriteIds, downloadedIds, onOpen }) => {
+  const tour = useMemo(() => catalogue.row(index), [catalogue, index]);
+  return (
+    <View style={[styles.slot, { top, height: metrics.rowHeight }]}>
+      <TourRow
+        tour={tour}
+        metrics={metrics}
+        awayM={origin && distanceM([origin.lon, origin.lat], [tour.startLon, tour.startLat])}
+        isFavourite={favouriteIds.has(tour.id)}
+        isDownloaded={downloadedIds.has(tour.id)}
+        onOpen={onOpen}
+        style={styles.row}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  slot: { position: "absolute", left: 0, right: 0 },
+  // The right edge belongs to the index rail.
+  row: { ...readingColumn, flex: 1, paddingLeft: spacing.lg, paddingRight: spacing.xl + spacing.xs },
+});
+
+export default memo(PlacedRow);

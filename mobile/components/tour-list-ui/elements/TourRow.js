@@ -1,0 +1,107 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { SPORT_ICONS } from "../../../constants/sportIcons";
+import { colors, sizes, spacing, type } from "../../../styles/theme";
+import { spokenTour, stagesName } from "../../../utils/describeTour";
+import { formatDuration, formatHeight, formatLength } from "../../../utils/format";
+import Icon from "../../common/Icon";
+import Tappable from "../../common/Tappable";
+import { TITLE_LINE } from "../rowMetrics";
+import GradeBadge from "./GradeBadge";
+import RowText from "./RowText";
+
+const SMALL_ICON = 14;
+
+const figure = (icon, text) => (
+  <View style={styles.figure}>
+    <Icon name={icon} size={SMALL_ICON} color={colors.textMuted} />
+    <RowText style={styles.figureText}>{text}</RowText>
+  </View>
+);
+
+/** A tour in a list. `metrics` comes from `useRowMetrics`; `lead` takes the place of the sport's icon. */
+const TourRow = ({
+  tour,
+  metrics,
+  awayM = null,
+  isDownloaded,
+  isFavourite,
+  lead,
+  onOpen,
+  style,
+  testID = "tour-row",
+}) => {
+  const { t } = useTranslation("tours");
+  const warning = (tour.isSample && t("marks.sample")) || (tour.isPartial && t("marks.partial"));
+  const where = [awayM !== null && t("away", { distance: formatLength(awayM) }), stagesName(tour), tour.placeName];
+  const line = [styles.line, metrics.isTight && styles.wrapping];
+  return (
+    <Tappable
+      role="link"
+      testID={testID}
+      aria-label={spokenTour(tour, { awayM, isDownloaded, isFavourite })}
+      style={[styles.row, style]}
+      onPress={() => onOpen(tour.id)}
+    >
+      <View style={styles.lead}>
+        <View style={styles.disc}>{lead ?? <Icon name={SPORT_ICONS[tour.sport]} color={colors.accent} />}</View>
+        {tour.quality !== null && (
+          <View style={styles.figure}>
+            <Icon name="star" size={SMALL_ICON} color={colors.star} />
+            <RowText>{tour.quality}</RowText>
+          </View>
+        )}
+      </View>
+      <View style={styles.texts}>
+        <View style={styles.line}>
+          <RowText testID={`${testID}-title`} numberOfLines={metrics.titleLines} style={styles.title}>
+            {tour.title}
+          </RowText>
+          {isFavourite && <Icon name="heart" size={sizes.smallIcon} color={colors.accent} />}
+          {isDownloaded && <Icon name="download-circle" size={sizes.smallIcon} color={colors.success} />}
+        </View>
+        <View style={[line, styles.figures]}>
+          {figure("arrow-left-right", formatLength(tour.lengthM))}
+          {figure("arrow-top-right", formatHeight(tour.ascentM))}
+          {figure("clock-outline", formatDuration(tour.durationMin))}
+        </View>
+        <View style={line}>
+          <GradeBadge tour={tour} />
+          {warning && <RowText style={styles.warning}>{warning}</RowText>}
+          <RowText style={styles.where}>{where.filter(Boolean).join(" · ")}</RowText>
+        </View>
+      </View>
+    </Tappable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.line,
+  },
+  lead: { alignItems: "center" },
+  disc: {
+    width: 40,
+    height: 40,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 20,
+    backgroundColor: colors.accentTint,
+  },
+  texts: { flex: 1 },
+  title: { ...type.heading, flexShrink: 1, lineHeight: TITLE_LINE },
+  line: { flexDirection: "row", alignItems: "center", columnGap: 6, overflow: "hidden" },
+  wrapping: { flexWrap: "wrap" },
+  figures: { marginVertical: 2, columnGap: spacing.md },
+  figure: { flexDirection: "row", alignItems: "center", gap: 2 },
+  figureText: { color: colors.text },
+  warning: { flexShrink: 0, fontWeight: "600", color: colors.warning },
+  where: { flexShrink: 1 },
+});
+
+export default memo(TourRow);

@@ -1,0 +1,91 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { colors, spacing } from "../../../styles/theme";
+import RoundButton from "../../common/RoundButton";
+import SearchPill from "../../common/SearchPill";
+import SportChips from "../../common/SportChips";
+import MenuTrigger from "../elements/MenuTrigger";
+import QualityMenu from "./QualityMenu";
+import SortMenu from "./SortMenu";
+
+/** Search, sports, order, quality, and the `toggles` on offer. `onChange` gets the part of `choices` that changes. */
+const ListControls = ({ choices, toggles, location, onChange }) => {
+  const { t } = useTranslation("tours");
+  const [menu, setMenu] = useState(null);
+  const open = name => {
+    Keyboard.dismiss();
+    setMenu(name);
+  };
+  const close = () => setMenu(null);
+  const choose = change => {
+    close();
+    onChange(change);
+  };
+  const { q, sports, sort, minQuality } = choices;
+
+  return (
+    <>
+      <SearchPill
+        testID="tour-search"
+        value={q}
+        placeholder={t("search")}
+        style={styles.search}
+        onChangeText={text => onChange({ q: text })}
+      />
+      <SportChips testID="tour-sport" selected={sports} onChange={selected => onChange({ sports: selected })} />
+      <View style={styles.bar}>
+        <MenuTrigger
+          testID="sort-button"
+          icon="sort"
+          text={t(`sort.by.${sort}`)}
+          label={t("sort.current", { sort: t(`sort.by.${sort}`) })}
+          onPress={() => open("sort")}
+        />
+        <MenuTrigger
+          testID="quality-button"
+          icon={minQuality ? "star" : "star-outline"}
+          text={minQuality ? `≥ ${minQuality}` : t("quality.name")}
+          label={t("quality.current", { quality: minQuality ?? t("quality.any") })}
+          onPress={() => open("quality")}
+        />
+        <View style={styles.gap} />
+        {toggles.map(({ name, icon }) => (
+          <RoundButton
+            key={name}
+            flat
+            role="checkbox"
+            aria-checked={choices[name]}
+            testID={name}
+            icon={choices[name] ? icon : `${icon}-outline`}
+            color={colors.accent}
+            style={choices[name] && styles.switchedOn}
+            label={t(name)}
+            onPress={() => onChange({ [name]: !choices[name] })}
+          />
+        ))}
+      </View>
+      {menu === "sort" && (
+        <SortMenu sort={sort} location={location} onChoose={option => choose({ sort: option })} onClose={close} />
+      )}
+      {menu === "quality" && (
+        <QualityMenu minQuality={minQuality} onChoose={quality => choose({ minQuality: quality })} onClose={close} />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.md, marginBottom: spacing.xs },
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: spacing.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.line,
+  },
+  gap: { flex: 1 },
+  switchedOn: { backgroundColor: colors.accentTint },
+});
+
+export default ListControls;

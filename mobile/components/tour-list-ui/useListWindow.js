@@ -1,0 +1,68 @@
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { listGeometry } from "../../utils/listGeometry";
+
+// Mounted beyond each edge, for a fling to run into.
+const SPARE_ROWS = 5;
+
+/**
+ * Which rows of a long list are mounted: always `size` of them, from `first` on. `section` is the letter at the top.
+ * A jump draws its rows before it scrolls, so it never shows a blank. A new `resetKey` goes back to the top.
+ */
+export const useListWindow = ({ count, letters, metrics: { rowHeight, headerHeight }, resetKey }) => {
+  const scroller = useRef(null);
+  const [height, setHeight] = useState(useWindowDimensions().height);
+  // `jump` is a new object for each scroll that has yet to be made.
+  const [view, setView] = useState({ offset: 0, jump: null, resetKey });
+  if (view.resetKey !== resetKey) setView({ offset: 0, jump: { y: 0 }, resetKey });
+
+  const geometry = useMemo(
+    () => listGeometry({ count, letters, rowHeight, headerHeight }),
+    [count, letters, rowHeight, headerHeight]
+  );
+  // Blank room at the end lets the last letter reach the top like any other.
+  const lastTop = letters.length > 0 && geometry.height > height ? geometry.headerTop(letters.length - 1) + height : 0;
+
+  useLayoutEffect(() => {
+    if (view.jump) scroller.current?.scrollTo({ ...view.jump, animated: false });
+  }, [view.jump]);
+
+  const jumpTo = useCallback(
+    section => {
+      const y = geometry.headerTop(section);
+      setView(before => (before.jump?.y === y ? before : { ...before, offset: y, jump: { y } }));
+    },
+    [geometry]
+  );
+
+  // A scroll view may stop a fraction of a point short of where it was sent.
+  const sectionAt = offset => geometry.sectionAt(offset + 1);
+
+  const onScroll = ({ nativeEvent }) => {
+    const offset = nativeEvent.contentOffset.y;
+    const looksSame = other =>
+      geometry.placeAt(other) === geometry.placeAt(offset) && sectionAt(other) === sectionAt(offset);
+    setView(before =>
+      before.offset === offset || (looksSame(before.offset) && !before.jump)
+        ? before
+        : { ...before, offset, jump: null }
+    );
+  };
+
+  // A browser gives a screen that lies under another a height of 0.
+  const onLayout = ({ nativeEvent }) => nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height);
+
+  const size = Math.min(count, Math.ceil(height / rowHeight) + 1 + 2 * SPARE_ROWS);
+  return {
+    scroller,
+    geometry,
+    height,
+    contentHeight: Math.max(geometry.height, lastTop),
+    size,
+    first: Math.max(0, Math.min(count - size, geometry.placeAt(view.offset) - SPARE_ROWS)),
+    section: sectionAt(view.offset),
+    jumpTo,
+    onScroll,
+    onLayout,
+  };
+};

@@ -1,0 +1,41 @@
+import { useQuery } from "@tanstack/react-query";
+import { getTour } from "../api/tours";
+import { readKeptTour } from "../services/catalogue/tourDetails";
+import { useCatalogue, useCatalogueRow } from "./useCatalogue";
+import { useConnection } from "./useConnection";
+
+const stateOf = ({ error, isOffline, isLooking }) => {
+  if (isLooking) return "loading";
+  if (error?.status === 404) return "missing";
+  if (isOffline || error?.isUnreachable) return "offline";
+  return error ? "error" : "loading";
+};
+
+/**
+ * What is known of a tour, the phone's own data first so that a weak signal delays nothing.
+ * `facts` is at least its catalogue row, or null. `detail` is the tour in full, or null; `state` then says why:
+ * "loading", "offline", "missing" or "error". `isWithdrawn` marks a kept tour that has left the catalogue.
+ */
+export const useTour = id => {
+  const { isRestored } = useCatalogue();
+  const isOffline = useConnection().status === "offline";
+  const row = useCatalogueRow(id);
+
+  const kept = useQuery({ queryKey: ["keptTour", id], queryFn: () => readKeptTour(id), gcTime: 0 });
+  const fetched = useQuery({
+    queryKey: ["tour", id],
+    queryFn: ({ signal }) => getTour(id, signal),
+    enabled: !isOffline,
+  });
+
+  const detail = fetched.data ?? kept.data ?? null;
+  const error = fetched.isFetching ? null : fetched.error;
+  return {
+    facts: detail ?? row,
+    detail,
+    state: detail ? "ready" : stateOf({ error, isOffline, isLooking: kept.isPending || !isRestored }),
+    isWithdrawn: Boolean(detail) && error?.status === 404,
+    error,
+    retry: () => fetched.refetch(),
+  };
+};

@@ -1,0 +1,86 @@
+import { applyChanges } from "@alpine-tours/core/catalogue/applyChanges.js";
+import { openCatalogue } from "@alpine-tours/core/catalogue/openCatalogue.js";
+import { createStore } from "zustand/vanilla";
+import { getCatalogueChanges } from "../../api/catalogue";
+import { readBytes, writeAtomically } from "../../platform/files";
+import { inTurn } from "./inTurn";
+
+const FILE = "tours/catalogue.bin";
+const SLICE_MS = 12;
+
+/**
+ * `catalogue` is the phone's copy, or null before the first one; `isRestored` says that the stored one has been
+ * looked for. `error` is why the last refresh failed. `isUnsaved` says that the copy is in memory only.
+ */
+export const catalogueStore = createStore(() => ({
+  catalogue: null,
+  isRestored: false,
+  error: null,
+  isUnsaved: false,
+}));
+
+let restoring = null;
+let isStoredCopyNewer = false;
+
+const restore = async () => {
+  let catalogue = null;
+  isStoredCopyNewer = false;
+  try {
+    const bytes = await readBytes(FILE);
+    catalogue = bytes && openCatalogue(bytes);
+  } catch (error) {
+    // A damaged copy is simply fetched again, but a later release's is left as it is.
+    isStoredCopyNewer = error.code === "newer";
+  }
+  catalogueStore.setState({ catalogue, isRestored: true, error: null, isUnsaved: false });
+};
+
+/** Opens the stored copy, which needs no network. */
+export const restoreCatalogue = () => (restoring = restore());
+
+/** Resolves to the phone's copy, or to null if it has none. */
+export const currentCatalogue = async () => {
+  await (restoring ?? restoreCatalogue());
+  return catalogueStore.getState().catalogue;
+};
+
+const inSlices = async steps => {
+  for (;;) {
+    for (const end = Date.now() + SLICE_MS; Date.now() < end;) {
+      const { done, value } = steps.next();
+      if (done) return value;
+    }
+    await new Promise(resolve => setTimeout(resolve));
+  }
+};
+
+const updated = async copy => {
+  const bytes = await getCatalogueChanges(copy);
+  if (!bytes) return copy;
+  const changes = openCatalogue(bytes);
+  if (changes.since === 0) return changes;
+  try {
+    return openCatalogue(await inSlices(applyChanges(copy.bytes, bytes)));
+  } catch {
+    return updated(null);
+  }
+};
+
+const save = catalogue =>
+  writeAtomically(FILE, catalogue.bytes).then(
+    () => catalogueStore.setState({ isUnsaved: false }),
+    () => catalogueStore.setState({ isUnsaved: true })
+  );
+
+/** Fetches what has changed and swaps the new copy in. It never rejects: a failure leaves the old copy and sets `error`. */
+export const refreshCatalogue = inTurn(async () => {
+  const copy = await currentCatalogue();
+  try {
+    const catalogue = await updated(copy);
+    const needsSaving = catalogue !== copy || catalogueStore.getState().isUnsaved;
+    catalogueStore.setState({ catalogue, error: null });
+    if (needsSaving && !isStoredCopyNewer) await save(catalogue);
+  } catch (error) {
+    catalogueStore.setState({ error });
+  }
+});

@@ -1,0 +1,109 @@
+import { createStore } from "zustand/vanilla";
+import { deleteFavourite, getFavourites, putFavourite } from "../../api/favourites";
+import { accountStore } from "../account";
+import { inTurn } from "../catalogue/inTurn";
+import { holdTours, updateKeptTours } from "../catalogue/tourDetails";
+import { readVersioned, writeVersioned } from "../catalogue/versionedJson";
+import { connectionStore } from "../connection";
+
+const NONE = new Set();
+
+/** `ids` is the signed-in member's favourite tours, with the changes that the server has yet to hear of. */
+export const favouritesStore = createStore(() => ({ ids: NONE }));
+
+// The member's `{ userId, state }`. The state, as stored, is `{ confirmed: [id], pending: [[id, isFavourite]] }`.
+let opening = Promise.resolve(null);
+
+const fileOf = userId => `favourites/${userId}.json`;
+const isSignedIn = member => member?.userId === accountStore.getState().user?.id;
+
+const withChanges = (ids, changes) => {
+  const changed = new Set(ids);
+  for (const [id, isFavourite] of changes) changed[isFavourite ? "add" : "delete"](id);
+  return changed;
+};
+
+const show = member => {
+  if (isSignedIn(member)) favouritesStore.setState({ ids: withChanges(member.state.confirmed, member.state.pending) });
+};
+
+// Changes are stored one after another, and count only once they are.
+const change = (member, edit) => {
+  const store = async () => {
+    const state = edit(member.state);
+    if (JSON.stringify(state) === JSON.stringify(member.state)) return;
+    await writeVersioned(fileOf(member.userId), state);
+    member.state = state;
+    show(member);
+  };
+  return (member.lastChange = member.lastChange.then(store, store));
+};
+
+const send = ([id, isFavourite]) =>
+  (isFavourite ? putFavourite(id) : deleteFavourite(id)).catch(error => {
+    if (error.code !== "not_found") throw error;
+  });
+
+const fetchAll = async () => {
+  const ids = [];
+  for (let cursor; cursor !== null;) {
+    const page = await getFavourites(cursor);
+    ids.push(...page.items.map(({ tourId }) => tourId));
+    cursor = page.nextCursor;
+  }
+  return ids;
+};
+
+const sync = inTurn(async () => {
+  const member = await opening;
+  if (!member || connectionStore.getState().status !== "online") return;
+  while (member.state.pending.length > 0 && isSignedIn(member)) {
+    const [sent] = member.state.pending;
+    await send(sent);
+    await change(member, ({ confirmed, pending }) => ({
+      confirmed: [...withChanges(confirmed, [sent])],
+      pending: pending.filter(other => other !== sent),
+    }));
+  }
+  const confirmed = await fetchAll();
+  if (!isSignedIn(member)) return;
+  await change(member, state => ({ ...state, confirmed }));
+  await holdTours("favourites", { tourIds: [...favouritesStore.getState().ids].sort() });
+  // Not awaited, as an area's tours may take minutes and the next favourite should not wait for them.
+  updateKeptTours().catch(() => {});
+});
+
+/** Sends the waiting changes and fetches other devices'. What fails stays stored for the next occasion. */
+export const syncFavourites = () => sync().catch(() => {});
+
+/** Stores the change on the phone, rejecting if that fails, and then sends it. */
+export const setFavourite = async (tourId, isFavourite) => {
+  await change(await opening, state => ({
+    ...state,
+    pending: [...state.pending.filter(([id]) => id !== tourId), [tourId, isFavourite]],
+  }));
+  syncFavourites();
+};
+
+const open = async userId => {
+  const state = (await readVersioned(fileOf(userId))) ?? { confirmed: [], pending: [] };
+  const member = { userId, state, lastChange: Promise.resolve() };
+  show(member);
+  return member;
+};
+
+const switchTo = user => {
+  favouritesStore.setState({ ids: NONE });
+  opening = user ? open(user.id) : Promise.resolve(null);
+  syncFavourites();
+};
+
+/** Follows the signed-in member and the connection, until the returned function is called. */
+export const startFavourites = () => {
+  switchTo(accountStore.getState().user);
+  const stops = [
+    accountStore.subscribe(({ user }, before) => user?.id !== before.user?.id && switchTo(user)),
+    connectionStore.subscribe(syncFavourites),
+  ];
+  return () => stops.forEach(stop => stop());
+};

@@ -1,0 +1,51 @@
+import { PISTE_GRADES } from "@alpine-tours/core/tours/grades.js";
+import i18n from "../locales";
+import { formatHeight, formatLength } from "./format";
+
+const t = i18n.getFixedT(null, "tours");
+
+/** A tour's hardest grade in its own scale ("T4", "C/D"), or "Not graded". */
+export const gradeName = ({ grade, difficulty }) => {
+  if (grade) return PISTE_GRADES.includes(grade) ? t(`grade.piste.${grade}`) : grade;
+  return difficulty === null ? t("grade.none") : t("grade.level", { level: difficulty });
+};
+
+/** Whether the grade covers only a part of the tour. */
+export const isGradedInParts = tour => tour.hasUngradedSections && tour.difficulty !== null;
+
+/** The grade, saying so if parts of the tour have none. */
+export const fullGradeName = tour =>
+  isGradedInParts(tour) ? t("grade.inParts", { grade: gradeName(tour) }) : gradeName(tour);
+
+/** A tour's stars in words. */
+export const qualityName = quality =>
+  quality === null ? t("quality.unrated") : t("quality.stars", { stars: quality });
+
+/** "3 stages" for a stage tour, else null. */
+export const stagesName = ({ stageCount }) => (stageCount > 0 ? t("stages", { count: stageCount }) : null);
+
+// "4:30 h" would be read out as a time of day.
+const spokenDuration = minutes => t("spokenDuration", { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+
+const spokenFact = (name, value, format) => `${t(`facts.${name}`)} ${value === null ? t("unknown") : format(value)}`;
+
+/** All that a list row shows, as sentences for a screen reader. */
+export const spokenTour = (tour, { awayM, isDownloaded, isFavourite }) =>
+  [
+    tour.title,
+    t(`sports.${tour.sport}`),
+    tour.isSample && t("marks.sample"),
+    tour.isPartial && t("marks.partial"),
+    stagesName(tour),
+    `${t("facts.difficulty")} ${fullGradeName(tour)}`,
+    spokenFact("length", tour.lengthM, formatLength),
+    spokenFact("ascent", tour.ascentM, formatHeight),
+    spokenFact("duration", tour.durationMin, spokenDuration),
+    tour.placeName,
+    awayM !== null && t("away", { distance: formatLength(awayM) }),
+    qualityName(tour.quality),
+    isDownloaded && t("downloaded"),
+    isFavourite && t("favourite"),
+  ]
+    .filter(Boolean)
+    .join(". ");
