@@ -1,13 +1,5 @@
+import { inBatches } from "../db/batches.js";
 import { toRecords } from "./tourRows.js";
-
-/** Tours in one statement; well within every database's limit on parameters. */
-export const BATCH_SIZE = 250;
-
-/** A list in pieces of `BATCH_SIZE`. */
-export const inBatches = items =>
-  Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
-    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE)
-  );
 
 // Taking the revision first locks its row, so changes are committed in the order of their revisions.
 const changeCatalogue = (db, change) =>

@@ -1,6 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import { distanceM } from "#core/geo/distance.js";
-import { BATCH_SIZE, removeCatalogueTours, saveCatalogueRecords } from "./saveCatalogueTours.js";
+import { BATCH_SIZE } from "../db/batches.js";
+import { removeCatalogueTours, saveCatalogueRecords } from "./saveCatalogueTours.js";
 import { toRecords } from "./tourRows.js";
 
 const OSM_CREDIT = "© OpenStreetMap contributors";

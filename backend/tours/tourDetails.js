@@ -1,23 +1,12 @@
-import { inBatches } from "./saveCatalogueTours.js";
 import { unpackProfile } from "./storedShape.js";
-import { catalogueTours, ROW_COLUMNS, toRow } from "./tourRows.js";
+import { catalogueTours, recordsById, ROW_COLUMNS, toRow } from "./tourRows.js";
 
 const CONTENT_COLUMNS = ["description", "credit", "hasBranches", "stageIds", "geometry", "profile"];
-
-const rowsById = async (db, ids) => {
-  const rows = new Map();
-  for (const batch of inBatches(ids)) {
-    for (const record of await catalogueTours(db).select(ROW_COLUMNS).where("id", "in", batch).execute()) {
-      rows.set(record.id, toRow(record));
-    }
-  }
-  return rows;
-};
 
 const toDetail = async (db, record) => {
   const { stageIds: storedStageIds, ...tour } = toRow(record);
   const stageIds = JSON.parse(storedStageIds);
-  const stages = await rowsById(db, stageIds);
+  const stages = await recordsById(db, stageIds);
   return {
     ...tour,
     hasBranches: tour.hasBranches === 1,
@@ -26,7 +15,7 @@ const toDetail = async (db, record) => {
     photos: [],
     // A stage may belong to several tours; here it is numbered as this one's.
     stages: stageIds.flatMap((id, stageIndex) =>
-      stages.has(id) ? { ...stages.get(id), parentTourId: tour.id, stageIndex } : []
+      stages.has(id) ? { ...toRow(stages.get(id)), parentTourId: tour.id, stageIndex } : []
     ),
   };
 };

@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { searchText } from "#core/search/match.js";
 import { sortKey } from "#core/search/sortKey.js";
 import { tourRowSchema } from "#core/tours/schemas.js";
+import { inBatches } from "../db/batches.js";
 
 // Sorts after every real value, and still fits an integer column.
 const UNKNOWN_LAST = 2 ** 31 - 1;
@@ -49,3 +50,14 @@ export const toRecords = ({ geometry, profile, description, credit, hasBranches,
 
 /** The start of a query on the tours that everyone may see. */
 export const catalogueTours = db => db.selectFrom("tours").where("visibility", "=", "public");
+
+/** A map from those ids that the catalogue holds to their records with `ROW_COLUMNS`. */
+export const recordsById = async (db, ids) => {
+  const records = new Map();
+  for (const batch of inBatches(ids)) {
+    for (const record of await catalogueTours(db).select(ROW_COLUMNS).where("id", "in", batch).execute()) {
+      records.set(record.id, record);
+    }
+  }
+  return records;
+};

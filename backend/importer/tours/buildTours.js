@@ -7,20 +7,22 @@ import { createNearFinder, namesOf, placeAt } from "./places.js";
 import { relationSport } from "./select.js";
 import { draftStageTours } from "./stages.js";
 import { survey } from "./survey.js";
-import { titleOf } from "./titles.js";
+import { givenName, titleOf } from "./titles.js";
 
 const WELL_KNOWN_NETWORKS = ["rwn", "nwn", "iwn"];
 const WRITTEN_ABOUT_KEYS = ["wikidata", "wikipedia", "website", "url"];
-// The corner of a hiking route that pokes into the region is no tour.
-const MIN_CUT_HIKE_M = 500;
+const MIN_SCRAP_M = 1000;
+
+// The corner of a route that pokes into the region is no tour, nor is a nameless link between two signposts.
+const isScrap = ({ sport, tags, isPartial, parentTourId }, lengthM) =>
+  sport === "hike" && lengthM < MIN_SCRAP_M && !parentTourId && (isPartial || !givenName(tags));
 
 const finishTour = (draft, region) => {
   const { id, tags, isPartial, stages = [], parentTourId = null, stageIndex = null } = draft;
   const title = titleOf(draft, region);
   if (title === null) return null;
   const { figures, lines, profile, passed, hasBranches, roadM, crossesGlacier } = survey(draft, region);
-  const isScrap = draft.sport === "hike" && draft.isCut && figures.lengthM < MIN_CUT_HIKE_M;
-  if (isScrap && parentTourId === null) return null;
+  if (isScrap(draft, figures.lengthM)) return null;
 
   const start = placeAt(lines[0][0], region.placesNear);
   const quality = rateQuality({
@@ -52,15 +54,15 @@ const finishTour = (draft, region) => {
 /**
  * The tours in a region's OpenStreetMap data, one at a time, as `saveCatalogueTours` takes them.
  * A tour's id is "r" and its relation's id, or "w" and its oldest way's.
+ * `routedWays` gathers the relations' ways; pass one on when relations and named ways are built in separate calls.
  */
-export function* buildTours({ nodes, ...source }) {
+export function* buildTours({ nodes, routedWays = new Set(), ...source }) {
   const signposts = nodes.map(({ tags, lon, lat }) => ({ name: tags.name, names: [tags.name], lon, lat }));
   const region = { ...source, signpostsNear: createNearFinder(signposts) };
   const relations = [...region.relations.values()]
     .filter(({ tags }) => relationSport(tags))
     .sort((a, b) => a.id - b.id);
   const staged = draftStageTours(relations, region);
-  const routedWays = new Set();
 
   for (const relation of relations) {
     const draft = staged.has(relation.id) ? staged.get(relation.id) : draftRelation(relation, region);

@@ -26,3 +26,7 @@ export const chainPieces = ([seed, ...rest]) => {
   }
   return chain;
 };
+
+/** Whether one of some lines starts farther than a distance from the end of the line before. */
+export const hasGap = (lines, allowedM) =>
+  lines.some((line, index) => index > 0 && distanceM(lines[index - 1].at(-1), line[0]) > allowedM);

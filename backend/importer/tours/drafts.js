@@ -1,5 +1,6 @@
 import { distanceM, lineLengthM } from "#core/geo/distance.js";
 import { parseSacScale } from "#core/tours/grades.js";
+import { hasGap } from "./chain.js";
 import { orientLines } from "./direction.js";
 import { groupNamedWays } from "./namedWays.js";
 import { sectionsOf, totalLengthM } from "./sections.js";
@@ -8,6 +9,8 @@ import { isMarkedUnfinished } from "./titles.js";
 import { traceLines } from "./traceLines.js";
 
 const SIDE_ROLES = /alternat|variant|excursion|approach|connection|link|shortcut|detour/;
+// Many routes lack the few steps across a street. The line shows that break, but no part of the tour is missing.
+const MAX_CROSSING_M = 25;
 const MIN_SHARE_OF_STATED_LENGTH = 0.6;
 const MAX_ROUND_TRIP_GAP_M = 300;
 const MIN_NAMED_TRAIL = { lengthM: 1000, grade: 3 };
@@ -23,11 +26,12 @@ const draftRoute = ({ id, sport, tags, ways }, region) => {
   const { sections, isCut } = sectionsOf(ways, region.covers);
   if (sections.length === 0) return null;
   const isRoundTrip = tags.roundtrip === "yes";
-  const traced = traceLines(sections, { isRoundTrip });
+  // A ferrata's hardest variant may be only a few metres long on the map.
+  const traced = traceLines(sections, { isRoundTrip, keepsStubs: sport === "via_ferrata" });
   const main = orientLines({ sport, tags, sections, ...traced }, region);
   const isPartial =
     isCut ||
-    main.length > 1 ||
+    hasGap(main, MAX_CROSSING_M) ||
     isMarkedUnfinished(tags) ||
     totalLengthM(sections) < statedLengthM(tags) * MIN_SHARE_OF_STATED_LENGTH ||
     (isRoundTrip && distanceM(main[0][0], main[0].at(-1)) > MAX_ROUND_TRIP_GAP_M);

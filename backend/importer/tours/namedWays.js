@@ -1,7 +1,7 @@
 import { bboxAround } from "#core/geo/bbox.js";
 import { distanceM } from "#core/geo/distance.js";
 import { isClosedToWalkers } from "../osm/tags.js";
-import { tellingWords, wholeName } from "./ferrataNames.js";
+import { mayNameAPart, tellingWords, wholeName } from "./ferrataNames.js";
 import { spotOf } from "./sections.js";
 import { waySport } from "./select.js";
 import { givenName, nameWords } from "./titles.js";
@@ -42,16 +42,20 @@ const groupNamesakes = namesakes => {
   return groups;
 };
 
-// A ferrata takes in the ways that touch it and have no name, or a name that holds its own.
+const isPartOf = ([whole], [part]) => {
+  if (mayNameAPart(whole.name)) return false;
+  const words = nameWords(part.name.replace(/[()]/g, " "));
+  return mayNameAPart(part.name) || whole.words.every(word => words.includes(word));
+};
+
+// A ferrata takes in the ways that touch it and have no name, a part's name, or a name that holds its own.
 const absorbParts = (groups, pieces) => {
   const touching = new Map();
   for (const piece of pieces) for (const position of piece.positions) addTo(touching, spotOf(position), piece);
-  for (const group of groups.toSorted((a, b) => a[0].words.length - b[0].words.length)) {
+  for (const group of groups) {
     for (const member of group) {
       for (const other of member.positions.flatMap(position => touching.get(spotOf(position)))) {
-        if (other.group === group) continue;
-        const named = nameWords(other.name.replace(/[()]/g, " "));
-        if (other.group && !group[0].words.every(word => named.includes(word))) continue;
+        if (other.group === group || (other.group && !isPartOf(group, other.group))) continue;
         for (const part of other.group?.splice(0) ?? [other]) {
           part.group = group;
           group.push(part);

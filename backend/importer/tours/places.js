@@ -5,16 +5,18 @@ const METRES_PER_DEGREE = 111_195;
 const SAMPLES_PER_LOOKUP = 12;
 const LOOKUP_RADIUS_M = 1200;
 const ON_SUMMIT_M = 40;
+// Of a hut and the pass it stands on, the hut names the start, whichever is a few steps nearer.
+const SAME_SPOT_M = 100;
 
 // A place is on the way within `passM` of the line, and can name the start within `startM` of it.
 const REACH = {
-  city: { passM: 1000, startM: 8000 },
-  town: { passM: 800, startM: 7000 },
-  village: { passM: 500, startM: 6000 },
-  hamlet: { passM: 200, startM: 1500 },
+  city: { passM: 1000, startM: 6000 },
+  town: { passM: 800, startM: 4000 },
+  village: { passM: 500, startM: 3000 },
+  hamlet: { passM: 200, startM: 1200 },
   hut: { passM: 150, startM: 1000 },
-  peak: { passM: 200, startM: 300 },
-  pass: { passM: 100, startM: 400 },
+  peak: { passM: 200, startM: 800 },
+  pass: { passM: 100, startM: 600 },
   lake: { passM: 200, startM: 0 },
 };
 
@@ -40,7 +42,7 @@ export const createNearFinder = things => {
 export const placeAt = (position, placesNear) => {
   let [best, bestShare] = [null, 1];
   for (const place of placesNear(...position, REACH.city.startM)) {
-    const share = distanceTo(place, position) / (REACH[place.kind]?.startM ?? 0);
+    const share = (distanceTo(place, position) + SAME_SPOT_M) / (REACH[place.kind]?.startM ?? 0);
     if (share < bestShare) [best, bestShare] = [place, share];
   }
   return best;

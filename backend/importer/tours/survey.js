@@ -7,12 +7,18 @@ import { spotOf, totalLengthM } from "./sections.js";
 
 // Terrain models read summits low, but not by more; a greater difference is a wrong height in the map.
 const MAX_SUMMIT_ERROR_M = 150;
+// A wall this short on the map falls between the terrain's samples, and would read as level ground.
+const MIN_MEASURABLE_CLIMB_M = 75;
+const CLIMBING_SPORTS = ["via_ferrata", "climbing"];
 // One sample may only graze a roughly drawn outline.
 const MIN_SAMPLES_ON_GLACIER = 2;
 
-const surveyRoute = ({ main, branches, sections }, region) => {
+const surveyRoute = ({ sport, main, branches, sections }, region) => {
   const lines = [...main, ...branches];
   const { profile, ...figures } = measureLines(lines, heightsOnRoute(sections, region.altitudeAt));
+  if (CLIMBING_SPORTS.includes(sport) && figures.lengthM < MIN_MEASURABLE_CLIMB_M) {
+    Object.assign(figures, { ascentM: null, descentM: null, durationMin: null });
+  }
   const passed = placesAlong(profile, region.placesNear);
   const summitM = highestSummitM(passed);
   if (figures.maxAltM !== null && summitM > figures.maxAltM && summitM - figures.maxAltM <= MAX_SUMMIT_ERROR_M) {

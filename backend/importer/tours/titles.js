@@ -37,9 +37,11 @@ const span = (from, to) => [...new Set([from, to])].filter(Boolean).join(" – "
  * A stage is told from its siblings by its ends. Null when a route has none of these and no stage tour needs it.
  */
 export const titleOf = ({ id, tags, main, stages, parentTourId, parentName }, region) => {
+  const isUnnamedYet = UNFINISHED_NAME.test(tags.name ?? "");
   const name = givenName(tags);
   const foundEnds = () => span(nameAt(main[0][0], region), nameAt(main.at(-1).at(-1), region));
   const taggedEnds = tags.from && tags.to ? span(tags.from, tags.to) : "";
+  if (isUnnamedYet) return foundEnds() || name || null;
   if (name) {
     const ends = name === parentName || (tags.stage && !name.includes(tags.stage)) ? taggedEnds || foundEnds() : "";
     return ends && !name.includes(ends) ? `${[name, tags.stage].filter(Boolean).join(" ")}: ${ends}` : name;

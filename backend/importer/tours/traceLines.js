@@ -80,14 +80,14 @@ const takeWalks = (graph, spots) => {
  * Lays sections end to end, whatever their order and direction, and draws nothing between those that don't touch.
  * `main` has a line for each connected part, in order; `branches` are the lines that fork off them.
  */
-export const traceLines = (sections, { isRoundTrip = false } = {}) => {
+export const traceLines = (sections, { isRoundTrip, keepsStubs }) => {
   const listed = followListedOrder(sections);
   if (listed && (!isRoundTrip || spotOf(listed[0]) === spotOf(listed.at(-1)))) {
     return { main: [listed], branches: [], isListedInOrder: true };
   }
 
   const graph = new RouteGraph(sections);
-  const stubM = Math.min(STUB_M, totalLengthM(sections) * STUB_SHARE);
+  const stubM = keepsStubs ? 0 : Math.min(STUB_M, totalLengthM(sections) * STUB_SHARE);
   removeStubs(graph, stubM);
   if (isRoundTrip) doubleSpurs(graph);
 

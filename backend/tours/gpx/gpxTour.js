@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
-import { distanceM, lineLengthM } from "#core/geo/distance.js";
+import { lineLengthM } from "#core/geo/distance.js";
 import { heightsFromPoints, measureLines } from "#core/tours/profile.js";
+import { hasGap } from "../../importer/tours/chain.js";
 import { namesOf, placeAt, placesAlong } from "../../importer/tours/places.js";
 import { storedShape } from "../storedShape.js";
 
@@ -21,8 +22,6 @@ const SPORTS_BY_TYPE = [
 ];
 
 const shorten = (text, length) => (text.length > length ? `${text.slice(0, length - 1).toWellFormed()}…` : text);
-
-const hasGap = lines => lines.some((line, at) => at > 0 && distanceM(lines[at - 1].at(-1), line[0]) > MAX_PAUSE_M);
 
 /** The file's own heights when it has them throughout. They can lie far from the terrain's, so the two are never mixed. */
 const measure = (lines, altitudeAt) => {
@@ -51,7 +50,7 @@ export const gpxTour = ({ name, description, type, lines }, { fileTitle, sport, 
     quality: null,
     ...figures,
     placeName: start?.name ?? null,
-    isPartial: hasGap(lines),
+    isPartial: hasGap(lines, MAX_PAUSE_M),
     isSample: false,
     hasBranches: false,
     parentTourId: null,

@@ -37,6 +37,14 @@ describe("a route's line", () => {
     expect(tour).toMatchObject({ spots: ["A0 A1", "A2 A3", "A4 A5"], isPartial: true, lengthM: 1500, ascentM: 300 });
   });
 
+  test("shows the break at a street crossing, but counts as whole", () => {
+    expect(tourOf(["A0 A1", "A1.02 A3"])).toMatchObject({ spots: ["A0 A1", "A1.02 A3"], isPartial: false });
+  });
+
+  test("is no tour when only a corner of it lies in the region", () => {
+    expect(tourOf(["A0 A1 ?"])).toBeUndefined();
+  });
+
   test("is partial where a way or node is missing, or it leaves the region", () => {
     expect(tourOf(["A0 A1 ? A3 A4"])).toMatchObject({ spots: ["A0 A1", "A3 A4"], isPartial: true });
     const covers = (lon, lat) => lat < 47.01;
@@ -46,7 +54,7 @@ describe("a route's line", () => {
 
   test.each([{ distance: "7" }, { fixme: "continue to Balzers" }, { name: "Sattel - fixme" }, { roundtrip: "yes" }])(
     "is partial when its tags say that there is more: %o",
-    tags => expect(tourOf(["A0 A1", "A1 A2"], tags).isPartial).toBe(true)
+    tags => expect(tourOf(["A0 A1", "A1 A3"], tags).isPartial).toBe(true)
   );
 
   test("runs through a fork, with the branch after it", () => {
@@ -106,6 +114,7 @@ describe("a route's title and names", () => {
   test("come from its ends or its number when it has no name", () => {
     expect(unnamed({ from: "Au", to: "Joch" }).title).toBe("Au – Joch");
     expect(unnamed({ ref: "35" }).title).toBe("Urtijëi – Brogleshütte (35)");
+    expect(unnamed({ name: "Urtijëi - fixme" }).title).toBe("Urtijëi – Brogleshütte");
     expect(unnamed({})).toBeUndefined();
   });
 

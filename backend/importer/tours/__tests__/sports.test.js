@@ -55,6 +55,22 @@ describe("named ways", () => {
     expect(graded.sort()).toEqual(["w1 B", "w2 D", "w3 E"]);
   });
 
+  test("stay apart when they share an exit, and take in a part with a vague name", () => {
+    const names = { "A0 B1": "Max Klettersteig", "C0 B1": "Moritz Klettersteig", "B1 B2": "Max & Moritz: Ausstieg" };
+    Object.assign(names, { "H0 H1": "Klettersteig", "H1 H2": "Klettersteig Talbach", "H2 H3": "Arena-Variante" });
+    const ways = Object.entries(names).map(([spots, name], at) => way(at + 1, spots, ferrata(name, "2")));
+    expect(toursOf({ ways }).map(({ title, spots }) => `${title}: ${spots}`)).toEqual([
+      "Max Klettersteig: A0 B1 B2",
+      "Moritz Klettersteig: C0 B1",
+      "Klettersteig Talbach: H0 H1 H2 H3",
+    ]);
+  });
+
+  test("show even a tiny variant, since its grade counts", () => {
+    const ways = [way(1, "A0 A1 A2", ferrata("Steig", "3")), way(2, "A1 A1.02", ferrata("Variante", "6"))];
+    expect(toursOf({ ways })).toMatchObject([{ grade: "F", hasBranches: true }]);
+  });
+
   test("go up on skins and ropes, and down when freeriding", () => {
     const ways = [
       way(1, "A2 A0", { "piste:type": "skitour", "piste:name": "Aufstieg", "piste:difficulty": "advanced" }),
@@ -67,6 +83,17 @@ describe("named ways", () => {
       ["w2", "Rinne", "freeride", null, "B2 B0"],
       ["w3", "Südgrat", "climbing", "IV+", "C0 C1"],
     ]);
+  });
+
+  test("take the harder of the tagged grade and that in their name", () => {
+    const names = ["Absamer Klettersteig (KS4-B bzw. C/D)", "Hochiss Klettersteig C/D", "Klettersteig F. Kuen"];
+    const ways = names.map((name, at) => way(at + 1, `${"AFK"[at]}0 ${"AFK"[at]}1`, ferrata(name, "3")));
+    expect(toursOf({ ways }).map(tour => tour.grade)).toEqual(["C/D", "C/D", "C"]);
+  });
+
+  test("have no ascent or time when they are too short for the terrain to show the wall", () => {
+    const [tour] = toursOf({ ways: [way(1, "A0 A0.05", ferrata("Wand", "4"))] });
+    expect(tour).toMatchObject({ lengthM: 25, ascentM: null, durationMin: null });
   });
 
   test("follow a one-way ferrata downhill", () => {

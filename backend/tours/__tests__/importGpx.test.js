@@ -1,0 +1,86 @@
+import { spawnSync } from "node:child_process";
+import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import { CLI } from "../../../scripts/serverProcess.cjs";
+import { describeWithRealData, realData } from "../../__tests__/support/realData.js";
+import { startTestServer } from "../../__tests__/support/testServer.js";
+import { importGpxFolder } from "../gpx/importGpxFolder.js";
+
+const gpx = (head, heights = [1000, 1400], encoding = "UTF-8") => {
+  const points = heights.map((ele, at) => `<trkpt lat="${47 + at / 100}" lon="11"><ele>${ele}</ele></trkpt>`);
+  return `<?xml version="1.0" encoding="${encoding}"?><gpx><trk>${head}<trkseg>${points.join("")}</trkseg></trk></gpx>`;
+};
+
+let app, dataDir, stop;
+beforeEach(async () => ({ app, dataDir, stop } = await startTestServer({ region: "empty" })));
+afterEach(() => stop());
+
+const folderWith = files => {
+  const folder = path.join(dataDir, "club");
+  mkdirSync(folder, { recursive: true });
+  for (const [name, content] of Object.entries(files)) writeFileSync(path.join(folder, name), content);
+  return folder;
+};
+const runCommand = (...args) =>
+  spawnSync(process.execPath, [CLI, "import-gpx", ...args], {
+    env: { ...process.env, ALPINE_DATA_DIR: dataDir },
+    encoding: "utf8",
+  });
+const importAll = async (folder, atlas = app.regions.atlas) => {
+  const results = [];
+  for await (const result of importGpxFolder(app.db, atlas, folder)) results.push(result);
+  return results;
+};
+const served = async () => (await app.inject("/api/tours?sort=distance&lat=47&lon=11")).json().items;
+
+test("a running server shows a club's files, each once, and a bad one is named and skipped", async () => {
+  expect(await served()).toEqual([]);
+  const named = gpx("<name> Großer\n Hengst </name><type>hiking</type>");
+  const folder = folderWith({
+    "a.gpx": `\uFEFF${named}`,
+    "copy.gpx": named,
+    "Rosskopf.GPX": gpx(""),
+    "bad.gpx": "<gpx",
+  });
+  const { status, stdout, stderr } = runCommand(folder);
+  expect([status, stdout]).toEqual([0, expect.stringContaining("2 added, 0 changed, 1 already there, 1 skipped.")]);
+  expect(stderr).toMatch(/^Skipped bad.gpx: it is not a GPX file/);
+  const tours = await served();
+  expect(tours).toMatchObject([
+    { title: "Großer Hengst", sport: "hike", lengthM: 1112, ascentM: 400, difficulty: null, source: "catalog" },
+    { title: "Rosskopf", sport: "other" },
+  ]);
+
+  runCommand(folder, "--sport", "ski_tour");
+  expect(await served()).toMatchObject(tours.map(({ id }) => ({ id, sport: "ski_tour" })));
+});
+
+test("the command fails in one line when there is nothing to read", () => {
+  const { status, stderr } = runCommand(path.join(dataDir, "nowhere"));
+  expect([status, stderr]).toEqual([1, expect.stringMatching(/^.*nowhere is not a folder.\n$/)]);
+});
+
+test("a file is read in the encoding that it declares, or not at all", async () => {
+  const latin1 = encoding => Buffer.from(gpx("<name>Höll</name>", undefined, encoding), "latin1");
+  const [declared, wrong] = await importAll(folderWith({ "a.gpx": latin1("ISO-8859-1"), "b.gpx": latin1("UTF-8") }));
+  expect([declared.tour.title, wrong.reason]).toEqual(["Höll", expect.stringMatching(/save it as UTF-8/)]);
+});
+
+test("a track without heights takes the terrain's, but never the sample's", async () => {
+  const folder = folderWith({ "a.gpx": gpx("", ["", ""]) });
+  const atlas = sample => ({ regions: [{ sample }], altitudeAt: (lon, lat) => (lat - 47) * 20_000, places: () => [] });
+  expect((await importAll(folder, atlas(true)))[0].tour).toMatchObject({ ascentM: null, durationMin: null });
+  expect((await importAll(folder, atlas(false)))[0].tour.ascentM).toBeCloseTo(200, -1);
+});
+
+describeWithRealData("files from devices and apps", () => {
+  test("have their known lengths, and those without a line are skipped", async () => {
+    const expected = JSON.parse(readFileSync(realData("gpx/expected.json")));
+    const lengths = (await importAll(realData("gpx"))).map(({ file, tour }) => [file, tour?.lengthM ?? 0]);
+    expect(lengths).toHaveLength(Object.keys(expected).length);
+    for (const [file, lengthM] of lengths) {
+      const offM = Math.abs(lengthM - (expected[file].trackLengthM || expected[file].routeLengthM));
+      expect([file, offM <= 1]).toEqual([file, true]);
+    }
+  });
+});

@@ -1,0 +1,79 @@
+import { lineLengthM, linesOf } from "#core/geo/distance.js";
+import { SPORTS } from "#core/tours/sports.js";
+import { describeWithRealData } from "../../__tests__/support/realData.js";
+import { startTestServer } from "../../__tests__/support/testServer.js";
+
+let server;
+const get = async url => (await server.app.inject(url)).json();
+const list = async (query = "") => (await get(`/api/tours?limit=500&${query}`)).items;
+
+const useRegion = region => {
+  beforeAll(async () => (server = await startTestServer({ region })));
+  afterAll(() => server.stop());
+
+  test("every tour's figures, line and profile agree", async () => {
+    for (const { id } of await list()) {
+      const { lengthM, geometry, profile, startLon, startLat } = await get(`/api/tours/${id}`);
+      const lines = linesOf(geometry);
+      const drawnM = lines.reduce((sum, line) => sum + lineLengthM(line), 0);
+      expect(Math.abs(drawnM - lengthM)).toBeLessThan(2 + lengthM / 1000);
+      expect(profile.at(-1)).toMatchObject({ distanceM: lengthM, segment: lines.length - 1 });
+      expect(lines[0][0]).toEqual([startLon, startLat]);
+    }
+  });
+};
+
+describe("the sample", () => {
+  useRegion("sample");
+
+  test("has tours of every sport, all marked as invented", async () => {
+    const tours = await list();
+    expect(new Set(tours.map(tour => tour.sport))).toEqual(new Set(SPORTS));
+    expect(tours.every(tour => tour.isSample)).toBe(true);
+  });
+
+  test("lists its via ferratas alone, by ascending duration", async () => {
+    const tours = await list("sport=via_ferrata&sort=duration");
+    const durations = tours.map(tour => tour.durationMin);
+    expect(tours.length).toBeGreaterThan(2);
+    expect(tours.every(tour => tour.sport === "via_ferrata")).toBe(true);
+    expect(durations).toEqual(durations.toSorted((a, b) => a - b));
+  });
+
+  test("has a tour of three stages, as long as their sum", async () => {
+    const { id } = (await list()).find(tour => tour.stageCount === 3);
+    const { stages, lengthM, isPartial } = await get(`/api/tours/${id}`);
+    expect(stages.map(stage => stage.stageIndex)).toEqual([0, 1, 2]);
+    expect([lengthM, isPartial]).toEqual([stages.reduce((sum, stage) => sum + stage.lengthM, 0), false]);
+  });
+});
+
+describeWithRealData("Liechtenstein", () => {
+  useRegion("liechtenstein");
+
+  test("goes up the Naafkopf from its hut, though the title names the summit first", async () => {
+    expect(await list("q=Naafkopf Pfälzerhütte&sort=length")).toContainEqual(
+      expect.objectContaining({ id: "r3975157", placeName: "Pfälzerhütte", grade: "T3", descentM: 0, maxAltM: 2571 })
+    );
+  });
+
+  test("does not pass off its piece of a long-distance route as the whole", async () => {
+    expect(await get("/api/tours/r193073")).toMatchObject({
+      title: "Zentralalpenweg 02",
+      isPartial: true,
+      geometry: { type: "MultiLineString" },
+      credit: "© OpenStreetMap contributors",
+    });
+  });
+
+  test("has the Fürstin-Gina-Weg in five stages", async () => {
+    const { stages } = await get("/api/tours/r16246012");
+    expect(stages.map(stage => stage.title.split(" – ")[0])).toEqual([
+      "Sareis",
+      "Sareiserjoch",
+      "Augstenberg",
+      "Pfälzerhütte",
+      "Vaduzer Täli",
+    ]);
+  });
+});
