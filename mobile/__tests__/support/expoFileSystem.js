@@ -50,10 +50,6 @@ export const disk = {
   get counts() {
     return { steps: state.steps, listings: state.listings };
   },
-  /** Whether a kill set by `killAppAfter` is still to come. */
-  get isKillPending() {
-    return state.stepsLeft !== Infinity;
-  },
   /** Deletes everything, as on a fresh install. */
   erase() {
     const { life } = state;
