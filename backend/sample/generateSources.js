@@ -6,7 +6,7 @@ import { addNetwork, addRockRoutes, addSkiArea, addSnowRoutes } from "./features
 import { addSites } from "./features/sites.js";
 import { addStreams } from "./features/streams.js";
 import { addBuildings } from "./features/villages.js";
-import { blur, HEIGHT, makeField, ramp, WIDTH } from "./grid.js";
+import { blur, GRID_BBOX, HEIGHT, makeField, ramp, WIDTH } from "./grid.js";
 import { createNoise } from "./random.js";
 import { buildTerrain } from "./terrain/buildTerrain.js";
 import { writeGeoTiff } from "./writeGeoTiff.js";
@@ -33,6 +33,6 @@ export const generateSources = async (folder, onProgress = () => {}) => {
 
   const [osmFile, demFile] = ["sample.osm.pbf", "sample.tif"].map(name => path.join(folder, name));
   await writePbf(osmFile, osm.elements(), { bbox: SAMPLE_BBOX });
-  await writeGeoTiff(demFile, { heights: terrain.heights, width: WIDTH, height: HEIGHT, bbox: SAMPLE_BBOX });
+  await writeGeoTiff(demFile, { heights: terrain.heights, width: WIDTH, height: HEIGHT, bbox: GRID_BBOX });
   return { osmFile, demFile };
 };

@@ -3,15 +3,21 @@ import { SAMPLE_BBOX } from "./extent.js";
 // The generator works on square cells, numbered in rows from the north-west. A point is `[column, row]`.
 export const WIDTH = 768;
 export const HEIGHT = 704;
-export const CELL_M = 15.8;
+export const CELL_M = 16.2;
 
-const [WEST, SOUTH, EAST, NORTH] = SAMPLE_BBOX;
+// The grid reaches past the region on every side, so that the map has terrain right up to its edge.
+const MARGIN = 10;
+const CELL_LON = (SAMPLE_BBOX[2] - SAMPLE_BBOX[0]) / (WIDTH - 2 * MARGIN);
+const CELL_LAT = (SAMPLE_BBOX[3] - SAMPLE_BBOX[1]) / (HEIGHT - 2 * MARGIN);
 
 /** A point as `[lon, lat]`. */
 export const positionOf = ([x, y]) => [
-  WEST + ((x + 0.5) / WIDTH) * (EAST - WEST),
-  NORTH - ((y + 0.5) / HEIGHT) * (NORTH - SOUTH),
+  SAMPLE_BBOX[0] + (x + 0.5 - MARGIN) * CELL_LON,
+  SAMPLE_BBOX[3] - (y + 0.5 - MARGIN) * CELL_LAT,
 ];
+
+/** The box that the grid's cells fill. */
+export const GRID_BBOX = [...positionOf([-0.5, HEIGHT - 0.5]), ...positionOf([WIDTH - 0.5, -0.5])];
 
 /** The point at a cell's centre. */
 export const pointOf = cell => [cell % WIDTH, Math.floor(cell / WIDTH)];
@@ -22,7 +28,7 @@ export const clamp = (value, low, high) => Math.max(low, Math.min(high, value));
 export const cellAt = ([x, y]) => clamp(Math.round(y), 0, HEIGHT - 1) * WIDTH + clamp(Math.round(x), 0, WIDTH - 1);
 
 /** The plan's `[km east, km south]` as a point. */
-export const pointAtKm = ([east, south]) => [(east * 1000) / CELL_M, (south * 1000) / CELL_M];
+export const pointAtKm = ([east, south]) => [east, south].map(km => MARGIN + (km * 1000) / CELL_M);
 
 /** Metres between two points. */
 export const gapM = ([ax, ay], [bx, by]) => Math.sqrt((ax - bx) ** 2 + (ay - by) ** 2) * CELL_M;

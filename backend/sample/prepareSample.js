@@ -3,10 +3,10 @@ import { existsSync, readdirSync, readFileSync } from "node:fs";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { FORMAT_VERSION } from "../region/format.js";
+import { openRegionFile } from "../region/regionFile.js";
 import { regionPath, regionsDir, SAMPLE_NAME } from "../region/regionFolder.js";
 
-// Changes with the generator, the region format and the release.
+// Changes with the generator and with the release.
 const currentEdition = () => {
   const sources = readdirSync(new URL(".", import.meta.url), { recursive: true })
     .filter(file => file.endsWith(".js") && !file.startsWith("__tests__"))
@@ -14,15 +14,25 @@ const currentEdition = () => {
     .map(file => readFileSync(new URL(file, import.meta.url), "utf8"));
   const { version } = JSON.parse(readFileSync(new URL("../../package.json", import.meta.url), "utf8"));
   return createHash("sha256")
-    .update([version, FORMAT_VERSION, ...sources].join())
+    .update([version, ...sources].join())
     .digest("hex");
+};
+
+// False for a file that is missing, damaged or of another format.
+const isReadable = file => {
+  try {
+    openRegionFile(file).db.close();
+    return true;
+  } catch {
+    return false;
+  }
 };
 
 /** Generates the invented sample region and imports it like any other, unless the data folder holds the current one. */
 export const prepareSample = async ({ dataDir, onProgress }) => {
   const edition = currentEdition();
   const editionFile = path.join(regionsDir(dataDir), ".sample-edition");
-  const isPrepared = [regionPath(dataDir, SAMPLE_NAME), editionFile].every(existsSync);
+  const isPrepared = isReadable(regionPath(dataDir, SAMPLE_NAME)) && existsSync(editionFile);
   if (isPrepared && readFileSync(editionFile, "utf8") === edition) return;
 
   // Loaded only now, so that later starts stay quick.

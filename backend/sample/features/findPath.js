@@ -15,7 +15,7 @@ export const GAITS = {
 };
 
 // Per metre of an existing way. A new one costs about twice that on average ground.
-const FOLLOWING_COST = 1.5;
+const FOLLOWING_COST = 1.3;
 const REACH = [-3, -2, -1, 0, 1, 2, 3];
 
 // 32 headings, so that a way can cross a steep slope at a gentle angle.

@@ -89,7 +89,7 @@ const addCliffs = (osm, { heights, slopes }) => {
 /** Adds forest, scrub, pasture, rock, scree, ice, lakes, built-up ground and the wildlife zone. */
 export const addLandCover = (osm, land, { builtUp, crags, pistes }) => {
   const { heights, ice, water } = land;
-  const slopes = blur(land.slopes, 2);
+  const slopes = blur(land.slopes, 3);
   const gullies = blur(
     land.catchment.map(cells => ramp(cells, 40, 500)),
     2
@@ -108,7 +108,7 @@ export const addLandCover = (osm, land, { builtUp, crags, pistes }) => {
   const rock = makeField((x, y, cell) =>
     Math.min(
       open[cell],
-      25 * (slopes[cell] - 52 + 17 * walls[cell] + 17 * ramp(bareness[cell], -600, 400) + 2 * fine[cell])
+      25 * (slopes[cell] - 51 + 17 * walls[cell] + 13 * ramp(bareness[cell], -600, 400) + 2 * fine[cell])
     )
   );
   const rubble = rubbleBelow(rock, land);
@@ -156,7 +156,7 @@ export const addLandCover = (osm, land, { builtUp, crags, pistes }) => {
   const { at, radiusM, name } = WILDLIFE_ZONE;
   const zoneCentre = pointAtKm(at);
   add(
-    makeField((x, y, cell) => radiusM + 120 * broad[cell] - gapM([x, y], zoneCentre)),
+    makeField((x, y, cell) => radiusM + 260 * broad[cell] + 30 * fine[cell] - gapM([x, y], zoneCentre)),
     { boundary: "protected_area", protect_class: "14", name }
   );
 };

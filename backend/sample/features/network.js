@@ -1,11 +1,16 @@
-import { pointOf } from "../grid.js";
+import { cellsAround, pointOf } from "../grid.js";
 import { findPathVia } from "./findPath.js";
 import { round, waver } from "./lines.js";
+
+// A new way joins an old one or keeps its distance, and so never runs right beside it.
+const VERGE_M = 45;
+const VERGE_COST = 6;
 
 /** The roads and paths as one connected network, in which ways that meet share a node. */
 export const createNetwork = land => {
   const links = new Map();
   const stops = new Set();
+  const obstacles = land.obstacles.slice();
 
   const join = (from, to, link) => links.set(from, (links.get(from) ?? new Map()).set(to, link));
 
@@ -13,7 +18,7 @@ export const createNetwork = land => {
   const lay = (via, gait, tagsAt) => {
     const cells = [via[0]];
     for (const stop of via.slice(1)) {
-      for (const cell of findPathVia(land, [cells.at(-1), stop], gait, links).slice(1)) {
+      for (const cell of findPathVia({ ...land, obstacles }, [cells.at(-1), stop], gait, links).slice(1)) {
         const previous = cells.at(-1);
         // A way that touches a stop and comes straight back only passes by.
         if (cell === cells.at(-2)) cells.pop();
@@ -24,6 +29,7 @@ export const createNetwork = land => {
         join(cell, previous, link);
       }
     }
+    for (const near of cells.flatMap(cell => cellsAround(pointOf(cell), VERGE_M))) obstacles[near] = VERGE_COST;
     via.forEach(cell => stops.add(cell));
     return cells;
   };

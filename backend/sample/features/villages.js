@@ -4,24 +4,23 @@ import { GAITS } from "./findPath.js";
 
 const STREET = { highway: "residential" };
 const STREET_GAIT = { ...GAITS.track, hairpinM: 60, strayM: 200 };
-const STREET_SPACING_M = 115;
+const STREET_SPACING_M = 105;
 const PLOT_M = 26;
 
 const villagesOf = ({ sites }) => Object.values(sites).filter(site => site.radiusM);
 
-const isBuildable = ({ slopes, water, wet }, cell) => slopes[cell] < 24 && water[cell] < -25 && wet[cell] < 0.05;
+const isBuildable = ({ slopes, water, wet }, cell) => slopes[cell] < 24 && water[cell] < -25 && wet[cell] < 0.1;
 
 /** Lays each village's streets, which branch off the roads and off one another. */
 export const layStreets = (network, land) => {
   const random = createRandom(30);
   for (const { cell, point, radiusM } of villagesOf(land)) {
     const plots = cellsAround(point, radiusM).filter(plot => isBuildable(land, plot) && land.slopes[plot] < 17);
-    const ends = [cell];
-    for (let attempt = 0; attempt < radiusM / 12 && plots.length > 0; attempt++) {
+    const paved = [cell];
+    for (let attempt = 0; attempt < radiusM / 7 && plots.length > 0; attempt++) {
       const end = plots[Math.floor(random() * plots.length)];
-      if (ends.some(other => gapM(pointOf(other), pointOf(end)) < STREET_SPACING_M)) continue;
-      ends.push(end);
-      network.lay([end, cell], STREET_GAIT, () => STREET);
+      if (paved.some(other => gapM(pointOf(other), pointOf(end)) < STREET_SPACING_M)) continue;
+      paved.push(...network.lay([end, cell], STREET_GAIT, () => STREET));
     }
   }
 };
@@ -84,8 +83,8 @@ export const addBuildings = (osm, land, ways) => {
     const landmarks = [church, { amenity: "parking" }];
     osm.addNode(streets[Math.min(24, streets.length - 1)].point, { highway: "bus_stop" });
     for (const spot of streets) {
-      const point = offset(spot.point, spot.angle, 0, (random() < 0.5 ? -1 : 1) * (17 + 30 * random() ** 3));
-      const density = 0.02 + ramp(awayM(spot), village.radiusM * 1.1, village.radiusM * 0.3);
+      const point = offset(spot.point, spot.angle, 0, (random() < 0.5 ? -1 : 1) * (17 + 36 * random() ** 2));
+      const density = 0.02 + ramp(awayM(spot), village.radiusM * 1.25, village.radiusM * 0.4);
       if (random() > density || !isBuildable(land, cellAt(point))) continue;
       if (nearby.some(other => gapM(other.point, point) < 15)) continue;
       const landmark = awayM(spot) > (landmarks.length === 2 ? 45 : 110) ? landmarks[0] : undefined;

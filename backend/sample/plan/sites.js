@@ -17,8 +17,8 @@ const bilingual = (de, it) => [`${de} - ${it}`, { "name:de": de, "name:it": it }
 
 /** Every place that a way leads to, at [km east, km south]. */
 export const SITES = {
-  orlen: village(520)([7.45, 3.0], "St. Orlen", { population: "1240" }),
-  velmach: village(480)([10.2, 1.5], "Velmach", { population: "1830" }),
+  orlen: village(520)([7.5, 3.08], "St. Orlen", { population: "1240" }),
+  velmach: village(480)([10.25, 1.55], "Velmach", { population: "1830" }),
   zirmau: village(300)([8.7, 6.9], ...bilingual("Zirmau", "Pradalba")),
   hintervelm: village(200, "hamlet")([4.1, 2.6], "Hintervelm"),
   seeblick: village(130, "hamlet")([6.05, 4.5], "Am Smaragd"),
@@ -69,7 +69,7 @@ export const SITES = {
   nordjoch: northSouthPass([3, 1], "Raufußsattel"),
 
   talstation: station([7.95, 3.45]),
-  mittelstation: station([9.1, 4.5]),
+  mittelstation: station([9.2, 4.2]),
   bergstation: station([9.65, 5.15]),
   liftfuss: station([8.55, 5.6]),
 
@@ -83,9 +83,9 @@ export const SITES = {
   gletschertor: unnamed([3.85, 7.3]),
   firnbecken: unnamed([2.6, 9.0]),
   kanzelfuss: unnamed([6.7, 4.85]),
-  zinnenfuss: unnamed([5.2, 8.4]),
+  zinnenfuss: unnamed([5.1, 8.2]),
   zinnenkante: unnamed([4.85, 8.6]),
-  dohlenfuss: unnamed([4.7, 1.5]),
+  dohlenfuss: unnamed([4.9, 1.35]),
   dohlenplatte: unnamed([4.5, 1.15]),
   ybenfuss: unnamed([3.75, 4.75]),
   uebelfuss: unnamed([11.3, 8.1]),

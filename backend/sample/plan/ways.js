@@ -44,6 +44,7 @@ export const APPROACHES = [
   ["sonnalm dohlenfuss dohlenplatte", 3],
   ["seealm ybenfuss", 3],
   ["urfallhuette uebelfuss", 3],
+  ["urfallhuette schmugglerscharte", 3],
   ["murmelscharte orlenkante", 4],
   ["orlen hochwald sonnalm", 2],
   ["kaser kanzelfuss", 2],

@@ -1,5 +1,5 @@
 import { blur, makeField, pointOf, ramp, refine, slopesOf, WIDTH, widthOf } from "../grid.js";
-import { GLACIER, LAKES, RIDGES, VALLEYS } from "../plan/landscape.js";
+import { GLACIER, LAKES, RIDGES, SKI_SLOPES, VALLEYS } from "../plan/landscape.js";
 import { createNoise, createRandom } from "../random.js";
 import { drain } from "./drainage.js";
 import { nearestOf, segmentsOf } from "./skeleton.js";
@@ -8,7 +8,7 @@ const COARSE = 4;
 
 // Coarse to fine: side valleys, then gullies, then crags and runnels.
 const STAGES = [
-  { bumpM: 80, crestM: 10, sizeM: 1700, rounds: 14, strength: 0.017 },
+  { bumpM: 62, crestM: 10, sizeM: 1700, rounds: 14, strength: 0.017 },
   { bumpM: 10, crestM: 26, sizeM: 520, rounds: 7, strength: 0.035 },
   { bumpM: 3, crestM: 7, sizeM: 150, rounds: 3, strength: 0.05 },
 ];
@@ -99,6 +99,12 @@ const addLakes = (heights, random) => {
   return water;
 };
 
+const smoothSkiSlopes = (heights, mountains, random) => {
+  const distanceM = distanceField(segmentsOf(SKI_SLOPES, random));
+  const smooth = toFullSize(blur(mountains.heights, 10));
+  heights.forEach((altM, cell) => (heights[cell] += (smooth[cell] - altM) * 0.7 * ramp(distanceM[cell], 500, 0)));
+};
+
 // On even valley floors streams would run straight and side by side. Swells bend them, and beds draw them together.
 const carveBeds = (heights, random) => {
   const noise = createNoise(23, 330, 2);
@@ -112,6 +118,7 @@ export const buildTerrain = () => {
   const random = createRandom(1);
   const mountains = shapeMountains(random);
   const heights = weather(mountains, random);
+  smoothSkiSlopes(heights, mountains, random);
   carveBeds(heights, random);
   const ice = addGlacier(heights, mountains, random);
   const water = addLakes(heights, random);
