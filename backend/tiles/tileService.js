@@ -24,7 +24,7 @@ export class TileService {
   #styleVersion = readStyleVersion();
   #queue;
   #edition = null;
-  #isClosed = false;
+  isClosed = false;
 
   /** `regions.atlas` is read at each use. With `onCacheError`, trouble with the disk cache costs speed but no tile. */
   constructor({ regions, dataDir, workerCount, cacheBytes, onCacheError = rethrow }) {
@@ -71,13 +71,13 @@ export class TileService {
   }
 
   close() {
-    this.#isClosed = true;
+    this.isClosed = true;
     for (const worker of this.workers) worker.stop();
     this.#edition?.cache.close();
   }
 
   async #drawOn(worker, tile) {
-    if (this.#isClosed) throw new Error("The server is closing.");
+    if (this.isClosed) throw new Error("The server is closing.");
     const { bytes, atlasVersion } = await worker.draw(tile);
     const picture = { bytes, crc32: tileChecksum(bytes) };
     const version = mapVersionOf(atlasVersion, this.#styleVersion);

@@ -1,9 +1,26 @@
 import { BATCH_CONTENT_TYPE, encodeBatch } from "#core/offline/batch.js";
-import { batchRequestSchema } from "#core/offline/schemas.js";
+import { batchRequestSchema, estimateQuerySchema, estimateRequestSchema } from "#core/offline/schemas.js";
+import { runsInBbox, unionRuns } from "#core/tiles/tileRuns.js";
 import { collectBatch } from "../../offline/collectBatch.js";
 import { serverBusy } from "../../tiles/waitingClients.js";
 
+const ESTIMATE_LIMIT = { rateLimit: { max: 600 } };
+
 export default async app => {
+  app.get(
+    "/api/offline/estimate",
+    { schema: { querystring: estimateQuerySchema }, config: ESTIMATE_LIMIT },
+    request => {
+      const { bbox, ...look } = request.query;
+      return app.sizeEstimator.estimate(look, runsInBbox(bbox));
+    }
+  );
+
+  app.post("/api/offline/estimate", { schema: { body: estimateRequestSchema }, config: ESTIMATE_LIMIT }, request => {
+    const { runs, ...look } = request.body;
+    return app.sizeEstimator.estimate(look, unionRuns(runs));
+  });
+
   app.post("/api/offline/tiles", { schema: { body: batchRequestSchema }, compress: false }, async (request, reply) => {
     const onError = error => request.log.error({ err: error }, "A tile of a batch failed");
     const batch = await app.waitForTiles(reply, request.body.tiles.length, signal =>

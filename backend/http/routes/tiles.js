@@ -3,8 +3,8 @@ import { z } from "zod";
 import { isCovered } from "#core/tiles/coverage.js";
 import { MAX_ZOOM, MIN_ZOOM } from "#core/tiles/grid.js";
 import { mapStyleSchema, tileFormatSchema } from "#core/tiles/schemas.js";
-import { TileService } from "../../tiles/tileService.js";
-import { createClientGate, serverBusy } from "../../tiles/waitingClients.js";
+import { addTileServing } from "../../tiles/addTileServing.js";
+import { serverBusy } from "../../tiles/waitingClients.js";
 import { PRIORITY, QueueFullError } from "../../tiles/workers/drawQueue.js";
 import { ApiError } from "../apiError.js";
 
@@ -22,19 +22,10 @@ const params = z
 
 const noMap = message => new ApiError(404, "no_map", message);
 
-// Not encapsulated: the map and offline routes use `app.tiles` and `app.waitForTiles` too.
+// Not encapsulated, since other routes and the server's start use the same tile service.
 export default fastifyPlugin(async app => {
-  const { dataDir, tileWorkers, tileCacheBytes } = app.settings;
-  const tiles = new TileService({
-    regions: app.regions,
-    dataDir,
-    workerCount: tileWorkers,
-    cacheBytes: tileCacheBytes,
-    onCacheError: error => app.log.warn(`The tile cache failed: ${error.message}`),
-  });
-  app.decorate("tiles", tiles);
-  app.decorate("waitForTiles", createClientGate());
-  app.addHook("onClose", async () => tiles.close());
+  addTileServing(app);
+  const { tiles } = app;
 
   const drawForView = (tile, reply) =>
     app

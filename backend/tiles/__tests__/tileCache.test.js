@@ -49,6 +49,14 @@ test("a new version starts empty and frees the old one's space", () => {
   expect(readdirSync(folder).filter(name => name.startsWith("a1"))).toEqual([]);
 });
 
+test("a late call on a closed cache leaves its successor alone", () => {
+  const old = open({ version: "b2" });
+  old.close();
+  storeOneTile();
+  expect(old.sizeOf(tile(1))).toBeUndefined();
+  expect(open().sizeOf(tile(1))).toBe(50_000);
+});
+
 test("two writers together stay within the limit, and a tile in use outlives newer ones", () => {
   const writers = [open(), open()];
   for (let x = 0; x < 15; x++) writers[x % 2].write(tile(x), picture(x));

@@ -19,6 +19,7 @@ export const tileKey = ({ style, format, z, x, y }) => `${style}/${z}/${x}/${y}.
 export class TileCache {
   #memory = new LRUCache({ maxSize: MEMORY_BYTES, sizeCalculation: tile => tile.bytes.length, ttl: MEMORY_TTL_MS });
   #store = null;
+  #isClosed = false;
   #options;
 
   constructor({ folder, version, maxBytes, onError }) {
@@ -48,18 +49,25 @@ export class TileCache {
     this.#onDisk(store => store.write(tileKey(tile), picture));
   }
 
+  /** Later reads miss, so that work left over from this version cannot reopen it and remove its successor. */
   close() {
+    this.#isClosed = true;
+    this.#release();
+  }
+
+  #release() {
     this.#store?.close();
     this.#store = null;
   }
 
   #onDisk(action) {
+    if (this.#isClosed) return undefined;
     try {
       this.#store ??= this.#open();
       return action(this.#store);
     } catch (error) {
       if (DAMAGE_CODE.test(error.code)) {
-        this.close();
+        this.#release();
         this.#removeStores(() => true);
       }
       this.#options.onError(error);
