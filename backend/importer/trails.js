@@ -13,21 +13,25 @@ const ALLOWED = new Set(["yes", "designated", "permissive"]);
 
 const isSet = value => value !== undefined && value !== "no";
 
-/** Whether a way belongs to the trail graph. Closed ways do, marked as such. */
-export const isTrail = tags =>
+const isTrail = tags =>
   WALKABLE.has(tags.highway) ||
   tags.via_ferrata_scale !== undefined ||
   (FOR_CARS.has(tags.highway) && ALLOWED.has(tags.foot));
 
-const traitsOf = tags =>
-  JSON.stringify({
-    highway: tags.highway,
-    sac: tags.sac_scale,
-    ferrata: tags.via_ferrata_scale,
-    oneway: tags["oneway:foot"],
-    isClosed: isClosedToWalkers(tags) || (tags.motorroad === "yes" && !ALLOWED.has(tags.foot)) || undefined,
-    isOffGround: isSet(tags.bridge) || isSet(tags.tunnel) || undefined,
-  });
+/** What the trail graph keeps of a way's tags, as JSON bytes; null for a way outside it. Closed ways are in, marked. */
+export const trailTraitsOf = tags =>
+  !isTrail(tags)
+    ? null
+    : Buffer.from(
+        JSON.stringify({
+          highway: tags.highway,
+          sac: tags.sac_scale,
+          ferrata: tags.via_ferrata_scale,
+          oneway: tags["oneway:foot"],
+          isClosed: isClosedToWalkers(tags) || (tags.motorroad === "yes" && !ALLOWED.has(tags.foot)) || undefined,
+          isOffGround: isSet(tags.bridge) || isSet(tags.tunnel) || undefined,
+        })
+      );
 
 /** The runs of segments in each cell, as `Map<cellKey, [from, to][]>` over the line's vertices. */
 const runsByCell = (coords, start, end, limits) => {
@@ -53,8 +57,7 @@ const runsByCell = (coords, start, end, limits) => {
 const pbf = new PbfWriter();
 
 /** Files a way's segments under every cell that they touch, so that a cell knows all that meets at its nodes. */
-export const addTrail = ({ sink, job }, way, positions, { coords, ends, starts }) => {
-  const traits = traitsOf(way.tags);
+export const addTrail = ({ sink, job }, way, traits, positions, { coords, ends, starts }) => {
   ends.forEach((end, part) => {
     const start = ends[part - 1] ?? 0;
     for (const [cell, runs] of runsByCell(coords, start, end, job.bounds)) {

@@ -6,7 +6,7 @@ import { UNITS_PER_DEGREE } from "./format.js";
 /** Writes the nodes `first` to `last` of a way. `positions` is `[lon, lat, ...]` in OSM's units. */
 export const writeTrailPiece = (pbf, { id, nodeIds }, traitsJson, positions, first, last) => {
   pbf.writeSVarint(id);
-  pbf.writeString(traitsJson);
+  pbf.writeBytes(traitsJson);
   pbf.writeVarint(last - first + 1);
   for (let index = first, nodeId = 0, lon = 0, lat = 0; index <= last; index++) {
     pbf.writeSVarint(nodeIds[index] - nodeId);

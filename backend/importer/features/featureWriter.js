@@ -1,3 +1,4 @@
+import { crc32 } from "node:zlib";
 import { tileSpanM } from "#core/geo/mercator.js";
 import {
   ENTRY,
@@ -10,6 +11,9 @@ import {
   shapeKey,
 } from "../../region/format.js";
 import { WORLD, boundsOf, boundsTouch, worldLat, worldLon } from "../../region/world.js";
+import { classifyArea } from "../map-rules/classify.js";
+import { memo } from "../memo.js";
+import { describeAreaPlace } from "../osm/places.js";
 import { CellSink } from "../scratch/cellSink.js";
 import { pointInside, ringArea } from "./geometry.js";
 import { simplify, vertexWeights } from "./simplify.js";
@@ -30,20 +34,37 @@ const writeGeometry = (words, start, { coords, ends }) => {
   return words;
 };
 
+// Rules with the same content are often not the same object, so the JSON is remembered as well.
+const styleReader = type => {
+  const encode = memo(json => {
+    const bytes = Buffer.alloc((Buffer.byteLength(json) + 3) & ~3, " ");
+    bytes.write(json);
+    return { words: new Int32Array(bytes.buffer), hash: crc32(bytes) | 0 };
+  });
+  return memo(({ kind, props }) => encode(JSON.stringify([kind, type, props ?? {}])));
+};
+
 const areaM2 = ({ coords, ends }, lat) => {
   const units = ends.reduce((sum, end, ring) => sum + ringArea(coords, ends[ring - 1] ?? 0, end), 0);
   return Math.round(units * (tileSpanM(0, lat) / WORLD) ** 2);
 };
 
+/** What an area's tags make of it, for `addArea`. `isArea` says whether anything. */
+export const describeArea = tags => {
+  const [asArea, place, isGlacier] = [classifyArea(tags), describeAreaPlace(tags), tags.natural === "glacier"];
+  return { asArea, place, isGlacier, isArea: asArea.length > 0 || place !== null || isGlacier };
+};
+
 /**
  * Files one task's features under their cells, once per band of zooms. A record is a cell entry whose `GEOMETRY` is
- * the geometry's length in words, then that geometry, then the JSON of its style.
+ * the geometry's length in words and whose `STYLE` is a hash, then that geometry, then the JSON of its style.
  */
 export class FeatureWriter {
   sink = new CellSink();
   #shapes = [];
   #points = [];
   #places = [];
+  #styleOf = { point: styleReader("point"), line: styleReader("line"), area: styleReader("area") };
 
   constructor(job) {
     this.job = job;
@@ -60,13 +81,13 @@ export class FeatureWriter {
   }
 
   /** Rules with `asPoint`, and the `place`, are handed to the main thread, which ranks all points together. */
-  addArea(id, rules, area, { tags, place }) {
+  addArea(id, { asArea: rules, place, isGlacier }, area) {
     const bounds = area && boundsOf(area.coords);
     if (!area || !boundsTouch(bounds, this.job.bounds)) return;
     const inside = place || rules.some(({ asPoint }) => asPoint) ? pointInside(area) : null;
     const [lon, lat] = inside ? [worldLon(inside.x), worldLat(inside.y)] : [];
     if (place) this.#places.push({ id, ...place, lon, lat });
-    if (tags.natural === "glacier") this.#add(featureKey(id, 0), GLACIER, "area", area, bounds, [GLACIER_LAYER]);
+    if (isGlacier) this.#add(featureKey(id, 0), GLACIER, "area", area, bounds, [GLACIER_LAYER]);
     rules.forEach((rule, index) => {
       const key = featureKey(id, AREA_ORDINALS + index);
       if (!rule.asPoint) return this.#add(key, rule, "area", area, bounds);
@@ -75,8 +96,9 @@ export class FeatureWriter {
     });
   }
 
-  #add(key, { kind, minZoom, props }, type, geometry, bounds, layers = MAP_LAYERS) {
-    const style = JSON.stringify([kind, type, props ?? {}]);
+  #add(key, rule, type, geometry, bounds, layers = MAP_LAYERS) {
+    const { minZoom } = rule;
+    const style = this.#styleOf[type](rule);
     const isPlain = type !== "area" && geometry.coords.length <= 4;
     let weights = null;
     for (let index = layers.length - 1; index >= 0 && layers[index].maxZoom >= minZoom; index--) {
@@ -94,8 +116,9 @@ export class FeatureWriter {
     const cells = cellKeysIn(layer, bounds, this.job.bounds);
     const isApart = (cells.length * geometry.coords.length) / 2 > MAX_COPIED_VERTICES && cells.length > 1;
     const length = isApart ? 0 : geometryWords(geometry);
-    const at = this.sink.begin(4 * (ENTRY_WORDS + length) + 3 * style.length);
-    const { words, bytes } = this.sink;
+    const byteLength = 4 * (ENTRY_WORDS + length + style.words.length);
+    const at = this.sink.begin(byteLength);
+    const { words } = this.sink;
     words[at + ENTRY.KEY_LOW] = key;
     words[at + ENTRY.KEY_HIGH] = Math.floor(key / 2 ** 32);
     words[at + ENTRY.MIN_ZOOM] = Math.ceil(minZoom);
@@ -103,13 +126,14 @@ export class FeatureWriter {
     words[at + ENTRY.MIN_Y] = bounds.minY;
     words[at + ENTRY.MAX_X] = bounds.maxX;
     words[at + ENTRY.MAX_Y] = bounds.maxY;
+    words[at + ENTRY.STYLE] = style.hash;
     words[at + ENTRY.GEOMETRY] = length;
     if (isApart) {
       const data = writeGeometry(new Int32Array(geometryWords(geometry)), 0, geometry);
       this.#shapes.push({ key: shapeKey(key, layer), data: new Uint8Array(data.buffer) });
     } else writeGeometry(words, at + ENTRY_WORDS, geometry);
-    const styleAt = 4 * (at + ENTRY_WORDS + length);
-    this.sink.end(4 * (ENTRY_WORDS + length) + bytes.write(style, styleAt), cells);
+    words.set(style.words, at + ENTRY_WORDS + length);
+    this.sink.end(byteLength, cells);
   }
 
   /** Spills the records, and returns what the main thread needs. */

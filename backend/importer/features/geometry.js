@@ -1,13 +1,28 @@
 // Geometry is `{ coords, ends }`: flat x and y in world units, and the vertex count at the end of each part.
+import { mercatorX, mercatorY } from "#core/geo/mercator.js";
 import { UNITS_PER_DEGREE } from "../../region/format.js";
-import { boundsOf, worldX, worldY } from "../../region/world.js";
+import { WORLD, boundsOf } from "../../region/world.js";
 import { MISSING } from "../osm/tables.js";
+
+// Over 0.0016 degrees Mercator is straight to a thirtieth of a unit, and a table is ten times faster than a logarithm.
+const BAND_UNITS = 2 ** 14;
+const SOUTH_POLE = -90 * UNITS_PER_DEGREE;
+const bandEdges = new Float64Array(Math.ceil((-2 * SOUTH_POLE) / BAND_UNITS) + 1);
+const bandEdge = band => (bandEdges[band] ||= mercatorY((SOUTH_POLE + band * BAND_UNITS) / UNITS_PER_DEGREE) * WORLD);
+
+const projectLat = lat => {
+  const band = Math.floor((lat - SOUTH_POLE) / BAND_UNITS);
+  const south = bandEdge(band);
+  return (south + (bandEdge(band + 1) - south) * ((lat - SOUTH_POLE) / BAND_UNITS - band) + 0.5) | 0;
+};
+
+const projectLon = lon => (mercatorX(lon / UNITS_PER_DEGREE) * WORLD + 0.5) | 0;
 
 /** Appends the known ones of OSM `positions`, from `from` up to `to`, to `coords` in world units. */
 export const project = (positions, coords = [], from = 0, to = positions.length) => {
   for (let at = from; at < to; at += 2) {
     if (positions[at] === MISSING) continue;
-    coords.push(worldX(positions[at] / UNITS_PER_DEGREE), worldY(positions[at + 1] / UNITS_PER_DEGREE));
+    coords.push(projectLon(positions[at]), projectLat(positions[at + 1]));
   }
   return coords;
 };

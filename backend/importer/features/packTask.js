@@ -1,16 +1,28 @@
 import { CELL_HEADER_WORDS, ENTRY, ENTRY_WORDS, TRAIL_LAYER, layerIdOf } from "../../region/format.js";
 import { readBucket } from "../scratch/cellSink.js";
 
+const styleStart = (words, at) => at + ENTRY_WORDS + words[at + ENTRY.GEOMETRY];
+const recordEnd = (words, at) => at + words[at - 1] / 4;
+
+const hasSameStyle = (words, a, b) => {
+  const shift = styleStart(words, b) - styleStart(words, a);
+  const end = recordEnd(words, a);
+  if (end + shift !== recordEnd(words, b)) return false;
+  for (let at = styleStart(words, a); at < end; at++) if (words[at] !== words[at + shift]) return false;
+  return true;
+};
+
 const packFeatures = ({ bytes, words }, records) => {
-  const styles = new Map();
+  const firstUses = [];
+  const indexByHash = new Map();
   const styleIndices = records.map(at => {
-    const style = bytes.latin1Slice(4 * (at + ENTRY_WORDS + words[at + ENTRY.GEOMETRY]), 4 * at + words[at - 1]);
-    let index = styles.get(style);
-    if (index === undefined) styles.set(style, (index = styles.size));
-    return index;
+    const index = indexByHash.get(words[at + ENTRY.STYLE]);
+    if (index !== undefined && hasSameStyle(words, firstUses[index], at)) return index;
+    indexByHash.set(words[at + ENTRY.STYLE], firstUses.length);
+    return firstUses.push(at) - 1;
   });
   // The styles stay UTF-8 bytes throughout; latin1 only carries them.
-  const json = `[${[...styles.keys()].join()}]`;
+  const json = `[${firstUses.map(at => bytes.toString("latin1", 4 * styleStart(words, at), 4 * recordEnd(words, at)))}]`;
   let geometryAt = CELL_HEADER_WORDS + records.length * ENTRY_WORDS;
   const stylesAt = records.reduce((sum, at) => sum + words[at + ENTRY.GEOMETRY], geometryAt);
   const data = Buffer.allocUnsafeSlow(4 * stylesAt + json.length);

@@ -1,10 +1,10 @@
 import { objectId } from "../../region/format.js";
-import { FeatureWriter } from "../features/featureWriter.js";
+import { FeatureWriter, describeArea } from "../features/featureWriter.js";
 import { relationArea } from "../features/rings.js";
-import { classifyArea } from "../map-rules/classify.js";
+
 import { IdTable } from "../scratch/idTable.js";
 import { readSpill } from "../scratch/spill.js";
-import { describeAreaPlace } from "./places.js";
+
 import { readKeptWay } from "./tables.js";
 
 const RING_ROLES = new Set(["outer", "inner", ""]);
@@ -20,10 +20,10 @@ export default ({ slices, tables, job }) => {
     );
     const pieces = [...roles].map(([ref, role]) => {
       const way = readKeptWay(job.spill, ways, ref);
-      return way && { ...way, role };
+      return way && { nodeIds: way.nodeIds, positions: way.positions, role };
     });
     const area = relationArea(pieces, job.bounds);
-    writer.addArea(objectId("relation", id), classifyArea(tags), area, { tags, place: describeAreaPlace(tags) });
+    writer.addArea(objectId("relation", id), describeArea(tags), area);
   }
   return writer.finish();
 };

@@ -1,6 +1,7 @@
 // The inside of a PBF data block: a table of strings, and groups of nodes, ways or relations.
 import { PbfReader } from "pbf";
 import { MAX_OSM_ID, UNITS_PER_DEGREE } from "../../region/format.js";
+import { StringTable } from "./stringTable.js";
 
 const MEMBER_TYPES = ["node", "way", "relation"];
 const NANODEGREES_PER_UNIT = 1e9 / UNITS_PER_DEGREE;
@@ -34,26 +35,22 @@ const readDeltaList = pbf => {
   return values;
 };
 
-/** A parsed block. Each reader decodes only its own kind of object. */
+/** A parsed block. Each reader decodes only its own kind of object. Tags are shared, and must not be changed. */
 export class PbfBlock {
-  #bytes;
-  #stringStarts = [];
-  #stringEnds = [];
   #strings;
   #groups = [];
   #granularity = 100;
   #latOffset = 0;
   #lonOffset = 0;
 
-  constructor(bytes) {
-    this.#bytes = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  constructor(bytes, ignoredKeys) {
     const pbf = new PbfReader(bytes);
+    const stringBounds = [];
     for (let field; (field = pbf.nextField());) {
       if (field === 1) {
         for (const end = messageEnd(pbf); pbf.nextField(end);) {
           const stringEnd = messageEnd(pbf);
-          this.#stringStarts.push(pbf.pos);
-          this.#stringEnds.push((pbf.pos = stringEnd));
+          stringBounds.push(pbf.pos, (pbf.pos = stringEnd));
         }
       } else if (field === 2) {
         const end = messageEnd(pbf);
@@ -62,22 +59,20 @@ export class PbfBlock {
       else if (field === 19) this.#latOffset = pbf.readVarint(true);
       else if (field === 20) this.#lonOffset = pbf.readVarint(true);
     }
-    this.#strings = new Array(this.#stringStarts.length);
-  }
-
-  #string(index) {
-    if (!(index < this.#strings.length)) throw new Error("a tag points past the string table");
-    return (this.#strings[index] ??= this.#bytes.toString("utf8", this.#stringStarts[index], this.#stringEnds[index]));
+    this.#strings = new StringTable(bytes, stringBounds, ignoredKeys);
   }
 
   #tags(keys, values) {
-    const tags = {};
-    for (let index = 0; index < keys.length; index++) tags[this.#string(keys[index])] = this.#string(values[index]);
-    return tags;
+    const strings = this.#strings;
+    let branch = strings.noTags;
+    for (let index = 0; index < keys.length; index++) branch = strings.withTag(branch, keys[index], values[index]);
+    return strings.tagsOf(branch);
   }
 
   #each(kind, read) {
     for (const group of this.#groups) {
+      // A group holds objects of one kind only.
+      if (group[0] >> 3 !== kind) continue;
       const pbf = new PbfReader(group);
       for (let field; (field = pbf.nextField());) {
         if (field !== kind) continue;
@@ -112,9 +107,9 @@ export class PbfBlock {
     for (let index = 0, end = messageEnd(pbf); pbf.pos < end; index++) {
       let key = pbf.readVarint();
       if (key === 0) continue;
-      const tags = {};
-      for (; key !== 0; key = pbf.readVarint()) tags[this.#string(key)] = this.#string(pbf.readVarint());
-      tagged.push({ index, tags });
+      let branch = this.#strings.noTags;
+      for (; key !== 0; key = pbf.readVarint()) branch = this.#strings.withTag(branch, key, pbf.readVarint());
+      tagged.push({ index, tags: this.#strings.tagsOf(branch) });
     }
     return tagged;
   }
@@ -191,7 +186,7 @@ export class PbfBlock {
       const members = refs.map((ref, index) => ({
         type: MEMBER_TYPES[types[index]],
         ref,
-        role: this.#string(roles[index]),
+        role: this.#strings.at(roles[index]),
       }));
       relations.push({ id: checkedId(id), tags: this.#tags(keys, values), members });
     });

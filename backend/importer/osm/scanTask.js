@@ -1,12 +1,15 @@
 import { UNITS_PER_DEGREE } from "../../region/format.js";
-import { classifyArea, classifyNode } from "../map-rules/classify.js";
+import { describeArea } from "../features/featureWriter.js";
+import { classifyNode } from "../map-rules/classify.js";
+import { memo } from "../memo.js";
 import { toPages } from "../scratch/idTable.js";
 import { writeSpillAll } from "../scratch/spill.js";
 import { isTourNode, isTourRelation } from "../tours/select.js";
 import { PbfBlock } from "./pbfBlock.js";
 import { blamingFile, readBlockBytes } from "./pbfFile.js";
-import { describeAreaPlace, describePlace } from "./places.js";
+import { describePlace } from "./places.js";
 import { NODE, WAY } from "./tables.js";
+import { UNUSED_KEYS } from "./tags.js";
 
 const AREA_TYPES = new Set(["multipolygon", "boundary"]);
 const ROUTE_TYPES = new Set(["route", "boundary"]);
@@ -20,21 +23,22 @@ const widen = (extent, { lons, lats }) => {
   }
 };
 
-const notableNodes = ({ ids, lons, lats, tagged }) =>
-  tagged.flatMap(({ index, tags }) => {
-    const drawn = classifyNode(tags);
-    const place = describePlace(tags);
-    const tourTags = isTourNode(tags) ? tags : null;
-    if (drawn.length === 0 && !place && !tourTags) return [];
-    return {
+const describeNode = tags => {
+  const uses = { drawn: classifyNode(tags), place: describePlace(tags), tourTags: isTourNode(tags) ? tags : null };
+  return uses.drawn.length > 0 || uses.place || uses.tourTags ? uses : null;
+};
+
+const notableNodes = ({ ids, lons, lats, tagged }) => {
+  const usesOf = memo(describeNode);
+  return tagged
+    .filter(({ tags }) => usesOf(tags))
+    .map(({ index, tags }) => ({
       id: ids[index],
       lon: lons[index] / UNITS_PER_DEGREE,
       lat: lats[index] / UNITS_PER_DEGREE,
-      drawn,
-      place,
-      tourTags,
-    };
-  });
+      ...usesOf(tags),
+    }));
+};
 
 const refsOf = (members, wanted) => members.filter(({ type }) => type === wanted).map(({ ref }) => ref);
 
@@ -43,7 +47,7 @@ const spillRelations = (spill, relations) => {
   const used = relations
     .map(relation => {
       const { tags } = relation;
-      const isArea = AREA_TYPES.has(tags.type) && (classifyArea(tags).length > 0 || describeAreaPlace(tags) !== null);
+      const isArea = AREA_TYPES.has(tags.type) && describeArea(tags).isArea;
       return { relation, isArea, isRoute: ROUTE_TYPES.has(tags.type), isTour: isTourRelation(tags) };
     })
     .filter(({ isArea, isRoute, isTour }) => isArea || isRoute || isTour);
@@ -67,7 +71,7 @@ export default ({ file, slices, spill }) => {
   const found = { nodePages: [], wayPages: [], waySlices: [], nodes: [], relations: [] };
   for (const slice of slices) {
     const { runs, wayIds, relations } = blamingFile(file.path, () => {
-      const block = new PbfBlock(readBlockBytes(file, slice));
+      const block = new PbfBlock(readBlockBytes(file, slice), UNUSED_KEYS);
       return { runs: block.nodes(), wayIds: block.wayIds(), relations: block.relations() };
     });
     for (const run of runs) {

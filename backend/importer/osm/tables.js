@@ -28,10 +28,9 @@ export const locateNodes = (nodes, nodeIds) => {
 };
 
 /** A way with its positions, as bytes for the spill. */
-export const packWay = ({ tags, nodeIds }, positions) => {
-  const json = JSON.stringify(tags);
+export const packWay = (nodeIds, positions, tagsJson) => {
   const tagsAt = HEADER_BYTES + 16 * nodeIds.length;
-  const bytes = Buffer.allocUnsafe(tagsAt + Buffer.byteLength(json));
+  const bytes = Buffer.allocUnsafe(tagsAt + tagsJson.length);
   const view = new DataView(bytes.buffer, bytes.byteOffset);
   view.setUint32(0, bytes.length, true);
   view.setUint32(4, nodeIds.length, true);
@@ -40,7 +39,7 @@ export const packWay = ({ tags, nodeIds }, positions) => {
     view.setInt32(at + 8, positions[2 * index], true);
     view.setInt32(at + 12, positions[2 * index + 1], true);
   }
-  bytes.write(json, tagsAt);
+  bytes.set(tagsJson, tagsAt);
   return bytes;
 };
 
@@ -48,7 +47,7 @@ export const packWay = ({ tags, nodeIds }, positions) => {
 export const WAY_PADDING = Buffer.alloc(FIRST_READ_BYTES);
 const firstRead = Buffer.alloc(FIRST_READ_BYTES);
 
-/** A kept way as `{ id, tags, nodeIds, positions }`, or undefined when no extract holds it. */
+/** A kept way as `{ tagsJson, nodeIds, positions }`, or undefined when no extract holds it. */
 export const readKeptWay = (spill, ways, id) => {
   if (!ways.seek(id) || ways.rows[ways.at + WAY.IS_KEPT] === 0) return undefined;
   const position = fromSpillWord(ways.rows[ways.at + WAY.SPILL_AT]);
@@ -62,5 +61,5 @@ export const readKeptWay = (spill, ways, id) => {
     nodeIds.push(view.getFloat64(at, true));
     positions.push(view.getInt32(at + 8, true), view.getInt32(at + 12, true));
   }
-  return { id, tags: JSON.parse(bytes.toString("utf8", tagsAt, length)), nodeIds, positions };
+  return { tagsJson: bytes.toString("utf8", tagsAt, length), nodeIds, positions };
 };

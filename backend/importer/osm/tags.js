@@ -10,6 +10,12 @@ const THOUSANDS = /^(-?[1-9])[.,'’\s](\d{3})(?:[.,](\d+))?$/;
 const NAME_KEYS = /^(?:(?:alt|loc|reg|official|short|old|int|nat)_)?name(?::[a-z]{2,3}(?:[-_][A-Za-z]{2,8})?)?$/;
 const BARRED = new Set(["no", "private", "military"]);
 
+/** Keys that nothing here reads. Without them, most buildings have the same tags as the next one. */
+export const UNUSED_KEYS = /^(?:addr:|building:|roof:|contact:|source|created_by|check_date|survey:date|maxspeed|lit$)/;
+
+/** Tags from their JSON, as the same kind of object that a PBF block gives. */
+export const parseTags = json => Object.assign(Object.create(null), JSON.parse(json));
+
 /** Metres from an `ele` value as mappers write it (`2599`, `2.599`, `2599 m`, `2599,5`), or null. */
 export const parseEle = text => {
   const [, digits, feet] = HEIGHT.exec(text?.split(";")[0].trim() ?? "") ?? [];

@@ -1,28 +1,38 @@
 import { objectId } from "../../region/format.js";
-import { FeatureWriter } from "../features/featureWriter.js";
+import { FeatureWriter, describeArea } from "../features/featureWriter.js";
 import { lineOf } from "../features/geometry.js";
 import { wayArea } from "../features/rings.js";
-import { classifyArea, classifyLine } from "../map-rules/classify.js";
+import { classifyLine } from "../map-rules/classify.js";
+import { memo } from "../memo.js";
 import { IdTable } from "../scratch/idTable.js";
 import { readSpill, writeSpillAll } from "../scratch/spill.js";
 import { isTourWay } from "../tours/select.js";
-import { addTrail, isTrail } from "../trails.js";
+import { addTrail, trailTraitsOf } from "../trails.js";
 import { PbfBlock } from "./pbfBlock.js";
 import { blamingFile, readBlockBytes } from "./pbfFile.js";
-import { describeAreaPlace } from "./places.js";
-import { LINK, WAY, WAY_PADDING, fromSpillWord, locateNodes, packWay, toSpillWord } from "./tables.js";
 
-const NONE = Object.freeze([]);
+import { LINK, WAY, WAY_PADDING, fromSpillWord, locateNodes, packWay, toSpillWord } from "./tables.js";
+import { UNUSED_KEYS, parseTags } from "./tags.js";
+
+const NONE = [];
+
+/** What a way's tags alone decide. */
+const describeWay = tags => ({
+  asLine: classifyLine(tags, NONE),
+  ...describeArea(tags),
+  trailTraits: trailTraitsOf(tags),
+  isTour: isTourWay(tags),
+});
 
 const routeReader = (spill, links) => {
-  const cache = new Map();
+  const tagsAt = new Map();
   return first => {
     const routes = [];
     for (let link = first; link !== 0; link = links[link + LINK.NEXT]) {
-      const position = fromSpillWord(links[link + LINK.SPILL_AT]);
-      if (!cache.has(position))
-        cache.set(position, JSON.parse(readSpill(spill, [position, links[link + LINK.LENGTH]])));
-      routes.push(cache.get(position));
+      const word = links[link + LINK.SPILL_AT];
+      if (!tagsAt.has(word))
+        tagsAt.set(word, parseTags(readSpill(spill, [fromSpillWord(word), links[link + LINK.LENGTH]])));
+      routes.push(tagsAt.get(word));
     }
     return routes;
   };
@@ -37,27 +47,29 @@ export default ({ file, slice, tables, job }) => {
   const kept = [];
   const tourWayIds = [];
 
-  for (const way of blamingFile(file.path, () => new PbfBlock(readBlockBytes(file, slice)).ways())) {
+  const usesOf = memo(describeWay);
+  const jsonOf = memo(tags => Buffer.from(JSON.stringify(tags)));
+
+  for (const way of blamingFile(file.path, () => new PbfBlock(readBlockBytes(file, slice), UNUSED_KEYS).ways())) {
     if (!ways.seek(way.id) || ways.rank !== file.rank) continue;
     const { tags, nodeIds } = way;
+    const uses = usesOf(tags);
     const firstRoute = ways.rows[ways.at + WAY.ROUTES];
+    const asLine = firstRoute === 0 ? uses.asLine : classifyLine(tags, routesOf(firstRoute));
+    const isLine = asLine.length > 0 || uses.trailTraits !== null;
     const isRing = nodeIds.length > 3 && nodeIds[0] === nodeIds[nodeIds.length - 1];
-    const asLine = classifyLine(tags, firstRoute === 0 ? NONE : routesOf(firstRoute));
-    const asArea = isRing ? classifyArea(tags) : NONE;
-    const place = isRing ? describeAreaPlace(tags) : null;
-    const isWalkable = isTrail(tags);
-    const isTour = isTourWay(tags);
-    const isKept = isTour || ways.rows[ways.at + WAY.IS_KEPT] === 1;
-    if (asLine.length === 0 && asArea.length === 0 && !place && !isWalkable && !isKept) continue;
+    const isArea = isRing && uses.isArea;
+    const isKept = uses.isTour || ways.rows[ways.at + WAY.IS_KEPT] === 1;
+    if (!isLine && !isArea && !isKept) continue;
 
     const positions = locateNodes(nodes, nodeIds);
-    if (isKept) kept.push({ id: way.id, bytes: packWay(way, positions) });
-    if (isTour) tourWayIds.push(way.id);
+    if (isKept) kept.push({ id: way.id, bytes: packWay(nodeIds, positions, jsonOf(tags)) });
+    if (uses.isTour) tourWayIds.push(way.id);
     const id = objectId("way", way.id);
-    const line = asLine.length > 0 || isWalkable ? lineOf(positions) : null;
+    const line = isLine ? lineOf(positions) : null;
     if (line && asLine.length > 0) writer.addLine(id, asLine, line);
-    if (line && isWalkable) addTrail(writer, way, positions, line);
-    if (asArea.length > 0 || place) writer.addArea(id, asArea, wayArea(positions), { tags, place });
+    if (line && uses.trailTraits !== null) addTrail(writer, way, uses.trailTraits, positions, line);
+    if (isArea) writer.addArea(id, uses, wayArea(positions));
   }
 
   const slices = writeSpillAll(job.spill, [...kept.map(({ bytes }) => bytes), WAY_PADDING]);

@@ -6,25 +6,29 @@ const MAX_ID_SPAN = 2 ** 31 - 1;
 const MAX_CHAINS_PER_FILE = 200;
 
 const isAscending = ids => {
-  for (let index = 1; index < ids.length; index++) if (ids[index] < ids[index - 1]) return false;
+  for (let index = 1; index < ids.length; index++) if (ids[index] <= ids[index - 1]) return false;
   return true;
 };
 
 /** Sorts ids with their `columns` into pages for `IdTableBuilder`. Rows are `width` words; spare ones hold 0. */
 export const toPages = (ids, columns, width) => {
-  const order = isAscending(ids) ? null : Uint32Array.from(ids.keys()).sort((a, b) => ids[a] - ids[b] || a - b);
-  const idAt = order ? index => ids[order[index]] : index => ids[index];
+  if (!isAscending(ids)) {
+    const order = Array.from(ids.keys())
+      .sort((a, b) => ids[a] - ids[b])
+      .filter((index, at, sorted) => ids[index] !== ids[sorted[at - 1]]);
+    const inOrder = values => Float64Array.from(order, index => values[index]);
+    return toPages(inOrder(ids), columns.map(inOrder), width);
+  }
   const pages = [];
   for (let from = 0, to = 0; from < ids.length; from = to) {
-    const firstId = idAt(from);
-    while (to < ids.length && to - from < SLAB_ROWS && idAt(to) - firstId <= MAX_ID_SPAN) to++;
+    const firstId = ids[from];
+    while (to < ids.length && to - from < SLAB_ROWS && ids[to] - firstId <= MAX_ID_SPAN) to++;
     const rows = new Int32Array((to - from) * width);
     for (let index = from, at = 0; index < to; index++, at += width) {
-      const source = order ? order[index] : index;
-      rows[at] = ids[source] - firstId;
-      for (let column = 0; column < columns.length; column++) rows[at + 1 + column] = columns[column][source];
+      rows[at] = ids[index] - firstId;
+      for (let column = 0; column < columns.length; column++) rows[at + 1 + column] = columns[column][index];
     }
-    pages.push({ firstId, lastId: idAt(to - 1), rows });
+    pages.push({ firstId, lastId: ids[to - 1], rows });
   }
   return pages;
 };
@@ -91,7 +95,7 @@ export class IdTable {
   constructor({ width, slabs, chains }) {
     this.width = width;
     this.slabs = slabs;
-    this.chains = chains.map(chain => ({ ...chain, page: 0, row: 0 }));
+    this.chains = chains.map(chain => ({ ...chain, page: 0, row: chain.slots[0] & (SLAB_ROWS - 1) }));
   }
 
   seek(id) {
@@ -102,7 +106,8 @@ export class IdTable {
   #seekIn(chain, id) {
     const { firstIds, lastIds } = chain;
     let { page } = chain;
-    if (!(id >= firstIds[page] && id <= lastIds[page])) {
+    const isSamePage = id >= firstIds[page] && id <= lastIds[page];
+    if (!isSamePage) {
       page = 0;
       for (let high = firstIds.length - 1; page < high;) {
         const middle = (page + high + 1) >> 1;
@@ -110,26 +115,27 @@ export class IdTable {
         else high = middle - 1;
       }
       if (!(id >= firstIds[page] && id <= lastIds[page])) return false;
-      chain.page = page;
     }
     const { width } = this;
     const slot = chain.slots[page] | 0;
     const rows = this.slabs[slot >> SLAB_BITS];
-    const first = slot & (SLAB_ROWS - 1);
-    const last = (first + chain.counts[page] - 1) | 0;
     const wanted = (id - firstIds[page]) | 0;
-    // A way's nodes were mostly created one after the other.
-    let row = chain.row + 1;
-    if (row < first || row > last || rows[row * width] !== wanted) {
-      row = first;
-      for (let high = last; row < high;) {
-        const middle = (row + high) >> 1;
-        if (rows[middle * width] < wanted) row = middle + 1;
-        else high = middle;
-      }
-      if (rows[row * width] !== wanted) return false;
+    let row = slot & (SLAB_ROWS - 1);
+    let high = (row + chain.counts[page] - 1) | 0;
+    // A way's nodes mostly have close ids, and a row lies no more rows from the last one found than their ids differ.
+    if (isSamePage) {
+      const gap = wanted - rows[chain.row * width];
+      row = gap >= 0 ? chain.row : Math.max(row, chain.row + gap);
+      high = gap <= 0 ? chain.row : Math.min(high, chain.row + gap);
     }
+    while (row < high) {
+      const middle = (row + high) >> 1;
+      if (rows[middle * width] < wanted) row = middle + 1;
+      else high = middle;
+    }
+    chain.page = page;
     chain.row = row;
+    if (rows[row * width] !== wanted) return false;
     this.rows = rows;
     this.at = row * width;
     this.rank = chain.rank;

@@ -1,4 +1,7 @@
-import proj4 from "proj4";
+import { createRequire } from "node:module";
+
+// Loaded on demand, since most terrain needs no projection and every thread would pay for it.
+const loadProj4 = () => createRequire(import.meta.url)("proj4");
 
 const GEOGRAPHIC = new Set([4326, 4258, 4979, 4937]);
 const ETRS89 = "+ellps=GRS80 +towgs84=0,0,0";
@@ -41,4 +44,6 @@ export const isSupported = epsg => isGeographic(epsg) || definitionOf(epsg) !== 
 
 /** `{ forward, inverse }` between `[lon, lat]` and a supported system. */
 export const projectionOf = epsg =>
-  isGeographic(epsg) ? { forward: position => position, inverse: position => position } : proj4(definitionOf(epsg));
+  isGeographic(epsg)
+    ? { forward: position => position, inverse: position => position }
+    : loadProj4()(definitionOf(epsg));

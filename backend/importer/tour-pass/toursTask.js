@@ -1,54 +1,94 @@
 import { deflateRawSync } from "node:zlib";
+import { LRUCache } from "lru-cache";
 import { bboxContains } from "#core/geo/bbox.js";
-import { distanceM } from "#core/geo/distance.js";
+
 import { createFeatureReader } from "../../region/featureReader.js";
-import { GLACIER_LAYER, UNITS_PER_DEGREE } from "../../region/format.js";
+import { GLACIER_LAYER, UNITS_PER_DEGREE, cellKeyAt } from "../../region/format.js";
 import { createPlaceReader } from "../../region/placeReader.js";
 import { openRegionFile } from "../../region/regionFile.js";
 import { METRES_PER_DEGREE } from "../../region/terrainFormat.js";
 import { createTerrainReader } from "../../region/terrainReader.js";
 import { areaContains, worldX, worldY } from "../../region/world.js";
+import { memo } from "../memo.js";
 import { MISSING, readKeptWay } from "../osm/tables.js";
+import { parseTags } from "../osm/tags.js";
 import { IdTable } from "../scratch/idTable.js";
 import { readSpill, writeSpillAll } from "../scratch/spill.js";
 import { buildTours } from "../tours/buildTours.js";
 
-const coordinatesOf = positions =>
-  Array.from({ length: positions.length / 2 }, (_, index) =>
-    positions[2 * index] === MISSING
-      ? null
-      : [positions[2 * index] / UNITS_PER_DEGREE, positions[2 * index + 1] / UNITS_PER_DEGREE]
-  );
+const RADIANS = Math.PI / 180;
+const WAYS_KEPT = 5000;
+// Places are looked up for squares of this size, and then picked by distance.
+const SQUARE_DEGREES = 0.02;
 
-const groundOf = region => {
-  const readFeatures = createFeatureReader([region]);
-  const places = createPlaceReader([region]);
-  return {
-    covers: (lon, lat) => bboxContains(region.info.bbox, lon, lat),
-    altitudeAt: createTerrainReader([region]).altitudeAt,
-    placesNear: (lon, lat, radiusM) => {
-      const reachLat = radiusM / METRES_PER_DEGREE;
-      const reachLon = reachLat / Math.cos((lat * Math.PI) / 180);
-      const inBox = places([lon - reachLon, lat - reachLat, lon + reachLon, lat + reachLat]);
-      return [...inBox].filter(place => distanceM([lon, lat], [place.lon, place.lat]) <= radiusM);
-    },
-    isOnGlacier: (lon, lat) => {
-      const [x, y] = [worldX(lon), worldY(lat)];
-      const glaciers = readFeatures(GLACIER_LAYER, 0, { minX: x, minY: y, maxX: x, maxY: y }, 1);
-      return glaciers.some(glacier => areaContains(glacier, x, y));
-    },
+const coordinatesOf = positions => {
+  const coordinates = [];
+  for (let at = 0; at < positions.length; at += 2) {
+    coordinates.push(
+      positions[at] === MISSING ? null : [positions[at] / UNITS_PER_DEGREE, positions[at + 1] / UNITS_PER_DEGREE]
+    );
+  }
+  return coordinates;
+};
+
+const wayReader = (spill, table) => {
+  const tagsOf = memo(parseTags);
+  const cache = new LRUCache({ max: WAYS_KEPT });
+  return id => {
+    const kept = cache.has(id) ? null : readKeptWay(spill, table, id);
+    if (kept)
+      cache.set(id, {
+        id,
+        tags: tagsOf(kept.tagsJson),
+        nodeIds: kept.nodeIds,
+        coordinates: coordinatesOf(kept.positions),
+      });
+    return cache.get(id);
   };
 };
+
+const placeFinder = region => {
+  const places = createPlaceReader([region]);
+  const around = memo(radiusM =>
+    memo(square => {
+      const [lon, lat] = square.split(" ").map(index => index * SQUARE_DEGREES);
+      const reachLat = SQUARE_DEGREES + radiusM / METRES_PER_DEGREE;
+      const reachLon = reachLat / Math.cos(lat * RADIANS);
+      return [...places([lon - reachLon, lat - reachLat, lon + reachLon, lat + reachLat])];
+    })
+  );
+  return (lon, lat, radiusM) => {
+    const [reach, narrowing] = [radiusM / METRES_PER_DEGREE, Math.cos(lat * RADIANS)];
+    const candidates = around(radiusM)(`${Math.round(lon / SQUARE_DEGREES)} ${Math.round(lat / SQUARE_DEGREES)}`);
+    // Over a few kilometres the earth is flat enough.
+    return candidates.filter(place => ((place.lon - lon) * narrowing) ** 2 + (place.lat - lat) ** 2 <= reach ** 2);
+  };
+};
+
+const glacierFinder = region => {
+  const readFeatures = createFeatureReader([region]);
+  const hasGlaciers = memo(key => region.cell(key) !== undefined);
+  return (lon, lat) => {
+    const x = worldX(lon);
+    const y = worldY(lat);
+    if (!hasGlaciers(cellKeyAt(GLACIER_LAYER, x, y))) return false;
+    const glaciers = readFeatures(GLACIER_LAYER, 0, { minX: x, minY: y, maxX: x, maxY: y }, 1);
+    return glaciers.some(glacier => areaContains(glacier, x, y));
+  };
+};
+
+const groundOf = region => ({
+  covers: (lon, lat) => bboxContains(region.info.bbox, lon, lat),
+  altitudeAt: createTerrainReader([region]).altitudeAt,
+  placesNear: placeFinder(region),
+  isOnGlacier: glacierFinder(region),
+});
 
 /** Builds the tours of some relations or named ways, on the terrain and places already in the unfinished file. */
 export default ({ file, spill, tables, nodesSlice, relationSlices = [], tourWayIds = [], routedWays = new Set() }) => {
   const region = openRegionFile(file);
   try {
-    const wayTable = new IdTable(tables.ways);
-    const get = id => {
-      const way = readKeptWay(spill, wayTable, id);
-      return way && { id, tags: way.tags, nodeIds: way.nodeIds, coordinates: coordinatesOf(way.positions) };
-    };
+    const get = wayReader(spill, new IdTable(tables.ways));
     const relations = relationSlices.map(slice => JSON.parse(readSpill(spill, slice)));
     const rows = [];
     const packed = [];
