@@ -1,5 +1,4 @@
-const LANES = 3;
-const FIRST_BATCH_TILES = 12;
+const LANES = 4;
 const MIN_BATCH_TILES = 3;
 // About 1 MB, which a phone unpacks and checks without a visible pause.
 const LARGEST_BATCH_TILES = 24;
@@ -21,7 +20,7 @@ const isBusyReply = error => error.status === 429 || error.status === 503;
  */
 export const fetchInBatches = async ({ wanted, version, request, store, isReachable, wait, signal }) => {
   const queue = wanted.map(tile => ({ tile, strikes: 0 }));
-  let batchTiles = FIRST_BATCH_TILES;
+  let batchTiles = LARGEST_BATCH_TILES;
   let fruitless = 0;
   let hasGivenUpTiles = false;
   let stop = null;
