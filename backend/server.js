@@ -10,6 +10,8 @@ export const startServer = async (settings, { webDir, onProgress }) => {
   if (!hasRealRegion(dataDir)) await prepareSample({ dataDir, onProgress });
   const app = await buildApp(settings, { webDir });
   try {
+    await app.ready();
+    await app.warmUpTiles();
     return { app, url: await app.listen({ host, port }) };
   } catch (error) {
     await app.close();

@@ -41,6 +41,9 @@ const startServerProcess = async ({ region, dataDir = makeDataDir(region), port 
   return {
     url: first.url,
     dataDir,
+    get pid() {
+      return child.pid;
+    },
     stop,
     start: async () => {
       ({ child } = await launch(dataDir, new URL(first.url).port, webDir));

@@ -7,11 +7,13 @@ import it from "./it";
 
 export const resources = { en, de, it };
 
+export const deviceLanguage = getLocales().find(({ languageCode }) => languageCode in resources)?.languageCode ?? "en";
+
 const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
   resources,
-  lng: getLocales().find(({ languageCode }) => languageCode in resources)?.languageCode ?? "en",
+  lng: deviceLanguage,
   fallbackLng: "en",
   defaultNS: "common",
   fallbackNS: "common",

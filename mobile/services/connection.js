@@ -1,13 +1,19 @@
 import NetInfo from "@react-native-community/netinfo";
 import { AppState } from "react-native";
 import { createStore } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 import { getHealth } from "../api/health";
 import { watchUnreachable } from "../api/http";
 
 const RECHECK_MS = { online: 30_000, offline: 10_000 };
 
 /** `status` is "online" only while our backend answers; a signal alone is not enough. */
-export const connectionStore = createStore(() => ({ status: "unknown", isMetered: false, mapVersion: null }));
+export const connectionStore = createStore(() => ({
+  status: "unknown",
+  isMetered: false,
+  mapVersion: null,
+  catalogueRevision: null,
+}));
 
 let pendingCheck = null;
 let recheckTimer = null;
@@ -17,13 +23,14 @@ const askBackend = async () => {
   const health = await getHealth();
   const status = health ? "online" : "offline";
   const known = connectionStore.getState();
-  const mapVersion = health?.mapVersion ?? known.mapVersion;
+  const { mapVersion, catalogueRevision } = health ?? known;
+  const next = { ...known, status, mapVersion, catalogueRevision };
   pendingCheck = null;
   clearTimeout(recheckTimer);
   // In the background nobody looks, and each check wakes the radio.
   if (isWatching && AppState.currentState !== "background")
     recheckTimer = setTimeout(checkConnection, RECHECK_MS[status]);
-  if (status !== known.status || mapVersion !== known.mapVersion) connectionStore.setState({ status, mapVersion });
+  if (!shallow(known, next)) connectionStore.setState(next);
   return status === "online";
 };
 

@@ -1,12 +1,18 @@
+import { FOOT_M, MILE_M } from "@alpine-tours/core/settings/units.js";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { de } from "date-fns/locale/de";
 import { enGB } from "date-fns/locale/en-GB";
 import { it } from "date-fns/locale/it";
 import i18n from "../locales";
+import { currentUnits } from "../services/settings";
 
 export const UNKNOWN = "–";
 
 const DATE_LOCALES = { en: enGB, de, it };
+const LENGTH_UNITS = {
+  metric: { short: "m", shortM: 1, long: "km", longM: 1000 },
+  imperial: { short: "ft", shortM: FOOT_M, long: "mi", longM: MILE_M },
+};
 const MEGABYTE = 1e6;
 const GIGABYTE = 1e9;
 
@@ -22,14 +28,19 @@ export const formatNumber = (value, decimals = 0) =>
 
 const withUnit = (value, unit, decimals) => `${formatNumber(value, decimals)}\u00A0${unit}`;
 
-/** A length or distance: "850 m", "12.4 km", "230 km". */
+/** A length or distance: "850 m", "12.4 km", "230 km", or the same in feet and miles. */
 export const formatLength = metres => {
   if (metres == null) return UNKNOWN;
-  return metres < 999.5 ? withUnit(metres, "m") : withUnit(metres / 1000, "km", metres < 99_950 ? 1 : 0);
+  const { short, shortM, long, longM } = LENGTH_UNITS[currentUnits()];
+  if (metres / shortM < 999.5) return withUnit(metres / shortM, short);
+  return withUnit(metres / longM, long, metres / longM < 99.95 ? 1 : 0);
 };
 
 /** An altitude, ascent or descent. */
-export const formatHeight = metres => (metres == null ? UNKNOWN : withUnit(metres, "m"));
+export const formatHeight = metres => {
+  const { short, shortM } = LENGTH_UNITS[currentUnits()];
+  return metres == null ? UNKNOWN : withUnit(metres / shortM, short);
+};
 
 /** Minutes as "5:12 h". */
 export const formatDuration = minutes => {

@@ -1,10 +1,16 @@
+import { catalogueState } from "../../tours/catalogueChanges.js";
 import { ApiError } from "../apiError.js";
 
 export default async app => {
   app.get("/api/health", { config: { rateLimit: false } }, async (request, reply) => {
     if (app.regions.atlas.regions.length === 0) throw new ApiError(503, "no_region", "No region is imported.");
     reply.header("cache-control", "no-store");
+    const { epoch, revision } = await catalogueState(app.db);
     // The name lets the app tell this server from a Wi-Fi login page that answers 200 to everything.
-    return { service: "alpine-tours", mapVersion: app.regions.atlas.version };
+    return {
+      service: "alpine-tours",
+      mapVersion: app.regions.atlas.version,
+      catalogueRevision: `${epoch}.${revision}`,
+    };
   });
 };
