@@ -5,7 +5,8 @@ import { createNearFinder } from "../../importer/tours/places.js";
 import { saveCatalogueTours } from "../saveCatalogueTours.js";
 import { gpxTour } from "./gpxTour.js";
 
-const MAX_FILE_MB = 30;
+// Parsing takes about 75 times a file's size in memory.
+const MAX_FILE_MB = 20;
 
 const gpxFilesIn = async folder => {
   if (!(await stat(folder).catch(() => null))?.isDirectory()) throw new Error(`${folder} is not a folder.`);

@@ -36,6 +36,12 @@ const createShortlist = (after, count) => {
   return shortlist;
 };
 
+const distanceKeys = ({ startLon, startLat, sortKey, id }, lon, lat) => [
+  Math.round(distanceM([lon, lat], [startLon, startLat])),
+  sortKey,
+  id,
+];
+
 // Only starts in the ring between the cursor and the shortlist's bound are measured; the rest cost three products each.
 const scanByDistance = ({ tours, starts: { indices, vectors } }, { lon, lat }, passes, after, shortlist) => {
   const [x, y, z] = unitVector(lon, lat);
@@ -46,13 +52,18 @@ const scanByDistance = ({ tours, starts: { indices, vectors } }, { lon, lat }, p
     const dy = vectors[at + 1] - y;
     const dz = vectors[at + 2] - z;
     const chord = dx * dx + dy * dy + dz * dz;
-    if (chord > outer || chord < inner) continue;
+    // One test that is nearly always true is quicker than two that the processor cannot predict.
+    if ((chord > outer) | (chord < inner)) continue;
     const tour = tours[indices[at / 3]];
     if (!passes(tour)) continue;
-    const { startLon, startLat, sortKey, id } = tour;
-    shortlist.offer([Math.round(distanceM([lon, lat], [startLon, startLat])), sortKey, id]);
+    shortlist.offer(distanceKeys(tour, lon, lat));
     if (shortlist.bound) outer = squaredChord(shortlist.bound[0] + 1);
   }
+};
+
+// A box or a word may pass too few tours for the ring to narrow, and reading tours in stored order is quicker.
+const scanMatchesByDistance = ({ tours }, { lon, lat }, passes, after, shortlist) => {
+  for (const tour of tours) if (passes(tour)) shortlist.offer(distanceKeys(tour, lon, lat));
 };
 
 const scanByColumns = ({ tours }, { sort }, passes, after, shortlist) => {
@@ -67,7 +78,8 @@ const scanByColumns = ({ tours }, { sort }, passes, after, shortlist) => {
 /** As `readInIndexOrder`, for what no database index serves: distance from any position, and text inside words. */
 export const readByScanning = async (db, query, after, count) => {
   const shortlist = createShortlist(after, count);
-  const scan = query.sort === "distance" ? scanByDistance : scanByColumns;
+  const distanceScan = query.q || query.bbox ? scanMatchesByDistance : scanByDistance;
+  const scan = query.sort === "distance" ? distanceScan : scanByColumns;
   scan(await tourSummaries(db), query, filterFor(query), after, shortlist);
   const found = shortlist.first();
   const ids = found.map(keys => keys.at(-1));
