@@ -12,7 +12,8 @@ export const seasonAt = date => {
  * The style to show. A choice `{ style, seasonId }` lasts for the season in which it was made, so that "summer"
  * tapped in October does not hide the slope classes in January.
  */
-export const styleAt = (date, choice) => {
+export const styleAt = (date, choice, defaultStyle = "auto") => {
   const season = seasonAt(date);
-  return choice?.seasonId === season.id ? choice.style : season.style;
+  if (choice?.seasonId === season.id) return choice.style;
+  return defaultStyle === "auto" ? season.style : defaultStyle;
 };

@@ -34,7 +34,8 @@ const restartWithExpiredToken = async () => {
 
 test("a visitor registers, signs out, mistypes the password and signs in", async () => {
   await renderApp();
-  await press("tab-Account");
+  await press("tab-Offline");
+  await press("open-settings");
   await press("account-sign-in");
   await press("account-submit");
   expect(await screen.findByText("Enter your password.")).toBeOnTheScreen();

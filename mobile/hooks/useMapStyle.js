@@ -2,20 +2,24 @@ import { seasonAt, styleAt } from "@alpine-tours/core/map-view/season.js";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { styleChoiceStore } from "../services/mapChoices";
+import { changeSettings, settingsStore } from "../services/settings";
 
 // An app can sleep through the first of December.
 const subscribe = listener => {
   const appState = AppState.addEventListener("change", listener);
-  const unsubscribe = styleChoiceStore.subscribe(listener);
+  const stops = [styleChoiceStore, settingsStore].map(store => store.subscribe(listener));
   return () => {
     appState?.remove();
-    unsubscribe();
+    stops.forEach(stop => stop());
   };
 };
 
-const currentStyle = () => styleAt(new Date(), styleChoiceStore.getState().value);
+const currentStyle = () =>
+  styleAt(new Date(), styleChoiceStore.getState().value, settingsStore.getState().value.mapStyle);
 
 const setStyle = style => styleChoiceStore.save({ style, seasonId: seasonAt(new Date()).id });
 
-/** `{ style, setStyle }`: the season's style, or the one that the user picked this season. */
-export const useMapStyle = () => ({ style: useSyncExternalStore(subscribe, currentStyle), setStyle });
+const setDefaultStyle = mapStyle => Promise.all([styleChoiceStore.save(null), changeSettings({ mapStyle })]);
+
+/** `style` is the one that the user picked this season, else their default, else the season's. */
+export const useMapStyle = () => ({ style: useSyncExternalStore(subscribe, currentStyle), setStyle, setDefaultStyle });

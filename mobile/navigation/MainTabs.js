@@ -2,7 +2,6 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import AccountScreen from "../components/account-ui/AccountScreen";
 import Icon from "../components/common/Icon";
 import TopoMapScreen from "../components/map-ui/TopoMapScreen";
 import OfflineAreasScreen from "../components/offline-areas-ui/OfflineAreasScreen";
@@ -16,7 +15,6 @@ const TABS = [
   { name: "Map", component: TopoMapScreen, icon: "map-outline", activeIcon: "map" },
   { name: "Tours", component: TourListScreen, icon: "sign-direction", activeIcon: "sign-direction" },
   { name: "Offline", component: OfflineAreasScreen, icon: "download-circle-outline", activeIcon: "download-circle" },
-  { name: "Account", component: AccountScreen, icon: "account-outline", activeIcon: "account" },
 ];
 
 /** The bottom tabs. */

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
 import SignInScreen from "../components/account-ui/SignInScreen";
 import AreaPickerScreen from "../components/offline-areas-ui/AreaPickerScreen";
+import SettingsScreen from "../components/settings-ui/SettingsScreen";
 import TourDetailScreen from "../components/tour-detail-ui/TourDetailScreen";
 import { colors } from "../styles/theme";
 import { linking } from "./linking";
@@ -10,7 +11,12 @@ import MainTabs from "./MainTabs";
 
 const Stack = createNativeStackNavigator();
 
-const PAGES = { TourDetail: TourDetailScreen, AreaPicker: AreaPickerScreen, SignIn: SignInScreen };
+const PAGES = {
+  TourDetail: TourDetailScreen,
+  AreaPicker: AreaPickerScreen,
+  Settings: SettingsScreen,
+  SignIn: SignInScreen,
+};
 
 const THEME = {
   ...DefaultTheme,

@@ -1,9 +1,14 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sizes, spacing, type } from "../../styles/theme";
+import RoundButton from "./RoundButton";
 
-/** The heading of a tab, clear of the status bar. `children` sit at its right. */
+/** The heading of a tab, clear of the status bar. `children` sit at its right, before the way to Settings. */
 const ScreenTitle = ({ title, children }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.row, { marginTop: top + spacing.sm }]}>
@@ -11,6 +16,13 @@ const ScreenTitle = ({ title, children }) => {
         {title}
       </Text>
       {children}
+      <RoundButton
+        flat
+        icon="cog-outline"
+        label={t("screens.Settings")}
+        testID="open-settings"
+        onPress={() => navigation.navigate("Settings")}
+      />
     </View>
   );
 };
@@ -21,7 +33,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
   },
   title: { ...type.screenTitle, flex: 1 },
 });

@@ -3,6 +3,7 @@ import common from "./common.json";
 import legend from "./legend.json";
 import map from "./map.json";
 import offline from "./offline.json";
+import settings from "./settings.json";
 import tours from "./tours.json";
 
-export default { account, common, legend, map, offline, tours };
+export default { account, common, legend, map, offline, settings, tours };

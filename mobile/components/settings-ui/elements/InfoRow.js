@@ -3,7 +3,7 @@ import { colors, sizes, spacing, type } from "../../../styles/theme";
 import Icon from "../../common/Icon";
 
 /** An icon in a tinted disc, beside a title and a grey line. */
-const AccountRow = ({ icon, title, text }) => (
+const InfoRow = ({ icon, title, text }) => (
   <View style={styles.row}>
     <View style={styles.disc}>
       <Icon name={icon} color={colors.accent} />
@@ -28,4 +28,4 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
 });
 
-export default AccountRow;
+export default InfoRow;
