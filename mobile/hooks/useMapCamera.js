@@ -11,12 +11,12 @@ import { ZOOM_LIMITS } from "../platform/MapSurface";
 
 const FIT_PADDING = { top: 36, right: 28, bottom: 36, left: 28 };
 // A short climb fitted any closer would lose its surroundings.
-const FIT_LIMITS = { ...ZOOM_LIMITS, maxZoom: 16 };
+export const FIT_LIMITS = { ...ZOOM_LIMITS, maxZoom: 16 };
 
-/** The camera for `{ center, zoom }`, for `{ bbox, padding? }` shown whole, or for `{ within: bbox }`. */
-export const cameraFor = ({ center, zoom, heading = 0, bbox, within, padding }, size) => {
+/** The camera for `{ center, zoom }`, for `{ bbox, padding?, minZoom? }` shown whole, or for `{ within: bbox }`. */
+const cameraFor = ({ center, zoom, heading = 0, bbox, within, padding, minZoom = FIT_LIMITS.minZoom }, size) => {
   if (within) return cameraWithinBbox(within, size, FIT_LIMITS);
-  if (bbox) return cameraForBbox(bbox, size, { ...FIT_LIMITS, padding: padding ?? FIT_PADDING });
+  if (bbox) return cameraForBbox(bbox, size, { ...FIT_LIMITS, minZoom, padding: padding ?? FIT_PADDING });
   return paddedCamera({ center, zoom: clampZoom(zoom, ZOOM_LIMITS), heading }, padding);
 };
 

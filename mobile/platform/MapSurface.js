@@ -36,6 +36,7 @@ const MapSurface = ({
   rotatable,
   onCameraMove,
   onCameraRest,
+  onGesture,
   onPress,
   onLongPress,
   children,
@@ -91,6 +92,7 @@ const MapSurface = ({
       moveOnMarkerPress={false}
       paddingAdjustmentBehavior="never"
       onMapReady={onMapReady}
+      onRegionChangeStart={(region, { isGesture }) => isGesture && onGesture?.()}
       onRegionChange={onMove}
       onRegionChangeComplete={() => readCamera(onCameraRest)}
       onPress={onMapPress}

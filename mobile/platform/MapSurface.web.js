@@ -67,6 +67,7 @@ const MapSurface = ({
   interactive,
   onCameraMove,
   onCameraRest,
+  onGesture,
   onPress,
   onLongPress,
   children,
@@ -110,7 +111,16 @@ const MapSurface = ({
 
   return (
     <>
-      <div ref={container} role="region" aria-label={label} data-testid="map-view" style={CONTAINER_STYLE} />
+      <div
+        ref={container}
+        role="region"
+        aria-label={label}
+        onPointerDown={onGesture}
+        onWheel={onGesture}
+        onKeyDown={onGesture}
+        data-testid="map-view"
+        style={CONTAINER_STYLE}
+      />
       {map && (
         <LeafletMapContext value={map}>
           <TileLayers layers={layers} map={map} />

@@ -1,5 +1,5 @@
 import * as Location from "expo-location";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 const FIX_OPTIONS = {
   accuracy: Location.Accuracy.Highest,
@@ -24,8 +24,11 @@ export const readLocationAccess = async () => accessOf(await Location.getForegro
 /** As `readLocationAccess`, after the system's prompt if it still shows one. */
 export const askLocationAccess = async () => accessOf(await Location.requestForegroundPermissionsAsync());
 
-/** Opens the place where the user can allow location. Null where an app cannot do that. */
-export const openLocationSettings = Linking.openSettings.bind(Linking);
+/** Opens the place where the user can mend an access of "denied" or "off". Null where an app cannot do that. */
+export const openLocationSettings = access =>
+  access === "off" && Platform.OS === "android"
+    ? Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS")
+    : Linking.openSettings();
 
 /** Reports `{ coords, timestamp }` to `onFix`, and calls `onLost` when fixes stop. Resolves to a function that ends it. */
 export const watchFixes = async ({ onFix, onLost }) => {

@@ -5,7 +5,7 @@ import { createPersistedStore } from "./persistedStore";
 
 const RETRY_MS = 10_000;
 
-/** `value` is the server's last word on what its map covers, or null. `hasFailed` after an attempt in vain. */
+/** `value` is the server's last word on what its map covers, or null. `hasFailed` once it has not answered. */
 export const mapInfoStore = createPersistedStore("mapInfo.v1", mapInfoSchema);
 
 /** Asks the server, and resolves to its reply. Rejects without one, and keeps the last copy. */
@@ -34,6 +34,7 @@ export const watchMapInfo = () => {
   const unsubscribe = connectionStore.subscribe(({ status, mapVersion }, before) => {
     const isNews = before.status === "offline" || (before.status === "online" && mapVersion !== before.mapVersion);
     if (status === "online" && isNews) refresh();
+    if (status === "offline") mapInfoStore.setState({ hasFailed: true });
   });
   refresh();
   return () => {

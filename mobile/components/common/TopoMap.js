@@ -19,12 +19,15 @@ import MeasuredMap from "./topo-map/MeasuredMap";
  * @param {object[]} [props.boxes] `{ id, bbox, color, filled? }`, with a colour as `#RRGGBB`.
  * @param {object[]} [props.markers] `{ id, position, kind, sport?, count?, isSelected?, label, onPress? }`, where the
  *   kind is "tour", "cluster", "spot" or "start".
+ * @param [props.shapes] Further shapes as elements, for those that fetch their own data.
  * @param {object} [props.route] A geometry along which tiles are made ready.
  * @param {number} [props.noticeTop] Points from the top at which notices begin; `props.notices` join them.
  * @param {Function} [props.onViewChange] Gets `{ center, zoom, heading, bbox }` at first and whenever the map rests.
+ * @param {Function} [props.onGesture] Called when the user takes hold of the map.
  * @param {Function} [props.onPress] Gets a position, as does `props.onLongPress`.
  * @param {object} [props.ref] `moveTo({ center, zoom?, padding? })`, `fit(bbox, padding?)`, `zoomBy(steps)`,
- *   `resetNorth()`. Null until the first `onViewChange`, and when there is no map view.
+ *   `resetNorth()`, and `show(view)` and `jumpTo(view)` for a view like `initialView`.
+ *   Null until the first `onViewChange`, and when there is no map view.
  * @param props.children Overlays, shown with the map. They can use `useLiveCamera`.
  */
 const TopoMap = ({ style, testID = "topo-map", ...props }) => {

@@ -29,10 +29,12 @@ const MeasuredMap = ({
   lines = [],
   boxes = [],
   markers = [],
+  shapes,
   route,
   noticeTop = spacing.sm,
   notices,
   onViewChange,
+  onGesture,
   onPress,
   onLongPress,
   children,
@@ -61,6 +63,7 @@ const MeasuredMap = ({
           layers={layers}
           interactive={interactive}
           rotatable={rotatable}
+          onGesture={onGesture}
           onPress={onPress}
           onLongPress={onLongPress}
         >
@@ -70,6 +73,7 @@ const MeasuredMap = ({
           {lines.map(({ id, ...line }) => (
             <LineShape key={id} {...line} pointM={line.dashed ? pointM : undefined} />
           ))}
+          {shapes}
           {markers.map(marker => (
             <MarkerShape key={marker.id} marker={marker} />
           ))}

@@ -1,0 +1,104 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useRef, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAreaOutlines } from "../../hooks/useAreaOutlines";
+import { useMapLayers } from "../../hooks/useMapLayers";
+import { useMapStyle } from "../../hooks/useMapStyle";
+import { useRememberedView } from "../../hooks/useRememberedView";
+import { useWideWindow } from "../../hooks/useWideWindow";
+import { colors, sizes, spacing } from "../../styles/theme";
+import StateMessage from "../common/StateMessage";
+import TopoMap from "../common/TopoMap";
+import TourLine from "./elements/TourLine";
+import MapControls from "./sections/MapControls";
+import MapPanel from "./sections/MapPanel";
+import PositionNotice from "./sections/PositionNotice";
+import ToursInView from "./sections/ToursInView";
+import TopControls from "./sections/TopControls";
+import { useMapMarkers } from "./useMapMarkers";
+import { useMapPanel } from "./useMapPanel";
+
+/** The home screen: the map, with its controls floating over it. */
+const TopoMapScreen = () => {
+  const map = useRef(null);
+  const isFocused = useIsFocused();
+  const isWide = useWideWindow();
+  const insets = useSafeAreaInsets();
+  const { style } = useMapStyle();
+  const { layers } = useMapLayers();
+  const { isKnown, initialView, remember } = useRememberedView(map);
+  const [view, setView] = useState(null);
+  const [sports, setSports] = useState([]);
+  const [isLocating, setLocating] = useState(false);
+  const [controlsBottom, setControlsBottom] = useState(insets.top + sizes.searchPill + sizes.target);
+
+  const stopLocating = () => setLocating(false);
+  const panel = useMapPanel({ map, view, coveredTop: controlsBottom, onLeavePosition: stopLocating });
+  const markers = useMapMarkers(layers.tours ? view : null, sports, panel);
+  const outlines = useAreaOutlines(style);
+  const hasSheet = !isWide && panel.shown !== null;
+
+  if (!isKnown) return <StateMessage state="loading" testID="map-loading" />;
+
+  return (
+    <View style={styles.screen}>
+      {isWide && (
+        <View style={styles.side}>
+          {panel.shown ? (
+            <MapPanel panel={panel} />
+          ) : (
+            <ToursInView view={view} sports={sports} onPick={panel.goToTour} />
+          )}
+        </View>
+      )}
+      <TopoMap
+        ref={map}
+        mapStyle={style}
+        initialView={initialView}
+        rotatable
+        showsPosition={isFocused}
+        markers={markers}
+        lines={layers.downloads ? outlines : undefined}
+        shapes={panel.shown?.tour && <TourLine id={panel.shown.tour.id} />}
+        noticeTop={controlsBottom + spacing.xs}
+        notices={<PositionNotice isLocating={isLocating} onDismiss={stopLocating} />}
+        onViewChange={resting => {
+          setView(resting);
+          remember(resting);
+        }}
+        onGesture={stopLocating}
+        onPress={() => {
+          Keyboard.dismiss();
+          panel.close();
+        }}
+        onLongPress={panel.showSpot}
+      >
+        <MapControls
+          map={map}
+          isHidden={hasSheet}
+          isLocating={isLocating && isFocused}
+          onLocatingChange={setLocating}
+          onLegend={() => panel.toggle("legend")}
+        />
+        {hasSheet && <MapPanel panel={panel} />}
+        <TopControls
+          near={view?.center}
+          sports={layers.tours && !hasSheet ? sports : null}
+          onSportsChange={setSports}
+          onLayers={() => panel.toggle("layers")}
+          onSearch={panel.close}
+          onPlace={panel.goToPlace}
+          onBottomChange={setControlsBottom}
+        />
+      </TopoMap>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: "row" },
+  side: { width: sizes.panel, borderRightWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },
+});
+
+export default TopoMapScreen;

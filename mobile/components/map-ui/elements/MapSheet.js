@@ -1,0 +1,69 @@
+import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, floating, radii, sizes, spacing } from "../../../styles/theme";
+import { CREDIT_STRIP } from "../../common/topo-map/MapFooter";
+
+// Room for a pin between the sheet and the top row.
+const MAP_GAP = 90;
+const QUICKLY = { duration: 220 };
+
+const Ground = ({ style }) => <View style={[style, styles.ground]} />;
+
+/**
+ * A card that rises from the bottom of the map, clear of its credit, and closes when pulled down. It leaves some
+ * of the map in view unless it `isTall`. `onHeightChange` gets how much of the map it covers.
+ */
+const MapSheet = ({ isTall, onClose, onHeightChange, children }) => {
+  const { top } = useSafeAreaInsets();
+  const [roomHeight, setRoomHeight] = useState(null);
+  const reserved = top + sizes.searchPill + spacing.lg + CREDIT_STRIP + (isTall ? 0 : MAP_GAP);
+
+  return (
+    <View
+      style={styles.room}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setRoomHeight(layout.height)}
+    >
+      <BottomSheet
+        detached
+        enablePanDownToClose
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        handleComponent={null}
+        backgroundComponent={Ground}
+        animationConfigs={QUICKLY}
+        bottomInset={CREDIT_STRIP}
+        style={styles.sheet}
+        onClose={onClose}
+      >
+        <BottomSheetView
+          testID="map-sheet"
+          style={roomHeight && { maxHeight: roomHeight - reserved }}
+          onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeightChange(layout.height + CREDIT_STRIP)}
+        >
+          <View style={styles.grip} />
+          {children}
+        </BottomSheetView>
+      </BottomSheet>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  room: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+  sheet: { marginHorizontal: spacing.sm },
+  ground: { ...floating, borderRadius: radii.card, backgroundColor: colors.surface },
+  grip: {
+    position: "absolute",
+    top: 6,
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.line,
+  },
+});
+
+export default MapSheet;

@@ -1,0 +1,61 @@
+import { legendFor } from "@alpine-tours/core/map-style/legend.js";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text, View } from "react-native";
+import { useMapInfo } from "../../../hooks/useMapInfo";
+import { useMapStyle } from "../../../hooks/useMapStyle";
+import { spacing, type } from "../../../styles/theme";
+import { formatLength } from "../../../utils/format";
+import Notice from "../../common/Notice";
+import DataCredits from "../elements/DataCredits";
+import LegendSwatch from "../elements/LegendSwatch";
+import PanelCard from "../elements/PanelCard";
+
+// A slope is measured between a sample's two neighbours, so anything shorter is averaged with flatter ground.
+const SAMPLES_PER_SLOPE = 2;
+
+const Groups = memo(function Groups({ style }) {
+  const { t } = useTranslation("legend");
+  return legendFor(style).map(({ id, entries }) => (
+    <View key={id} style={styles.group}>
+      <Text role="heading" aria-level={2} style={type.heading}>
+        {t(`groups.${id}`)}
+      </Text>
+      {entries.map(entry => (
+        <View key={entry.id} style={styles.entry}>
+          <LegendSwatch symbol={entry.symbol} />
+          <Text style={styles.name}>{t(`entries.${entry.id}`)}</Text>
+        </View>
+      ))}
+    </View>
+  ));
+});
+
+/** The shown style's symbols, and what the terrain is too coarse to show. With several regions, the coarsest counts. */
+const LegendCard = ({ panel }) => {
+  const { t } = useTranslation("map");
+  const { style } = useMapStyle();
+  const resolutionM = Math.max(0, ...(useMapInfo()?.regions ?? []).map(region => region.terrainResolutionM));
+  const limit =
+    resolutionM > 0
+      ? t("legend.resolution", {
+          resolution: formatLength(resolutionM),
+          limit: formatLength(SAMPLES_PER_SLOPE * Math.round(resolutionM)),
+        })
+      : t("legend.unknownResolution");
+  return (
+    <PanelCard testID="legend-card" title={t("legend.title")} subtitle={t(`mapLabel.${style}`)} onClose={panel.close}>
+      <Notice testID="legend-limit" tone="warning" text={`${limit} ${t(`legend.${style}`)}`} />
+      <Groups style={style} />
+      <DataCredits />
+    </PanelCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.xs },
+  entry: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  name: { ...type.label, flex: 1, fontWeight: "400" },
+});
+
+export default LegendCard;

@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../../styles/theme";
+import RoundButton from "../../common/RoundButton";
+import { CREDIT_STRIP } from "../../common/topo-map/MapFooter";
+import LocateButton from "../elements/LocateButton";
+import NorthButton from "../elements/NorthButton";
+import ZoomPill from "../elements/ZoomPill";
+
+/** The buttons at the lower right. While hidden, the map still follows the position. */
+const MapControls = ({ map, isHidden, isLocating, onLocatingChange, onLegend }) => {
+  const { t } = useTranslation("map");
+  return (
+    <View style={[styles.column, isHidden && styles.hidden]}>
+      <NorthButton onPress={() => map.current.resetNorth()} />
+      <RoundButton testID="map-legend" icon="map-legend" label={t("legend.title")} onPress={onLegend} />
+      <ZoomPill onZoom={steps => map.current.zoomBy(steps)} />
+      <LocateButton map={map} isLocating={isLocating} onLocatingChange={onLocatingChange} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  column: {
+    position: "absolute",
+    right: spacing.md,
+    bottom: CREDIT_STRIP + spacing.xs,
+    gap: spacing.sm + 2,
+    pointerEvents: "box-none",
+  },
+  hidden: { display: "none" },
+});
+
+export default MapControls;

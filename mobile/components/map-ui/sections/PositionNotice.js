@@ -1,0 +1,43 @@
+import { useTranslation } from "react-i18next";
+import { useNow } from "../../../hooks/useNow";
+import { usePosition } from "../../../hooks/usePosition";
+import { openLocationSettings } from "../../../services/position";
+import { floating } from "../../../styles/theme";
+import { formatAge } from "../../../utils/format";
+import Notice from "../../common/Notice";
+
+const AGE_REFRESH_MS = 5000;
+
+/** Why the map does not show a current position: after the locate button, and whenever one has been lost. */
+const PositionNotice = ({ isLocating, onDismiss }) => {
+  const { t } = useTranslation("map");
+  const { status, fix, isSlow } = usePosition(false);
+  const isLost = status === "searching" && isSlow && fix !== null;
+  const now = useNow(isLost ? AGE_REFRESH_MS : null);
+
+  const notice = props => <Notice testID="position-notice" style={floating} {...props} />;
+  if (isLost) {
+    const text = t("position.lost", { age: formatAge(fix.time, Math.max(now, fix.time)) });
+    return notice({ tone: "warning", icon: "crosshairs-question", text });
+  }
+  if (!isLocating) return null;
+  if (status === "searching") {
+    return notice({ icon: "crosshairs-question", text: t(isSlow ? "position.slow" : "position.searching") });
+  }
+  if (status !== "denied" && status !== "off") return null;
+
+  const close = { label: t("close"), testID: "position-dismiss", onPress: onDismiss };
+  const settings = {
+    label: t("position.settings"),
+    testID: "position-settings",
+    onPress: () => openLocationSettings(status),
+  };
+  return notice({
+    tone: "warning",
+    icon: "crosshairs-off",
+    text: t(status === "denied" && !openLocationSettings ? "position.deniedInBrowser" : `position.${status}`),
+    action: openLocationSettings ? settings : close,
+  });
+};
+
+export default PositionNotice;

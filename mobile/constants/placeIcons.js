@@ -1,0 +1,13 @@
+/** The icon for each kind of place. */
+export const PLACE_ICONS = {
+  peak: "triangle",
+  pass: "sine-wave",
+  hut: "home",
+  city: "city-variant",
+  town: "home-city",
+  village: "home-group",
+  hamlet: "home-group",
+  lake: "waves",
+  glacier: "snowflake",
+  other: "map-marker",
+};
