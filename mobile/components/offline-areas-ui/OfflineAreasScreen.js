@@ -1,6 +1,8 @@
+import { cameraForBbox } from "@alpine-tours/core/map-view/camera.js";
+import { MAX_OFFLINE_ZOOM, MIN_ZOOM } from "@alpine-tours/core/tiles/grid.js";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, Text, View } from "react-native";
+import { FlatList, StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { useMemberAction } from "../../hooks/useMemberAction";
 import { useOfflineAreas } from "../../hooks/useOfflineAreas";
 import { useOfflineStorage } from "../../hooks/useOfflineStorage";
@@ -13,13 +15,24 @@ import StateMessage from "../common/StateMessage";
 import AreaCard from "./sections/AreaCard";
 import StorageSummary from "./sections/StorageSummary";
 
+// Clear of the map's controls and the tab bar.
+const FIT = { minZoom: MIN_ZOOM, maxZoom: MAX_OFFLINE_ZOOM, padding: { top: 140, bottom: 140, left: 16, right: 16 } };
+
 /** The downloaded areas, newest first, and the way to a new one. */
 const OfflineAreasScreen = ({ navigation }) => {
   const { t } = useTranslation("offline");
   const { areas } = useOfflineAreas();
   const { status, totalBytes, wereSamplesRemoved, mayBeEvicted } = useOfflineStorage();
   const asMember = useMemberAction();
-  const showOnMap = useCallback(({ bbox }) => navigation.navigate("Map", { bbox }), [navigation]);
+  const { width, height } = useWindowDimensions();
+
+  const showOnMap = useCallback(
+    ({ bbox }) => {
+      const { center, zoom } = cameraForBbox(bbox, { width, height }, FIT);
+      navigation.navigate("Map", { lon: center[0], lat: center[1], zoom });
+    },
+    [navigation, width, height]
+  );
 
   const add = {
     testID: "offline-add",

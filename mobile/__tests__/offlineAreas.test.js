@@ -1,0 +1,280 @@
+// One phone's story against the real backend, with real files. Each test starts where the one before it ended.
+import { execFileSync } from "node:child_process";
+import { readdirSync, readFileSync, statSync, truncateSync } from "node:fs";
+import path from "node:path";
+import { isWholeImage } from "@alpine-tours/core/offline/storage/wholeImage.js";
+import { tileAt } from "@alpine-tours/core/tiles/grid.js";
+import axios from "axios";
+import { Platform } from "react-native";
+import { startBackend } from "./support/backend";
+import { coldStart, killApp } from "./support/coldStart";
+import { disk } from "./support/expoFileSystem";
+import { keychain } from "./support/expoSecureStore";
+
+jest.mock("expo-keep-awake", () => {
+  const tags = (globalThis.keepAwakeTags ??= new Set());
+  return {
+    activateKeepAwakeAsync: async tag => void tags.add(tag),
+    deactivateKeepAwake: async tag => void tags.delete(tag),
+  };
+});
+
+const FORMAT = Platform.OS === "ios" ? "jpg" : "webp";
+const VILLAGE = [11.399, 47.0725];
+const GLACIER = [11.338, 47.023];
+const PICKER_SIZE = { width: 390, height: 500 };
+// A small window, so that the picker's rectangle covers it and the server has few tiles to draw.
+const MAP_SIZE = { width: 200, height: 200 };
+const TIMERS = ["setTimeout", "clearTimeout", "setInterval", "clearInterval", "setImmediate", "clearImmediate"];
+const ALL_BUT_DATE = [...TIMERS, "nextTick", "queueMicrotask", "hrtime", "performance", "requestAnimationFrame"];
+
+let backend;
+let app;
+let map;
+
+const state = () => require("../services/offline/store").offlineStore.getState();
+const http = () => require("../api/http").default;
+const checkConnection = () => app.act(() => require("../services/connection").checkConnection());
+
+const tileFiles = () =>
+  readdirSync(disk.documents, { recursive: true })
+    .filter(name => name.startsWith("offline/tiles/") && name.endsWith(FORMAT))
+    .map(name => path.join(disk.documents, name));
+const bytesOnDisk = () => tileFiles().reduce((sum, file) => sum + statSync(file).size, 0);
+const fileAt = (style, position) => {
+  const { z, x, y } = tileAt(...position, 15);
+  return path.join(disk.documents, `offline/tiles/${style}/${z}/${x}/${y}.${FORMAT}`);
+};
+
+const launch = async () => {
+  app = await coldStart();
+  map = await app.showMap(MAP_SIZE);
+};
+
+const eventually = check => app.waitFor(check);
+const expectText = (testID, text) =>
+  eventually(() => expect(app.screen.getAllByTestId(testID)[0]).toHaveTextContent(text));
+const expectShown = (shown, options) =>
+  eventually(async () => expect(await app.shownTiles(map, { size: MAP_SIZE, ...options })).toEqual(shown));
+
+const lookAt = async (center, zoom) => {
+  await app.navigate("Tabs", { screen: "Map" });
+  await map.move({ center, zoom });
+};
+
+const choose = async (center, zoom, season = "summer") => {
+  await app.navigate("AreaPicker");
+  const layout = { x: 0, y: 0, ...PICKER_SIZE };
+  app.fireEvent(await app.screen.findByTestId("picker-map"), "layout", { nativeEvent: { layout } });
+  await (await app.showMap(PICKER_SIZE)).move({ center, zoom });
+  await app.press(`picker-season-${season}`);
+};
+
+/** Collects the tiles that the app asks for from now on; `withhold(tile)` keeps the request for one from the server. */
+const watchBatches = (withhold = () => false) => {
+  const asked = [];
+  const id = http().interceptors.request.use(config => {
+    if (config.url !== "/offline/tiles") return config;
+    asked.push(...config.data.tiles);
+    return { ...config, data: { ...config.data, tiles: config.data.tiles.filter(tile => !withhold(tile)) } };
+  });
+  return { asked, stop: () => http().interceptors.request.eject(id) };
+};
+
+beforeAll(async () => {
+  backend = await startBackend({ region: "sample" });
+});
+
+afterAll(async () => {
+  killApp();
+  await backend.remove();
+});
+
+test('acceptance 1: a fresh install with no network shows "Not downloaded", as text and as grey tiles', async () => {
+  await backend.stop();
+  await launch();
+  expect(await app.screen.findByText("Not downloaded")).toBeVisible();
+  await expectShown(["grey"], { network: "down" });
+});
+
+test("a visitor signs in, sees the size and a name, and downloads an area", async () => {
+  await backend.start();
+  await checkConnection();
+  await app.press("map-style-summer");
+  await lookAt(VILLAGE, 15);
+  await expectShown(["backend summer"]);
+
+  await app.press("tab-Offline");
+  await app.press("offline-add");
+  await app.registerOnScreen();
+  await choose(VILLAGE, 14);
+  await expectText("picker-size", /^About [\d.]+\sMB$/);
+  await expectText("picker-name", "St. Orlen");
+  await app.press("picker-download");
+
+  await expectText("area-state", "Ready");
+  expect(state().totalBytes).toBe(bytesOnDisk());
+  expect(globalThis.keepAwakeTags.size).toBe(0);
+  await lookAt(VILLAGE, 15);
+  await expectShown(["stored summer"]);
+});
+
+test("zoom 16 inside an area while the server hangs: the enlarged tile shows, and stays", async () => {
+  backend.freeze();
+  await lookAt(VILLAGE, 16);
+  await expectShown(["enlarged summer"], { network: "hanging" });
+  await expectShown(["enlarged summer"], { network: "hanging", deeper: 1 });
+  await checkConnection();
+  await expectShown(["enlarged summer"], { network: "hanging" });
+  expect(app.screen.queryByTestId("fallback-missing")).toBeNull();
+
+  backend.thaw();
+  await checkConnection();
+  await expectShown(["backend summer"]);
+});
+
+test("a cut-off file is noticed on the map, and only that tile is fetched again", async () => {
+  const batches = watchBatches();
+  const overview = tileAt(...VILLAGE, 13);
+  const file = path.join(disk.documents, `offline/tiles/summer/13/${overview.x}/${overview.y}.${FORMAT}`);
+  truncateSync(file, 1000);
+  await lookAt(VILLAGE, 13);
+  await eventually(() => expect(isWholeImage(readFileSync(file), FORMAT)).toBe(true));
+  expect(batches.asked).toEqual([overview]);
+  batches.stop();
+});
+
+test('on mobile data it asks first; a tile that never arrives ends in "Failed, 1 tile missing", with retry', async () => {
+  const lost = tileAt(...GLACIER, 15);
+  const batches = watchBatches(({ x, y }) => x === lost.x && y === lost.y);
+  const { connectionStore } = require("../services/connection");
+  await app.act(async () => connectionStore.setState({ isMetered: true }));
+  await choose(GLACIER, 15);
+  await app.press("picker-download");
+  expect(await app.screen.findByText(/Roaming abroad can be costly/)).toBeVisible();
+  await app.press("confirm-no");
+  await expectText("area-state", "Waiting for Wi-Fi");
+  expect(batches.asked).toEqual([]);
+
+  await app.act(async () => connectionStore.setState({ isMetered: false }));
+  await eventually(() => expect(globalThis.keepAwakeTags.size).toBe(1));
+  await expectText("area-state", "Failed, 1 tile missing");
+  batches.stop();
+  await app.press("area-retry");
+  await expectText("area-state", "Ready");
+});
+
+test("renaming, verifying and deleting an area leave the other whole", async () => {
+  const openMenu = async item => {
+    app.fireEvent.press(app.screen.getAllByTestId("area-more")[0]);
+    await app.press(item);
+  };
+  await openMenu("area-rename");
+  app.fireEvent.changeText(app.screen.getByTestId("area-name-field"), "Gletscher & Co");
+  await app.press("area-name-save");
+  expect(await app.screen.findByText("Gletscher & Co")).toBeVisible();
+
+  truncateSync(fileAt("summer", GLACIER), 0);
+  await openMenu("area-verify");
+  await app.screen.findByText("Found 1 damaged tile, and queued its repair.");
+  await expectText("area-state", "Ready");
+
+  await openMenu("area-remove");
+  await app.press("confirm-yes");
+  await eventually(() =>
+    expect(state()).toMatchObject({ areas: [{ state: "ready" }], totalBytes: state().areas[0].sizeBytes })
+  );
+  expect(bytesOnDisk()).toBe(state().totalBytes);
+});
+
+test("a cold start in airplane mode with an expired token draws the area, and signs nobody out", async () => {
+  await backend.stop();
+  killApp();
+  for (const [key, text] of keychain)
+    keychain.set(key, JSON.stringify({ ...JSON.parse(text), accessToken: "expired" }));
+  disk.moveContainer();
+  await launch();
+  await lookAt(VILLAGE, 15);
+  await expectShown(["stored summer"], { network: "down" });
+  await checkConnection();
+  expect(require("../services/account").accountStore.getState().user).toMatchObject({ displayName: "Member" });
+});
+
+test("beside the area the tiles are grey, and a button zooms out to the stored overview", async () => {
+  await lookAt(GLACIER, 15);
+  await expectShown(["grey"], { network: "down" });
+  await expectText("fallback-missing", /Not downloaded/);
+  await app.press("fallback-way-out");
+  await eventually(async () =>
+    expect(await app.shownTiles(map, { size: MAP_SIZE, network: "down" })).toContain("stored summer")
+  );
+});
+
+test("with only summer stored, 1 December shows the summer map and says that it has no slope shading", async () => {
+  jest.useFakeTimers({ now: new Date(2099, 11, 1, 8), doNotFake: ALL_BUT_DATE, advanceTimers: true });
+  try {
+    await lookAt(VILLAGE, 15);
+    await expectText("fallback-season", /summer map.*no slope shading/);
+    await expectShown(["stored summer"], { network: "down" });
+    await map.move({ zoom: 16 });
+    await expectShown(["enlarged summer"], { network: "down" });
+  } finally {
+    jest.useRealTimers();
+  }
+});
+
+test("killed while a ski tour downloads, the app goes on by itself, with the winter map", async () => {
+  await backend.start();
+  await checkConnection();
+  const { data } = await axios.get(`${backend.url}/api/tours`, { params: { q: "Im Arnikakar", sport: "ski_tour" } });
+  const [tour] = data.items;
+  await app.navigate("TourDetail", { id: tour.id });
+  await expectText("tour-offline-verdict", /^No\. The winter map/);
+
+  disk.killAppAfter(80);
+  await app.press("tour-download");
+  await eventually(() => expect(() => require("expo-file-system").Paths.document.exists).toThrow("killed"));
+  expect(tileFiles().filter(file => !isWholeImage(readFileSync(file), FORMAT))).toEqual([]);
+
+  await launch();
+  await app.navigate("TourDetail", { id: tour.id });
+  await expectText("tour-offline-verdict", "Yes. The winter map covers the whole route.");
+  await eventually(() =>
+    expect(state().areas).toMatchObject([{ state: "ready" }, { state: "ready", styles: ["winter"] }])
+  );
+  expect(state().totalBytes).toBe(bytesOnDisk());
+
+  await backend.stop();
+  await checkConnection();
+  await app.navigate("Tabs", { screen: "Offline" }, { pop: true });
+  truncateSync(fileAt("winter", [tour.startLon, tour.startLat]), 100);
+  await app.navigate("TourDetail", { id: tour.id });
+  await expectText("tour-offline-verdict", /^No\. The stored map has a gap of \d/);
+  await backend.start();
+  await checkConnection();
+  await expectText("tour-offline-verdict", /^Yes/);
+});
+
+test("the sample's areas leave the phone once the server has a real region", async () => {
+  await app.navigate("Tabs", { screen: "Offline" }, { pop: true });
+  execFileSync(process.execPath, [path.join(__dirname, "../../scripts/importWideRegion.js"), backend.dataDir]);
+  await eventually(async () => {
+    await require("../services/connection").checkConnection();
+    expect(app.screen.getByText(/the invented sample areas were removed/)).toBeVisible();
+  });
+  expect(tileFiles()).toEqual([]);
+});
+
+test("acceptance 11: an area of 600 MB is refused with the size-limit message", async () => {
+  await choose([11.5, 47], 7);
+  await expectText("picker-size", /^About ([6-9]\d\d\sMB|[\d.]+\sGB)$/);
+  await app.press("picker-download");
+  await eventually(() => expect(app.screen.getAllByText(/An area is limited to 500\sMB/)).toHaveLength(2));
+  expect(state().areas).toEqual([]);
+});
+
+test("too little free storage has its own message", async () => {
+  disk.setFreeBytes(200e6);
+  for (let step = 0; step < 5; step++) await app.press("picker-zoom-in");
+  await expectText("picker-problem", /Not enough free storage: 200\sMB must stay free/);
+});
