@@ -1,7 +1,9 @@
 // Labels, most important first: a label gives way to those above it. Sizes are in points at zoom 14.
 // `repeat` is the least distance between two labels that say the same.
 
-const GROWTH = [0.84, 0.84, 0.86, 0.88, 0.9, 0.92, 0.94, 0.97, 1, 1.03, 1.08, 1.12];
+const GROWTH = [0.82, 0.82, 0.83, 0.84, 0.85, 0.86, 0.88, 0.93, 0.98, 1.02, 1.08, 1.12];
+// Room kept free around names, so that an overview shows the land too.
+const AIR = [7, 7, 7, 7, 6, 6, 5, 3, 1, 0, 0, 0];
 
 /** The label rules of a style, and how text grows with the zoom. */
 export const labelStyles = (c, isWinter) => {
@@ -13,8 +15,9 @@ export const labelStyles = (c, isWinter) => {
   const liftText = text("italic", 10, c.lift, { fromZoom: isWinter ? 13 : 14 });
   return {
     growth: GROWTH,
+    air: AIR,
     halo: { color: c.halo, width: 1.3 },
-    notice: text("semibold", 10, c.softInk),
+    notice: text("regular", 9, c.softInk),
     rules: [
       name("city", text("bold", 17), { icon: "town", iconToZoom: 10 }),
       name("town", text("bold", 14.5), { icon: "town", iconToZoom: 10 }),
@@ -25,7 +28,7 @@ export const labelStyles = (c, isWinter) => {
       name("village", text("semibold", 13.5)),
       name("glacierName", text("italic", 12, c.waterText, { spacing: 0.06 })),
       name("lakeName", text("italic", 11.5, c.waterText)),
-      point("ferrata", text("semibold", 10.5, c.ferrata, { fromZoom: 13 }), { repeat: 150 }),
+      point("ferrata", text("semibold", 10.5, c.ferrata, { fromZoom: 13 }), { repeat: 250 }),
       name("hamlet", text("regular", 12)),
       point("station"),
       point("castle", small(c.ink)),
@@ -47,10 +50,12 @@ export const labelStyles = (c, isWinter) => {
       point("campsite"),
       name("farm", text("regular", 10.5)),
       along("stream", text("italic", 10.5, c.waterText, { fromZoom: 14, spacing: 0.03 })),
-      along("landName", text("italic", 11.5, c.softInk, { spacing: 0.2 }), { along: "on" }),
+      along("landName", text("italic", 11.5, c.softInk, { spacing: 0.2 }), { along: "on", repeat: 380 }),
       along("arete", text("italic", 10.5, c.ink, { fromZoom: 14, spacing: 0.08 })),
       name("locality", text("italic", 10.5, c.softInk, { spacing: 0.04 })),
-      ...(isWinter ? [] : [along("hikingRoute", text("semibold", 9, c.hut, { fromZoom: 14 }), { along: "badge" })]),
+      ...(isWinter
+        ? []
+        : [along("hikingRoute", text("semibold", 8.5, c.hut, { fromZoom: 14 }), { along: "badge", repeat: 230 })]),
       point("chapel"),
       point("drinkingWater"),
       point("viewpoint"),

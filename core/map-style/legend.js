@@ -92,15 +92,20 @@ const trailNumber = ({ colors }) => ({
 /** The groups of a style's legend, `[{ id, entries: [{ id, symbol: { fill, fillOpacity, strokes, paths } }] }]`. */
 export const legendFor = styleName => {
   const style = STYLES[styleName];
-  const { tunnels, bridges, ...lineGroups } = style.lines;
   const pick =
     (symbols, toSymbol) =>
     (...ids) =>
       ids.flatMap(id => symbols.filter(symbol => symbol.id === id).map(symbol => ({ id, symbol: toSymbol(symbol) })));
-  const lines = pick(Object.values(lineGroups).flat(), lineSymbol);
+  const lines = pick(
+    style.layers.filter(({ id }) => id !== "tunnels" && id !== "bridges").flatMap(layer => layer.lines ?? []),
+    lineSymbol
+  );
   const areas = pick(Object.values(style.areas).flat(), areaSymbol);
   const icons = group => ICON_IDS[group].map(id => ({ id, symbol: { paths: placed(style.icons[id].paths) } }));
-  const street = (id, symbols) => ({ id, symbol: lineSymbol(symbols.find(symbol => symbol.id === "street")) });
+  const street = (id, layerId) => ({
+    id,
+    symbol: lineSymbol(style.layers.find(layer => layer.id === layerId).lines.find(symbol => symbol.id === "street")),
+  });
   const { slope } = style.terrain;
   const routes = lines("hikingRoute");
   const groups = {
@@ -113,8 +118,8 @@ export const legendFor = styleName => {
     water: [...areas("lake"), ...lines("river", "stream", "seasonalStream"), ...icons("water")],
     transport: [
       ...lines("motorway", "mainRoad", "linkRoad", "street", "track", "roughTrack", "footway"),
-      street("bridge", bridges),
-      street("tunnel", tunnels),
+      street("bridge", "bridges"),
+      street("tunnel", "tunnels"),
       ...lines("rail", "cableCar", "chairLift", "dragLift", "goodsLift"),
       ...icons("transport"),
     ],

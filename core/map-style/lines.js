@@ -33,18 +33,16 @@ export const groundLines = c => [
   }),
   line(null, "treeRow", [], { marks: { color: c.scrubMark, every: 4, strokes: [[0, 0, 0, 0, 2]] } }),
   line("barrier", "barrier", [{ color: c.softInk, width: 1.2 }]),
+  // Borders follow ridges, where any dashed line would be taken for a path.
   line("countryBorder", "countryBorder", [
-    { color: c.borderBand, width: 7 },
-    { color: c.border, width: 0.9, dash: [8, 2.5, 1.5, 2.5] },
+    { color: c.border, width: 9 },
+    { color: c.border, width: 4 },
   ]),
-  line("stateBorder", "stateBorder", [
-    { color: c.borderBand, width: 3.5 },
-    { color: c.border, width: 0.7, dash: [4, 3] },
-  ]),
+  line("stateBorder", "stateBorder", [{ color: c.border, width: 4 }]),
 ];
 
 /** The band beneath waymarked routes. It says nothing of their difficulty. */
-export const routeLines = c => [line("hikingRoute", "hikingRoute", [{ color: c.route, width: 6 }], { fromZoom: 13 })];
+export const routeLines = c => [line("hikingRoute", "hikingRoute", [{ color: c.route, width: 5.5 }], { fromZoom: 13 })];
 
 const roads = c => {
   const road = (id, kind, color, width, overview) => [
@@ -70,6 +68,15 @@ const roads = c => {
   return [
     ...road(null, "lane", c.minorRoad, 1.5),
     line(null, "street", [{ color: `${c.roadCasing}b3`, width: 0.9 }], { toZoom: 12 }),
+    line(
+      null,
+      "street",
+      [
+        { color: `${c.roadCasing}b3`, width: 2.5 },
+        { color: c.minorRoad, width: 1.3 },
+      ],
+      { toZoom: 13 }
+    ),
     ...road("street", "street", c.minorRoad, 2.3),
     ...road(null, "minorRoad", c.minorRoad, 3.1),
     ...road("linkRoad", "linkRoad", c.linkRoad, 3.5),
@@ -86,7 +93,7 @@ const TRAILS = [
   ["t4", 4, 1.6, [6, 1.7, 1.6, 1.7], [6, 4, 1.6, 4]],
   ["t5", 5, 1.7, [5, 1.5, 1.6, 1.5, 1.6, 1.5], [5, 4, 1.6, 1.5, 1.6, 4]],
   ["t6", 6, 1.9, [1.8, 1.7], [1.8, 4.2]],
-  ["ungraded", undefined, 1.1, [2.6, 2], [2.6, 5]],
+  ["ungraded", undefined, 1.25, [2.8, 1.8], [2.6, 5]],
 ];
 
 const trails = (c, isWinter) =>

@@ -9,22 +9,27 @@ import { terrainStyle } from "./terrain.js";
 const buildStyle = name => {
   const colors = COLORS[name];
   const isWinter = name === "winter";
+  const areas = areaStyles(colors, isWinter);
   const ways = wayLines(colors, isWinter);
   return {
     name,
     colors,
     terrain: terrainStyle(colors, isWinter),
-    areas: areaStyles(colors, isWinter),
-    lines: {
-      water: waterLines(colors),
-      ground: groundLines(colors),
-      routes: isWinter ? [] : routeLines(colors),
-      tunnels: ways.map(symbol => inTunnel(symbol, colors)),
-      ways,
-      bridges: ways.map(symbol => onBridge(symbol, colors)),
-      snow: isWinter ? snowLines(colors) : [],
-      cables: cableLines(colors, isWinter),
-    },
+    areas,
+    // What lies above the relief and the contours, from the bottom up.
+    layers: [
+      { id: "streams", lines: waterLines(colors) },
+      { id: "lakes", areas: areas.water },
+      { id: "zones", areas: areas.zones },
+      { id: "landforms", lines: groundLines(colors) },
+      { id: "routes", lines: isWinter ? [] : routeLines(colors) },
+      { id: "tunnels", lines: ways.map(symbol => inTunnel(symbol, colors)), when: { isTunnel: true } },
+      { id: "buildings", areas: areas.buildings },
+      { id: "ways", lines: ways, when: { isTunnel: undefined, isBridge: undefined } },
+      { id: "bridges", lines: ways.map(symbol => onBridge(symbol, colors)), when: { isBridge: true } },
+      { id: "snow", lines: isWinter ? snowLines(colors) : [] },
+      { id: "cables", lines: cableLines(colors, isWinter) },
+    ],
     icons: icons(colors),
     labels: labelStyles(colors, isWinter),
   };
@@ -39,8 +44,8 @@ export const showsAt = (part, zoom) => Boolean(part) && zoom >= (part.fromZoom ?
 /** The factor on sizes at a zoom. */
 export const growthAt = ({ growth }, zoom) => growth[zoom - MIN_ZOOM];
 
-/** Whether a line symbol is the one for a feature's props. */
-export const fitsProps = ({ when }, props) => {
+/** Whether a feature's props have the values that a `when` asks for. */
+export const fitsProps = (when, props) => {
   for (const key in when) if (props[key] !== when[key]) return false;
   return true;
 };

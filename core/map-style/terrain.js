@@ -5,16 +5,17 @@ export const terrainStyle = (colors, isWinter) => ({
   relief: {
     shade: colors.reliefShade,
     light: colors.reliefLight,
-    shadeOpacity: isWinter ? 0.27 : 0.5,
-    lightOpacity: isWinter ? 0 : 0.42,
+    shadeOpacity: isWinter ? 0.27 : 0.52,
+    lightOpacity: isWinter ? 0 : 0.3,
     // Without slope classes on top, winter relief may be as strong as summer's.
-    overviewShadeOpacity: 0.56,
+    overviewShadeOpacity: 0.62,
     detailFromZoom: 12,
   },
   contours: {
     colors: { soil: colors.contourSoil, rock: colors.contourRock, ice: colors.contourIce },
-    minor: { width: 0.55, opacity: 0.8 },
-    index: { width: 1, opacity: 0.9 },
+    // Together with the rock drawing, full contours would look like a net.
+    minor: { width: 0.55, opacity: 0.8, rockOpacity: 0.25 },
+    index: { width: 1, opacity: 0.9, rockOpacity: 0.6 },
     intervals: [
       { fromZoom: 14, stepM: 20, indexM: 100, opacity: 1 },
       { fromZoom: 13, stepM: 50, indexM: 200, opacity: 0.85 },
@@ -23,6 +24,6 @@ export const terrainStyle = (colors, isWinter) => ({
     ],
     numbers: { fromZoom: 12, font: "italic", size: 10, soil: colors.contourText, ice: colors.waterText },
   },
-  rock: { fromZoom: 13, ink: colors.rockInk, opacity: isWinter ? 0.6 : 0.85 },
+  rock: { fromZoom: 13, ink: colors.rockInk, opacity: isWinter ? 0.5 : 0.72 },
   slope: isWinter ? { fromZoom: 12, opacity: 0.46, classes: SLOPE_CLASSES } : null,
 });

@@ -30,7 +30,7 @@ const MAX_REF_LENGTH = 5;
 
 const ferrata = (tags, isClosed) => {
   const level = parseFerrataScale(tags.via_ferrata_scale);
-  return feature("ferrata", 12, { isClosed, name: namesOf(tags).name, grade: level && ferrataGradeText(level) });
+  return feature("ferrata", 12, { isClosed, name: namesOf(tags).name, level, grade: level && ferrataGradeText(level) });
 };
 
 const way = tags => {
@@ -65,7 +65,8 @@ const trailNumbers = (tags, hikingRoutes) => {
     .flatMap(source => source.ref?.split(";") ?? [])
     .map(ref => ref.trim())
     .filter(ref => ref && ref.length <= MAX_REF_LENGTH);
-  return [...new Set(refs)].sort().slice(0, 2).join("·") || null;
+  const [first, second] = [...new Set(refs)].sort((a, b) => a.length - b.length || (a < b ? -1 : 1));
+  return second && first.length + second.length <= MAX_REF_LENGTH ? `${first}·${second}` : first;
 };
 
 /** A road, track, trail or via ferrata, and the waymarked route that follows it. */

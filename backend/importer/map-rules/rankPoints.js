@@ -15,7 +15,11 @@ const AREA_NAMES = new Set(["lakeName", "glacierName"]);
 const ZOOM_14_NAMED_AREA_M2 = 8000;
 const LONE_WITHIN_KM = 0.4;
 const MAX_NEIGHBOURS = 2;
-const SMALL_CAR_PARK_M2 = 400;
+const CAR_PARK_ZOOMS = [
+  [0.7, 14],
+  [0.35, 15],
+  [0.12, 16],
+];
 
 const indexOf = points => {
   const index = new Flatbush(points.length);
@@ -42,20 +46,29 @@ const rankPeaks = peaks => {
   }
 };
 
-// An inn or a car park on its own is a goal or a trailhead; one of many in a town can wait for a closer zoom.
+// An inn on its own is a goal; one of many in a town can wait for a closer zoom.
 const rankByCrowding = (points, crowdedZoom) => {
   const index = indexOf(points);
   for (const point of points) {
     const neighbours = index.nearest(point, MAX_NEIGHBOURS + 1, LONE_WITHIN_KM, other => other !== point);
-    if (neighbours <= MAX_NEIGHBOURS) continue;
-    point.minZoom = crowdedZoom + (point.kind === "parking" && (point.props.areaM2 ?? 0) < SMALL_CAR_PARK_M2 ? 1 : 0);
+    if (neighbours > MAX_NEIGHBOURS) point.minZoom = crowdedZoom;
+  }
+};
+
+// The largest car park around is where a tour starts.
+const rankCarParks = carParks => {
+  const index = indexOf(carParks);
+  for (const carPark of carParks) {
+    const isLarger = other => (other.props.areaM2 ?? 0) > (carPark.props.areaM2 ?? 0);
+    const isLargestWithin = ([withinKm]) => index.nearest(carPark, 1, withinKm, isLarger) === 0;
+    carPark.minZoom = CAR_PARK_ZOOMS.find(isLargestWithin)?.[1] ?? 17;
   }
 };
 
 const RANKINGS = {
   peak: rankPeaks,
   inn: inns => rankByCrowding(inns, 16),
-  parking: carParks => rankByCrowding(carParks, 16),
+  parking: rankCarParks,
   busStop: stops => rankByCrowding(stops, 15),
   drinkingWater: taps => rankByCrowding(taps, 16),
 };

@@ -4,7 +4,7 @@ import { markBeyondMap, markUnknownTerrain, placeNotices, regionBoxes } from "./
 import { mapClutter } from "./labels/clutter.js";
 import { paintLabels } from "./labels/paintLabels.js";
 import { labelsIn } from "./labels/placement.js";
-import { drawAreas, drawLines } from "./layers.js";
+import { drawAreas, drawLayers } from "./layers.js";
 import { clearSurface, copyRgb, SIZE } from "./raster/surface.js";
 import { paintText } from "./raster/text.js";
 import { placeContourNumbers } from "./terrain/contourNumbers.js";
@@ -50,20 +50,6 @@ const drawLandforms = ({ mesh, tones }, { contours, rock }, byKind, frame, clutt
   paintText(numbers, { left: 0, top: 0 }, null);
 };
 
-const drawFeatures = ({ areas, lines }, byKind, frame) => {
-  drawLines(lines.water, byKind, frame);
-  drawAreas(areas.water, byKind, frame);
-  drawAreas(areas.zones, byKind, frame);
-  drawLines(lines.ground, byKind, frame);
-  drawLines(lines.routes, byKind, frame);
-  drawLines(lines.tunnels, byKind, frame, props => props.isTunnel);
-  drawAreas(areas.buildings, byKind, frame);
-  drawLines(lines.ways, byKind, frame, props => !props.isTunnel && !props.isBridge);
-  drawLines(lines.bridges, byKind, frame, props => props.isBridge);
-  drawLines(lines.snow, byKind, frame);
-  drawLines(lines.cables, byKind, frame);
-};
-
 /** Draws one tile of a style as `{ data, channels }`. The same atlas and tile always give the same bytes. */
 export const drawTile = (atlas, { style: styleName, z, x, y }) => {
   const style = STYLES[styleName];
@@ -82,7 +68,7 @@ export const drawTile = (atlas, { style: styleName, z, x, y }) => {
   const terrain = shadeGround(atlas, style, frame);
   const notices = placeNotices({ regions, isUnknownAt: terrain.isUnknownAt, clutter, style });
   drawLandforms(terrain, style.terrain, byKind, frame, clutter);
-  drawFeatures(style, byKind, frame);
+  drawLayers(style.layers, byKind, frame);
   markBeyondMap(regions, style, z);
   for (const notice of notices) notice.paint();
   paintLabels(labels, style, frame);

@@ -29,20 +29,22 @@ export const drawAreas = (symbols, byKind, frame) => {
   }
 };
 
-const matchLines = (symbols, byKind, zoom, accepts) => {
+/** A layer's lines, sorted into `{ symbol, lines }`. */
+export const matchLines = ({ lines: symbols, when }, byKind, zoom) => {
   const matches = symbols.filter(symbol => showsAt(symbol, zoom)).map(symbol => ({ symbol, lines: [] }));
   for (const kind of new Set(matches.map(({ symbol }) => symbol.kind))) {
     const ofKind = matches.filter(({ symbol }) => symbol.kind === kind);
     for (const line of byKind.get(kind) ?? []) {
-      if (accepts(line.props)) ofKind.find(({ symbol }) => fitsProps(symbol, line.props))?.lines.push(line);
+      if (fitsProps(when, line.props))
+        ofKind.find(({ symbol }) => fitsProps(symbol.when, line.props))?.lines.push(line);
     }
   }
   return matches.filter(({ lines }) => lines.length > 0);
 };
 
-/** Draws the lines that `accepts` picks by their props: every symbol's first stroke, then the second, then marks. */
-export const drawLines = (symbols, byKind, frame, accepts = () => true) => {
-  const matches = matchLines(symbols, byKind, frame.zoom, accepts);
+/** Draws a layer of lines: every symbol's first stroke, then the second ones, then the marks. */
+const drawLines = (layer, byKind, frame) => {
+  const matches = matchLines(layer, byKind, frame.zoom);
   const passes = Math.max(0, ...matches.map(({ symbol }) => symbol.strokes.length));
   const scaler = symbol => points => points * growthAt(symbol, frame.zoom) * PX_PER_POINT;
   for (let pass = 0; pass < passes; pass++) {
@@ -61,5 +63,13 @@ export const drawLines = (symbols, byKind, frame, accepts = () => true) => {
       strokes: strokes.map(stroke => stroke.map(scaler(symbol))),
     });
     paintMask(color);
+  }
+};
+
+/** Draws a style's layers above the ground, from the bottom up. */
+export const drawLayers = (layers, byKind, frame) => {
+  for (const layer of layers) {
+    if (layer.areas) drawAreas(layer.areas, byKind, frame);
+    else drawLines(layer, byKind, frame);
   }
 };

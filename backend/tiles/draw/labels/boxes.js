@@ -7,6 +7,8 @@ export const boxAround = (x, y, halfWidth, halfHeight = halfWidth) => [
   y + halfHeight,
 ];
 
+export const grown = ([left, top, right, bottom], by) => [left - by, top - by, right + by, bottom + by];
+
 export const overlaps = (a, b) => a[0] < b[2] && a[2] > b[0] && a[1] < b[3] && a[3] > b[1];
 
 /** The smallest box that holds all the boxes. */

@@ -1,6 +1,7 @@
 // Every possible label belongs to the one cell that holds its anchor, and is made from that cell's features alone.
 import { bboxContains } from "#core/geo/bbox.js";
 import { growthAt, showsAt } from "#core/map-style/style.js";
+import { MIN_ZOOM } from "#core/tiles/grid.js";
 import { groupByKind, noiseAt } from "../frame.js";
 import { PX_PER_POINT, SIZE } from "../raster/surface.js";
 import { boxAround, hullOf } from "./boxes.js";
@@ -15,7 +16,9 @@ export const MAX_REACH_PX = SIZE / 2;
 export const OVERHANG_PX = 8;
 
 const CLUTTER_MARGIN_PX = 128;
-const OTHER_POINT_WEIGHT = 12;
+// Text close to another icon would seem to be its name.
+const OTHER_POINT_PX = 14;
+const OTHER_POINT_WEIGHT = 5;
 const POINT_REPEAT = 60;
 const FLAW_STEPS = 4;
 
@@ -41,11 +44,13 @@ const pointSpots = (feature, rule, text, { style, frame, growth, isOwn }) => {
   const { props } = feature;
   const icon = frame.zoom <= (rule.iconToZoom ?? Infinity) ? style.icons[rule.icon] : undefined;
   const mayStandAlone = frame.zoom >= (rule.aloneFromZoom ?? 0);
+  const airPx = style.labels.air[frame.zoom - MIN_ZOOM] * PX_PER_POINT;
   const limit = boxAround(x, y, MAX_REACH_PX - OVERHANG_PX);
-  const layouts = pointLayouts({ x, y, props, text, icon, growth, mayStandAlone }).filter(({ boxes }) =>
+  const layouts = pointLayouts({ x, y, props, text, icon, growth, airPx, mayStandAlone }).filter(({ boxes }) =>
     hullOf([limit, ...boxes]).every((side, at) => side === limit[at])
   );
-  const flaw = (feature.minZoom ?? 0) - Math.log10(1 + (props.population ?? props.eleM ?? props.areaM2 ?? 0)) / 10;
+  const size = props.population ?? props.eleM ?? props.areaM2 ?? 0;
+  const flaw = props.level ? -props.level : feature.minZoom - Math.log10(1 + Math.max(0, size)) / 10;
   return [
     {
       x,
@@ -90,7 +95,7 @@ export const candidatesIn = (atlas, style, frame) => {
     if (!clutter) {
       clutter = mapClutter(features, frame, CLUTTER_MARGIN_PX);
       for (const { x, y, hasIcon } of candidates)
-        if (hasIcon) clutter.add(inFrame(boxAround(x, y, 3)), OTHER_POINT_WEIGHT);
+        if (hasIcon) clutter.add(inFrame(boxAround(x, y, OTHER_POINT_PX)), OTHER_POINT_WEIGHT);
     }
     return clutter.within(inFrame(box));
   };
@@ -104,7 +109,7 @@ export const candidatesIn = (atlas, style, frame) => {
   style.labels.rules.forEach((rule, rank) => {
     const text = showsAt(rule.text, zoom) ? { ...rule.text, size: rule.text.size * growth * PX_PER_POINT } : null;
     for (const feature of byKind.get(rule.kind) ?? []) {
-      const { name = "", ref = "" } = feature.props;
+      const { name = "", ref = "", level = 0 } = feature.props;
       const repeat = rule.repeat ?? (name ? POINT_REPEAT : 0);
       for (const spot of (rule.along ? lineSpots : pointSpots)(feature, rule, text, { style, frame, growth, isOwn })) {
         const { x, y, flaw, reach, hasIcon } = spot;
@@ -117,6 +122,7 @@ export const candidatesIn = (atlas, style, frame) => {
           flaw,
           serial: candidates.length,
           words,
+          level,
           repeatPx: repeat * PX_PER_POINT,
           reach,
           hasIcon,

@@ -1,10 +1,12 @@
 import { shapeText, straightRun } from "../raster/text.js";
-import { boxAround, boxesOfRun } from "./boxes.js";
+import { boxAround, boxesOfRun, grown } from "./boxes.js";
 
 const STATION_PX = 56;
 const MAX_TEXT_PX = 340;
 const MIN_BADGE_LINE_PX = 44;
 const BADGE_PADDING_PX = 5;
+const BADGE_GAP_PX = 5;
+const BADGE_AIR_PX = 12;
 // How far a line may stray from the text's curve, and the curve from straight, as shares of size and width.
 const MAX_STRAY = 0.5;
 const MAX_SAG = 0.13;
@@ -100,11 +102,26 @@ export const badgeSpots = (line, ref, text, isOwn) => {
     const spot = line.at(station);
     const [x, y] = [Math.round(spot.x), Math.round(spot.y)];
     if (!isOwn(x, y)) return [];
-    const badge = boxAround(x, y, Math.ceil(shaped.width / 2 + BADGE_PADDING_PX), Math.ceil(text.size * 0.56));
-    // Junctions lie at the ends of ways and must stay in view.
+    const halfWidth = Math.ceil(shaped.width / 2 + BADGE_PADDING_PX);
+    const halfHeight = Math.ceil(text.size * 0.56);
+    // The badge touches the line from one side, where it hides no switchback.
+    const layouts = () => {
+      const [before, after] = [line.at(station - halfWidth), line.at(station + halfWidth)];
+      const angle = Math.atan2(after.y - before.y, after.x - before.x);
+      const distance = (halfWidth - halfHeight) * Math.abs(Math.sin(angle)) + halfHeight + BADGE_GAP_PX;
+      return [distance, -distance].map(side => {
+        const [badgeX, badgeY] = [Math.round(x + side * Math.sin(angle)), Math.round(y - side * Math.cos(angle))];
+        const badge = boxAround(badgeX, badgeY, halfWidth, halfHeight);
+        return {
+          boxes: [grown(badge, BADGE_AIR_PX)],
+          cost: 0,
+          badge,
+          runs: () => [straightRun(shaped, text.color, badgeX, badgeY)],
+        };
+      });
+    };
+    // At a junction, which lies at the end of a way, a number could belong to either trail.
     const flaw = Math.max(0, 1 - Math.min(station, line.length - station) / (2 * STATION_PX));
-    const reach = boxAround(x, y, badge[2] - x + 14, badge[3] - y + 14);
-    const layout = { boxes: [reach], cost: 0, badge, runs: () => [straightRun(shaped, text.color, x, y)] };
-    return [{ x, y, flaw, reach, layouts: () => [layout] }];
+    return [{ x, y, flaw, reach: boxAround(x, y, 2 * halfWidth + BADGE_GAP_PX + BADGE_AIR_PX + 1), layouts }];
   });
 };

@@ -4,7 +4,7 @@ import { LRUCache } from "lru-cache";
 import { isCovered } from "#core/tiles/coverage.js";
 import { frameAt } from "../frame.js";
 import { SIZE } from "../raster/surface.js";
-import { boxAround, hullOf, overlaps } from "./boxes.js";
+import { boxAround, grown, hullOf, overlaps } from "./boxes.js";
 import { candidatesIn, MAX_REACH_PX, OVERHANG_PX } from "./candidates.js";
 
 const CACHED_CANDIDATES = 6000;
@@ -13,7 +13,6 @@ const EMPTY_CELL_COST = 8;
 const CELL_OFFSET_PX = SIZE / 2;
 
 const precedence = (a, b) => a.rank - b.rank || a.flaw - b.flaw || a.x - b.x || a.y - b.y || a.serial - b.serial;
-const grown = ([left, top, right, bottom], by) => [left - by, top - by, right + by, bottom + by];
 
 const caches = new WeakMap();
 const cellCacheOf = atlas => {
@@ -66,9 +65,12 @@ const createPlacer = (atlas, style, zoom) => {
   };
 
   const isRepeat = candidate => {
-    const { x, y, words, repeatPx } = candidate;
+    const { x, y, words, repeatPx, level } = candidate;
+    // An easy section of a via ferrata must not lend its grade to the name where the hard one found no room.
     const repeats = rival =>
-      rival.words === words && Math.hypot(rival.x - x, rival.y - y) < repeatPx && layoutOf(rival);
+      rival.words === words &&
+      Math.hypot(rival.x - x, rival.y - y) < repeatPx &&
+      (rival.level > level || layoutOf(rival));
     return repeatPx > 0 && isBeatenIn(boxAround(x, y, repeatPx), candidate, repeats);
   };
 

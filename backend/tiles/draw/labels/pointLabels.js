@@ -1,6 +1,6 @@
 import { PX_PER_POINT } from "../raster/surface.js";
 import { shapeText, straightRun } from "../raster/text.js";
-import { boxAround } from "./boxes.js";
+import { boxAround, grown } from "./boxes.js";
 
 const LINE_HEIGHT = 1.02;
 const WRAP_FROM_CHARACTERS = 17;
@@ -55,7 +55,7 @@ const runsAt = (lines, color, [left, top, right], align) => {
  * The ways to set a point's icon and text, each `{ boxes, cost, runs(), icon }`, in pixels of the world.
  * `text` is the rule's text style in pixels, or null where the zoom shows none.
  */
-export const pointLayouts = ({ x, y, props, text, icon, growth, mayStandAlone }) => {
+export const pointLayouts = ({ x, y, props, text, icon, growth, airPx, mayStandAlone }) => {
   const radius = icon ? icon.radius * growth * PX_PER_POINT : 0;
   const iconBoxes = icon ? [boxAround(x, y, radius + 1)] : [];
   const lines = text ? linesOf(props, text) : [];
@@ -67,7 +67,7 @@ export const pointLayouts = ({ x, y, props, text, icon, growth, mayStandAlone })
   const layouts = (icon ? AROUND_ICON : AROUND_SPOT).map(([right, down, cost]) => {
     const gap = right !== 0 && down !== 0 ? radius * 0.6 : radius + 1;
     const box = boxAround(x + right * (halfWidth + gap), y + down * (halfHeight + gap), halfWidth, halfHeight);
-    return { boxes: [box, ...iconBoxes], cost, runs: () => runsAt(lines, text.color, box, right), icon };
+    return { boxes: [grown(box, airPx), ...iconBoxes], cost, runs: () => runsAt(lines, text.color, box, right), icon };
   });
   return [...layouts, ...alone];
 };

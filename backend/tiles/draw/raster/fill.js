@@ -1,6 +1,8 @@
 // Anti-aliased polygon filling by signed area. Edges add to the cells that they cross, and a sweep over just those
 // cells gives spans of equal coverage, so the cost follows the outline's length rather than the area.
-import { blend, ground, inkOf, pixels, SIZE } from "./surface.js";
+import * as surface from "./surface.js";
+
+const { blend, ground, inkOf, pixels, SIZE } = surface;
 
 const WORDS_PER_ROW = SIZE / 32 + 1;
 const STRIDE = WORDS_PER_ROW * 32;

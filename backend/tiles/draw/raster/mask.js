@@ -1,6 +1,8 @@
 // Strokes and glyphs gather here before they get their colour. A pixel keeps its highest coverage, so overlaps
 // within one layer do not darken, and only the pixels touched are visited.
-import { blend, ground, inkOf, pixels, SIZE } from "./surface.js";
+import * as surface from "./surface.js";
+
+const { blend, ground, inkOf, pixels, SIZE } = surface;
 
 const coverage = new Uint8Array(SIZE * SIZE);
 const touched = new Int32Array(SIZE * SIZE);

@@ -1,7 +1,10 @@
 // Lines go into the mask by each pixel's distance from them, which gives round joins for free. Dashes and marks
 // count from the start of the whole line, so they meet across tile edges.
-import { cover } from "./mask.js";
-import { SIZE } from "./surface.js";
+import * as mask from "./mask.js";
+import * as surface from "./surface.js";
+
+const { cover } = mask;
+const { SIZE } = surface;
 
 const DASH_STEPS_PER_PX = 8;
 const dashTables = new Map();

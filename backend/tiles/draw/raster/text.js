@@ -3,8 +3,11 @@ import { createRequire } from "node:module";
 import TinySDF from "@mapbox/tiny-sdf";
 import { createCanvas, GlobalFonts } from "@napi-rs/canvas";
 import { LRUCache } from "lru-cache";
-import { cover, paintMask } from "./mask.js";
-import { SIZE } from "./surface.js";
+import * as mask from "./mask.js";
+import * as surface from "./surface.js";
+
+const { cover, paintMask } = mask;
+const { SIZE } = surface;
 
 const FONT_FILES = { regular: "500Medium", italic: "500Medium_Italic", semibold: "600SemiBold", bold: "700Bold" };
 const EM = 48;

@@ -6,11 +6,11 @@ import { shapeText, straightRun } from "../raster/text.js";
 import { CONTOUR_OFFSET_M } from "./contours.js";
 import { gradientAt, valueAt } from "./mesh.js";
 
-const SEEDS_PER_SIDE = 9;
+const SEEDS_PER_SIDE = 10;
 const EDGE_PX = 6;
 const APART_PX = 130;
 const SAME_HEIGHT_APART_PX = 330;
-const MAX_BEND_PX = 2.6;
+const MAX_BEND_PX = 3.6;
 const NEWTON_STEPS = 4;
 
 // Slides a point along the fall line to the nearest index contour.

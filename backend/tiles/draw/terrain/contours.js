@@ -1,5 +1,7 @@
 // Contours are never traced: a pixel's distance from one is its difference in height over the gradient.
-import { blend, GROUND, ground, inkOf, pixels, PX_PER_POINT, SIZE } from "../raster/surface.js";
+import * as surface from "../raster/surface.js";
+
+const { blend, GROUND, ground, inkOf, pixels, PX_PER_POINT, SIZE } = surface;
 
 // Whole-metre terrain has level patches exactly at a contour's height; the line goes round them.
 export const CONTOUR_OFFSET_M = 0.25;
@@ -9,10 +11,13 @@ const ROOMY_PX = 4.6;
 // Keeps heights below sea level positive, so that truncating rounds down.
 const LIFT_INDEXES = 10;
 
-const colorByGround = new Int32Array(Object.keys(GROUND).length);
+const MATERIALS = Object.keys(GROUND).length;
+const colorByGround = new Int32Array(MATERIALS);
+const minorAlphas = new Int32Array(MATERIALS);
+const indexAlphas = new Int32Array(MATERIALS);
 
 const paintCellRow = ({ heights, side, step, margin }, row, pen) => {
-  const { perStepM, lift, indexEvery, minorReach, indexReach, minorAlpha, indexAlpha } = pen;
+  const { perStepM, lift, indexEvery, minorReach, indexReach } = pen;
   const perPixel = 1 / step;
   for (let x = 0, at = (row + margin) * side + margin; x < SIZE; x += step, at++) {
     const a = heights[at] * perStepM + lift;
@@ -40,9 +45,8 @@ const paintCellRow = ({ heights, side, step, margin }, row, pen) => {
         const amount = (isIndex ? indexReach : minorReach) - Math.abs(height - level) * spacing;
         if (amount <= 0) continue;
         const material = ground[index];
-        if (material === GROUND.clear) continue;
-        const alpha = (amount < 1 ? amount : 1) * (isIndex ? indexAlpha : minorAlpha * room);
-        pixels[index] = blend(pixels[index], colorByGround[material], alpha | 0);
+        const alpha = isIndex ? indexAlphas[material] : minorAlphas[material] * room;
+        pixels[index] = blend(pixels[index], colorByGround[material], ((amount < 1 ? amount : 1) * alpha) | 0);
       }
     }
   }
@@ -50,16 +54,19 @@ const paintCellRow = ({ heights, side, step, margin }, row, pen) => {
 
 /** Draws contours in the colour of the ground beneath them. */
 export const paintContours = (mesh, { colors, minor, index }, { stepM, indexM, opacity }) => {
-  for (const [name, material] of Object.entries(GROUND))
+  for (const [name, material] of Object.entries(GROUND)) {
+    const alphaOf = line =>
+      name === "clear" ? 0 : (name === "rock" ? line.rockOpacity : line.opacity) * opacity * 256;
     colorByGround[material] = inkOf(colors[name] ?? colors.rock).rgb;
+    minorAlphas[material] = alphaOf(minor);
+    indexAlphas[material] = alphaOf(index);
+  }
   const pen = {
     perStepM: 1 / stepM,
     lift: (LIFT_INDEXES * indexM - CONTOUR_OFFSET_M) / stepM,
     indexEvery: indexM / stepM,
     minorReach: (minor.width * PX_PER_POINT) / 2 + 0.5,
     indexReach: (index.width * PX_PER_POINT) / 2 + 0.5,
-    minorAlpha: minor.opacity * opacity * 256,
-    indexAlpha: index.opacity * opacity * 256,
   };
   for (let row = 0; row < SIZE / mesh.step; row++) paintCellRow(mesh, row, pen);
 };

@@ -6,6 +6,7 @@ import { SIZE } from "../raster/surface.js";
 // Choosing the terrain's level at one latitude keeps it from changing between two rows of tiles.
 const REFERENCE_LAT = 47;
 const FINE_MESH_TO_ZOOM = 12;
+const SHARP_TO_ZOOM = 11;
 const SAMPLE_SPACING_STEPS = 1.5;
 
 /** Cubic weights. `smooth` (B-spline) shows no trace of the grid; `exact` (Catmull-Rom) keeps each sample's value. */
@@ -86,7 +87,9 @@ export const heightMesh = (atlas, frame) => {
   const layout = frame.zoom <= FINE_MESH_TO_ZOOM ? meshLayout(2, 1) : meshLayout(4, 6);
   const { step, margin, side } = layout;
   const grid = atlas.terrainGrid(frame.bbox(step * margin), alpinePixelM(frame.zoom) * step * SAMPLE_SPACING_STEPS);
-  const heights = resample(grid.heights, grid, frame, layout, KERNELS.smooth, scratch("heights", side * side));
+  // At an overview the samples are closer than the eye can tell, and smoothing would only blur.
+  const kernel = frame.zoom <= SHARP_TO_ZOOM ? KERNELS.exact : KERNELS.smooth;
+  const heights = resample(grid.heights, grid, frame, layout, kernel, scratch("heights", side * side));
   return { step, margin, side, heights };
 };
 

@@ -1,10 +1,14 @@
 // Swiss-style shading: light from the north-west, warm on lit slopes and cool in shade, a crisp change at ridges,
 // and contrast that grows with height.
-import { blend, inkOf, pixels, SIZE } from "../raster/surface.js";
+import * as surface from "../raster/surface.js";
 import { scratch } from "./mesh.js";
 
+const { blend, inkOf, pixels, SIZE } = surface;
+
 /** A tone runs from 0, deepest shade, to 255, fullest light. */
-export const FLAT_TONE = 176;
+export const FLAT_TONE = 190;
+// Shading starts above the tone of level ground, so that lit slopes are modelled too.
+const UNSHADED_TONE = 238;
 
 // Coarser terrain has gentler slopes, which these make up for.
 const EXAGGERATION = { 6: 4.2, 7: 3.2, 8: 2.4, 9: 1.85, 10: 1.5, 11: 1.25, 12: 1.1 };
@@ -25,8 +29,8 @@ const toneRow = (heights, side, row, perRise, tones) => {
     const presence = squared / (squared + 0.012);
     const share = (heights[at] - LOWLAND_M) / (HIGHLAND_M - LOWLAND_M);
     const height = share < 0 ? 0 : share > 1 ? 1 : share;
-    const light = (facing * 0.72 + crisp * 0.3 - (1 - cosine) * 0.55) * presence * (0.66 + 0.34 * height);
-    const tone = FLAT_TONE + light * (light < 0 ? 172 : 140);
+    const light = (facing * 0.85 + crisp * 0.2 - (1 - cosine) * 0.7) * presence * (0.66 + 0.34 * height);
+    const tone = FLAT_TONE + (light < 0 ? light * 175 : (light * 125) / (1 + light));
     tones[at] = tone < 0 ? 0 : tone > 255 ? 255 : tone;
   }
 };
@@ -47,13 +51,10 @@ const tints = new Int32Array(256);
 
 const prepareTones = ({ shade, light, lightOpacity }, shadeOpacity) => {
   for (let tone = 0; tone < 256; tone++) {
-    const isShade = tone < FLAT_TONE;
-    const opacity = isShade
-      ? (1 - tone / FLAT_TONE) * shadeOpacity
-      : ((tone - FLAT_TONE) / (255 - FLAT_TONE)) * lightOpacity;
-    const alpha = Math.round(opacity * 256);
-    keeps[tone] = 256 - alpha;
-    tints[tone] = blend(0, inkOf(isShade ? shade : light).rgb, alpha);
+    const shading = Math.round(Math.max(0, 1 - tone / UNSHADED_TONE) ** 1.2 * shadeOpacity * 256);
+    const lighting = Math.round((Math.max(0, tone - FLAT_TONE) / (255 - FLAT_TONE)) * lightOpacity * 256);
+    keeps[tone] = ((256 - shading) * (256 - lighting)) >> 8;
+    tints[tone] = blend(blend(0, inkOf(shade).rgb, shading), inkOf(light).rgb, lighting);
   }
 };
 

@@ -1,11 +1,14 @@
 // Rock is drawn as broken strokes down the fall line and scree as trails of stones, both heavier in shade.
 // Each mark belongs to a cell of a world-wide lattice, so the two tiles that share it draw the same.
 import { noiseAt } from "../frame.js";
-import { paintMask } from "../raster/mask.js";
+import * as mask from "../raster/mask.js";
 import { coverStroke } from "../raster/stroke.js";
-import { GROUND, ground, SIZE } from "../raster/surface.js";
+import * as surface from "../raster/surface.js";
 import { gradientAt, valueAt } from "./mesh.js";
 import { FLAT_TONE } from "./relief.js";
+
+const { paintMask } = mask;
+const { GROUND, ground, SIZE } = surface;
 
 const CELL_PX = 8;
 const REACH_PX = 12;
@@ -20,9 +23,9 @@ const isNear = (material, x, y) =>
   ground[clamp(y + 6) * SIZE + clamp(x + 6)] === material;
 
 const rockMark = ({ x, y, downX, downY, steepness, darkness, column, row }) => {
-  if (noiseAt(column, row, 2) > 0.62 + darkness * 0.6) return;
+  if (noiseAt(column, row, 2) > 0.58 + darkness * 0.45) return;
   const length = 3 + (2 + 5 * steepness) * noiseAt(column, row, 3) + 2 * steepness;
-  const width = 0.75 + darkness * 1.5 + noiseAt(column, row, 4) * 0.5;
+  const width = 0.7 + darkness * 1.15 + noiseAt(column, row, 4) * 0.45;
   const kink = (noiseAt(column, row, 5) - 0.5) * 3.5;
   const midX = x - downY * kink;
   const midY = y + downX * kink;
@@ -35,7 +38,7 @@ const rockMark = ({ x, y, downX, downY, steepness, darkness, column, row }) => {
 };
 
 const screeMark = ({ x, y, downX, downY, darkness, column, row }) => {
-  if (noiseAt(column, row, 2) > 0.6 + darkness * 0.6) return;
+  if (noiseAt(column, row, 2) > 0.5 + darkness * 0.55) return;
   const size = 1.5 + darkness * 0.6 + noiseAt(column, row, 3) ** 3 * 1.2;
   // The larger stones roll furthest.
   for (let stone = -1; stone <= 1; stone++) {

@@ -1,7 +1,9 @@
 // Slope is measured in true metres between the terrain's own samples, unsmoothed, and only then interpolated.
 import { METRES_PER_DEGREE } from "../../../region/terrainFormat.js";
-import { blend, inkOf, pixels, SIZE } from "../raster/surface.js";
+import * as surface from "../raster/surface.js";
 import { alpinePixelM, KERNELS, meshLayout, resample, scratch } from "./mesh.js";
+
+const { blend, inkOf, pixels, SIZE } = surface;
 
 // The scale at which a slope can slide. Finer terrain would colour every boulder.
 const SLOPE_STEP_M = 10;
