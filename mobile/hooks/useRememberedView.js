@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { lastViewStore, viewSchema } from "../services/lastView";
 import { styleChoiceStore } from "../services/mapChoices";
 import { mapInfoStore } from "../services/mapInfo";
+import { settingsStore } from "../services/settings";
 
 const LINK_ZOOM = 15;
 
@@ -17,7 +18,9 @@ export const useRememberedView = map => {
   const { lon, lat, zoom = LINK_ZOOM } = useRoute().params ?? {};
   const last = useStore(lastViewStore);
   const info = useStore(mapInfoStore);
-  const isStyleRestored = useStore(styleChoiceStore, state => state.isRestored);
+  // Opening sooner would load tiles of the wrong style.
+  const isChoiceRestored = useStore(styleChoiceStore, state => state.isRestored);
+  const areSettingsRestored = useStore(settingsStore, state => state.isRestored);
 
   // A link is spent once followed, so that a reload returns to the last view and the same link works again.
   useEffect(() => {
@@ -39,7 +42,7 @@ export const useRememberedView = map => {
 
   const hasStart = Boolean(last.value || info.value || info.hasFailed);
   return {
-    isKnown: last.isRestored && info.isRestored && isStyleRestored && hasStart,
+    isKnown: last.isRestored && info.isRestored && isChoiceRestored && areSettingsRestored && hasStart,
     initialView: last.value ?? undefined,
     remember,
   };

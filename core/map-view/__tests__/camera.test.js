@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { bboxContains } from "../../geo/bbox.js";
 import { distanceM } from "../../geo/distance.js";
 import { tileBbox } from "../../tiles/grid.js";
-import { cameraForBbox, paddedCamera, positionAtOffset, visibleBbox, ZOOM_STEP } from "../camera.js";
+import { cameraForBbox, cameraWithinBbox, paddedCamera, positionAtOffset, visibleBbox, ZOOM_STEP } from "../camera.js";
 import { scaleBar } from "../scaleBar.js";
 
 const SEEDED = { seed: 3, numRuns: 300 };
@@ -66,15 +66,23 @@ test("a sheet at the bottom lifts the target by half its height", () => {
   expect(distanceM(positionAtOffset(camera, 0, -150), [11, 47])).toBeLessThan(0.01);
 });
 
-test("the scale bar is a round distance, and as long as it says", () => {
+test.each(["metric", "imperial"])("the %s scale bar is a round distance, and as long as it says", system => {
+  const UNIT_M = { m: 1, km: 1000, ft: 0.3048, mi: 1609.344 };
   fc.assert(
     fc.property(cameras, ({ center, zoom }) => {
-      const { lengthM, width } = scaleBar({ center, zoom }, 100);
-      expect(String(lengthM)).toMatch(/^[125]0*$/);
+      const { count, unit, width } = scaleBar({ center, zoom }, 100, system);
+      expect(String(count)).toMatch(/^[125]0*$/);
       expect(width).toBeGreaterThan(39.9);
       expect(width).toBeLessThanOrEqual(100);
-      expect(distanceM(center, positionAtOffset({ center, zoom }, width, 0)) / lengthM).toBeCloseTo(1, 2);
+      expect(distanceM(center, positionAtOffset({ center, zoom }, width, 0)) / UNIT_M[unit] / count).toBeCloseTo(1, 2);
     }),
     SEEDED
   );
+});
+
+test("a camera within a box shows nothing beyond it", () => {
+  const bbox = [11.3, 47, 11.46, 47.1];
+  const camera = cameraWithinBbox(bbox, PHONE, { minZoom: 6, maxZoom: 16 });
+  expect(holds(bbox, visibleBbox(camera, PHONE))).toBe(true);
+  expect(holds(bbox, visibleBbox({ ...camera, zoom: camera.zoom - ZOOM_STEP }, PHONE))).toBe(false);
 });

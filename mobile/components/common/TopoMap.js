@@ -18,7 +18,7 @@ import MeasuredMap from "./topo-map/MeasuredMap";
  * @param {object[]} [props.lines] `{ id, geometry, color, width?, dashed? }`
  * @param {object[]} [props.boxes] `{ id, bbox, color, filled? }`, with a colour as `#RRGGBB`.
  * @param {object[]} [props.markers] `{ id, position, kind, sport?, count?, isSelected?, label, onPress? }`, where the
- *   kind is "tour", "cluster", "spot" or "start".
+ *   kind is "tour", "cluster", "start", "place" (a pin) or "spot" (a dot).
  * @param [props.shapes] Further shapes as elements, for those that fetch their own data.
  * @param {object} [props.route] A geometry along which tiles are made ready.
  * @param {number} [props.noticeTop] Points from the top at which notices begin; `props.notices` join them.
@@ -28,7 +28,8 @@ import MeasuredMap from "./topo-map/MeasuredMap";
  * @param {object} [props.ref] `moveTo({ center, zoom?, padding? })`, `fit(bbox, padding?)`, `zoomBy(steps)`,
  *   `resetNorth()`, and `show(view)` and `jumpTo(view)` for a view like `initialView`.
  *   Null until the first `onViewChange`, and when there is no map view.
- * @param props.children Overlays, shown with the map. They can use `useLiveCamera`.
+ * @param [props.buttons] Overlays that a tall stack of notices may cover.
+ * @param props.children Overlays above all else. They can use `useLiveCamera`.
  */
 const TopoMap = ({ style, testID = "topo-map", ...props }) => {
   const { t } = useTranslation("map");

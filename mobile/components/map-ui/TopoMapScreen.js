@@ -73,14 +73,16 @@ const TopoMapScreen = () => {
           panel.close();
         }}
         onLongPress={panel.showSpot}
+        buttons={
+          <MapControls
+            map={map}
+            isHidden={hasSheet}
+            isLocating={isLocating && isFocused}
+            onLocatingChange={setLocating}
+            onLegend={() => panel.toggle("legend")}
+          />
+        }
       >
-        <MapControls
-          map={map}
-          isHidden={hasSheet}
-          isLocating={isLocating && isFocused}
-          onLocatingChange={setLocating}
-          onLegend={() => panel.toggle("legend")}
-        />
         {hasSheet && <MapPanel panel={panel} />}
         <TopControls
           near={view?.center}

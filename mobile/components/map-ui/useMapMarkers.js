@@ -27,6 +27,6 @@ export const useMapMarkers = (view, sports, panel) => {
 
   const markers = pins.map(pin => (pin.tour ? tourMarker(pin.tour) : clusterMarker(pin)));
   if (selected && !markers.some(({ id }) => id === selected.id)) markers.push(tourMarker(selected));
-  if (kind === "spot") markers.push({ id: "spot", kind: "spot", position, label: place?.name ?? t("spot.title") });
+  if (kind === "spot") markers.push({ id: "spot", kind: "place", position, label: place?.name ?? t("spot.title") });
   return markers;
 };

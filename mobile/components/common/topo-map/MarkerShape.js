@@ -19,6 +19,7 @@ const KINDS = {
     ),
   },
   start: { ...PIN, zIndex: 3, draw: () => <Pin icon="flag-variant" color={colors.accent} /> },
+  place: { ...PIN, zIndex: 4, draw: () => <Pin icon="circle-medium" color={colors.text} /> },
   spot: { ...BOX, zIndex: 5, draw: () => <Dot color={colors.text} /> },
 };
 

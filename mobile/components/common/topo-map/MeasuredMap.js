@@ -33,6 +33,7 @@ const MeasuredMap = ({
   route,
   noticeTop = spacing.sm,
   notices,
+  buttons,
   onViewChange,
   onGesture,
   onPress,
@@ -81,6 +82,7 @@ const MeasuredMap = ({
         </MapSurface>
       </View>
       <MapFooter mapInfo={mapInfo} view={view} />
+      {buttons}
       <View style={[styles.notices, { top: noticeTop }]}>
         {notices}
         <NoMapNotice regions={mapInfo?.regions} view={view} onShow={interactive ? controls.show : undefined}>

@@ -24,11 +24,14 @@ const Pin = ({ icon, color, isLarge = false }) => {
   const { headY, path } = outline(radius);
   return (
     <>
-      <Svg {...PIN_SIZE}>
-        <Ellipse cx={sizes.target / 2} cy={TIP_Y} rx={6} ry={2.5} fill={colors.markerShadow} />
-        <Path d={path} fill="none" stroke={colors.markerShadow} strokeWidth={3.5} strokeLinejoin="round" />
-        <Path d={path} fill={color} stroke={colors.surface} strokeWidth={2} strokeLinejoin="round" />
-      </Svg>
+      {/* Leaflet lifts a bare SVG above its siblings. */}
+      <View>
+        <Svg {...PIN_SIZE}>
+          <Ellipse cx={sizes.target / 2} cy={TIP_Y} rx={6} ry={2.5} fill={colors.markerShadow} />
+          <Path d={path} fill="none" stroke={colors.markerShadow} strokeWidth={3.5} strokeLinejoin="round" />
+          <Path d={path} fill={color} stroke={colors.surface} strokeWidth={2} strokeLinejoin="round" />
+        </Svg>
+      </View>
       <View style={[styles.head, { height: 2 * headY }]}>
         <Icon name={icon} size={Math.round(radius * 1.2)} color={colors.onAccent} />
       </View>

@@ -1,6 +1,7 @@
 import { scaleBar } from "@alpine-tours/core/map-view/scaleBar.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
+import { useSettings } from "../../../hooks/useSettings";
 import { colors, spacing, type } from "../../../styles/theme";
 import { formatNumber } from "../../../utils/format";
 import { useLiveCamera } from "./liveCamera";
@@ -9,11 +10,9 @@ const MAX_WIDTH = 100;
 
 const ScaleBar = () => {
   const { t } = useTranslation("map");
-  const { lengthM, width } = scaleBar(
-    useLiveCamera(camera => camera),
-    MAX_WIDTH
-  );
-  const length = lengthM < 1000 ? `${lengthM}\u00A0m` : `${formatNumber(lengthM / 1000)}\u00A0km`;
+  const camera = useLiveCamera(live => live);
+  const { count, unit, width } = scaleBar(camera, MAX_WIDTH, useSettings().units);
+  const length = `${formatNumber(count)}\u00A0${unit}`;
   return (
     <View accessible role="img" aria-label={t("scale", { length })} testID="map-scale" style={styles.plate}>
       <Text style={styles.length}>{length}</Text>

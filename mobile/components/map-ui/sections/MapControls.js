@@ -13,7 +13,7 @@ const MapControls = ({ map, isHidden, isLocating, onLocatingChange, onLegend }) 
   return (
     <View style={[styles.column, isHidden && styles.hidden]}>
       <NorthButton onPress={() => map.current.resetNorth()} />
-      <RoundButton testID="map-legend" icon="map-legend" label={t("legend.title")} onPress={onLegend} />
+      <RoundButton testID="map-legend" icon="format-list-bulleted-type" label={t("legend.title")} onPress={onLegend} />
       <ZoomPill onZoom={steps => map.current.zoomBy(steps)} />
       <LocateButton map={map} isLocating={isLocating} onLocatingChange={onLocatingChange} />
     </View>

@@ -14,7 +14,7 @@ import SearchPill from "../../common/SearchPill";
 import SportChips from "../../common/SportChips";
 import PlaceResults from "./PlaceResults";
 
-const STYLE_ICONS = { summer: "weather-sunny", winter: "snowflake" };
+const STYLE_ICONS = { summer: "white-balance-sunny", winter: "snowflake" };
 // The width, in units of normal text, from which the search pill has room for examples.
 const ROOMY_WIDTH = 380;
 
