@@ -9,7 +9,8 @@ import { worldBounds, worldX, worldY } from "./world.js";
 
 const CACHED_VERTICES = 400_000;
 
-const cellOf = ([lon, lat]) => cellKeyAt(TRAIL_LAYER, worldX(lon), worldY(lat));
+/** The key of the cell that holds a position. */
+export const cellOf = ([lon, lat]) => cellKeyAt(TRAIL_LAYER, worldX(lon), worldY(lat));
 
 const slicePiece = (piece, first, last) => ({
   ...piece,
@@ -79,6 +80,7 @@ const describeEdge = ({ wayId, traitsJson, nodeIds, coordinates }, altitudeAt) =
     ferrataLevel: parseFerrataScale(ferrata),
     isClosed,
     isOneWay: oneway === "yes",
+    isOffGround: Boolean(isOffGround),
   };
 };
 
@@ -87,14 +89,16 @@ const describeEdge = ({ wayId, traitsJson, nodeIds, coordinates }, altitudeAt) =
  * `from` a node `to` a node in its way's direction; `ascentM`, `descentM`, `grade` and `ferrataLevel` may be null.
  */
 export const createTrailGraph = (regions, altitudeAt) => {
+  const edgesIn = key => {
+    const blobs = regions.map(region => region.cell(key)).filter(Boolean);
+    return cutIntoEdges(withoutDoubles(blobs.map(readTrailPieces))).map(edge => describeEdge(edge, altitudeAt));
+  };
+
   const cells = new LRUCache({
     maxSize: CACHED_VERTICES,
     sizeCalculation: ({ edges }) => edges.reduce((sum, { coordinates }) => sum + coordinates.length, 1),
     memoMethod: key => {
-      const blobs = regions.map(region => region.cell(key)).filter(Boolean);
-      const edges = cutIntoEdges(withoutDoubles(blobs.map(readTrailPieces))).map(edge =>
-        describeEdge(edge, altitudeAt)
-      );
+      const edges = edgesIn(key);
       const byNode = new Map();
       for (const edge of edges) {
         for (const id of new Set([edge.from.id, edge.to.id])) byNode.set(id, [...(byNode.get(id) ?? []), edge]);
@@ -104,6 +108,8 @@ export const createTrailGraph = (regions, altitudeAt) => {
   });
 
   return {
+    /** The edges that touch a cell of `TRAIL_LAYER`, read afresh. Only a single segment can leave its cell. */
+    edgesIn,
     /** The edges that start or end at a node. */
     edgesAt: ({ id, lon, lat }) => cells.memo(cellOf([lon, lat])).byNode.get(id) ?? [],
     /** Every edge that touches a box, each once, with some that lie near it. */

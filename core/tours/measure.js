@@ -37,11 +37,17 @@ export const measureHeights = heightsByLine => {
   return { ascentM: Math.round(ascentM), descentM: Math.round(descentM), maxAltM: Math.round(maxAltM) };
 };
 
-/** Walking time in whole minutes, at 4 km, 300 m up and 500 m down an hour; null without the heights. */
+/** Walking time in hours, at 4 km, 300 m up and 500 m down an hour. */
+export const walkingHours = (lengthM, ascentM, descentM) => {
+  const levelH = lengthM / 4000;
+  const upH = ascentM / 300;
+  return Math.max(levelH, upH) + Math.min(levelH, upH) / 2 + descentM / 500;
+};
+
+/** Walking time in whole minutes; null without the heights. */
 export const estimateDurationMin = ({ lengthM, ascentM, descentM }) => {
   if (ascentM === null || descentM === null) return null;
-  const [levelH, upH] = [lengthM / 4000, ascentM / 300];
-  const hours = Math.max(levelH, upH) + Math.min(levelH, upH) / 2 + descentM / 500;
+  const hours = walkingHours(lengthM, ascentM, descentM);
   return hours > 0 ? Math.max(1, Math.round(hours * 60)) : 0;
 };
 

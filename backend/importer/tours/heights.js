@@ -3,7 +3,7 @@ import { spotOf } from "./sections.js";
 
 const MIN_SPAN_M = 50;
 
-const isOffTheGround = ({ tags, lengthM }) => lengthM >= MIN_SPAN_M && (tags.tunnel ?? tags.bridge ?? "no") !== "no";
+const isOffTheGround = ({ tags }) => (tags.tunnel ?? tags.bridge ?? "no") !== "no";
 
 /** `[fromM, toM]` of each run of a line's legs between the given spots. */
 const spansOn = (line, spots) => {
@@ -20,9 +20,10 @@ const spansOn = (line, spots) => {
   return spans;
 };
 
-/** The `heightsAt` of `measureLines` for a route's sections: the terrain, but an even slope in tunnels and on bridges. */
-export const heightsOnRoute = (sections, altitudeAt) => {
-  const spots = new Set(sections.filter(isOffTheGround).flatMap(section => section.coordinates.map(spotOf)));
+/** The `heightsAt` of `measureLines`: the terrain, but an even slope along the `{ coordinates, lengthM }` of `crossings`. */
+export const heightsAcross = (crossings, altitudeAt) => {
+  const long = crossings.filter(({ lengthM }) => lengthM >= MIN_SPAN_M);
+  const spots = new Set(long.flatMap(({ coordinates }) => coordinates.map(spotOf)));
   return (samples, line) => {
     const heights = samples.map(({ lon, lat }) => altitudeAt(lon, lat));
     for (const [fromM, toM] of spots.size > 0 ? spansOn(line, spots) : []) {
@@ -37,3 +38,6 @@ export const heightsOnRoute = (sections, altitudeAt) => {
     return heights;
   };
 };
+
+/** The `heightsAt` of `measureLines` for a route's sections, which knows its tunnels and bridges. */
+export const heightsOnRoute = (sections, altitudeAt) => heightsAcross(sections.filter(isOffTheGround), altitudeAt);

@@ -1,0 +1,52 @@
+import { measureLines } from "#core/tours/profile.js";
+import { heightsAcross } from "../importer/tours/heights.js";
+import { gradeSections } from "./grades.js";
+
+const degrees = value => Math.round(value * 1e7) / 1e7;
+const metres = value => Math.round(value * 10) / 10;
+
+const lineOf = (sections, start) => {
+  const line = [start.position];
+  for (const { coordinates } of sections) {
+    for (let index = 1; index < coordinates.length; index++) {
+      const [position, last] = [coordinates[index], line[line.length - 1]];
+      if (position[0] !== last[0] || position[1] !== last[1]) line.push(position);
+    }
+  }
+  return line.length > 1 ? line : [start.position, start.position];
+};
+
+/** Bridges and tunnels, each whole, however many sections the graph cuts it into. */
+const crossingsOf = sections => {
+  const crossings = [];
+  sections.forEach(({ ground, coordinates, lengthM }, index) => {
+    if (!ground.isOffGround) return;
+    if (!sections[index - 1]?.ground.isOffGround) crossings.push({ coordinates: [], lengthM: 0 });
+    crossings.at(-1).coordinates.push(...coordinates);
+    crossings.at(-1).lengthM += lengthM;
+  });
+  return crossings;
+};
+
+/** The reply of `POST /api/route` for the sections between some snapped waypoints. */
+export const describeRoute = (sections, spots, altitudeAt) => {
+  const line = lineOf(sections, spots[0]);
+  const { profile, ...figures } = measureLines([line], heightsAcross(crossingsOf(sections), altitudeAt));
+  return {
+    geometry: { type: "LineString", coordinates: line.map(position => [degrees(position[0]), degrees(position[1])]) },
+    ...figures,
+    ...gradeSections(sections),
+    snapped: spots.map(({ position: [lon, lat], distanceM }) => ({
+      lat: degrees(lat),
+      lon: degrees(lon),
+      distanceM: metres(distanceM),
+    })),
+    profile: profile.map(({ distanceM, lon, lat, altM, segment }) => ({
+      distanceM: metres(distanceM),
+      lon: degrees(lon),
+      lat: degrees(lat),
+      altM: altM === null ? null : metres(altM),
+      segment,
+    })),
+  };
+};

@@ -1,0 +1,55 @@
+import { Piscina } from "piscina";
+import { distanceM } from "#core/geo/distance.js";
+import { MAX_LEG_M, MAX_ROUTE_M } from "#core/routing/schemas.js";
+import { ApiError } from "../http/apiError.js";
+
+const SHORT_ROUTE_M = 25_000;
+// It counts from the request's arrival, so a queue is gone this long after the last one.
+const TIME_LIMIT_MS = 8000;
+const MAX_WAITING = 256;
+const IDLE_MS = 15 * 60_000;
+
+const createLane = () =>
+  new Piscina({
+    filename: new URL("routeTask.js", import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: IDLE_MS,
+    recordTiming: false,
+  });
+
+const tooLong = message => new ApiError(400, "too_long", message);
+
+const crowFliesM = waypoints => {
+  const positions = waypoints.map(({ lon, lat }) => [lon, lat]);
+  const legsM = positions.slice(1).map((position, index) => distanceM(positions[index], position));
+  const longLeg = legsM.findIndex(legM => legM > MAX_LEG_M) + 1;
+  if (longLeg > 0) {
+    throw tooLong(
+      `Waypoints ${longLeg} and ${longLeg + 1} are over ${MAX_LEG_M / 1000} km apart. Add one between them.`
+    );
+  }
+  const totalM = legsM.reduce((sum, legM) => sum + legM);
+  if (totalM > MAX_ROUTE_M) throw tooLong(`The waypoints span more than ${MAX_ROUTE_M / 1000} km. Split the tour.`);
+  return totalM;
+};
+
+/** Routes off the server's thread. Long routes have a thread of their own, so that a planner's tap never waits for one. */
+export const createRouteService = (dataDir, regions) => {
+  const [shortLane, longLane] = [createLane(), createLane()];
+
+  return {
+    /** Resolves to the reply as JSON text, or rejects with an `ApiError`. */
+    route: async request => {
+      const lane = crowFliesM(request.waypoints) > SHORT_ROUTE_M ? longLane : shortLane;
+      if (lane.queueSize >= MAX_WAITING)
+        throw new ApiError(429, "busy", "Too many routes are waiting. Try again soon.");
+      const { atlas } = regions;
+      const map = { dataDir, names: atlas.regions.map(({ name }) => name), version: atlas.version };
+      const { json, refusal } = await lane.run({ map, request, deadline: Date.now() + TIME_LIMIT_MS });
+      if (refusal) throw new ApiError(...refusal);
+      return json;
+    },
+    close: () => Promise.all([shortLane.destroy(), longLane.destroy()]),
+  };
+};

@@ -1,0 +1,59 @@
+import { distanceM, lineLengthM } from "#core/geo/distance.js";
+import { closestShare, METRES_PER_LAT, metresPerLon, positionBetween } from "#core/geo/plane.js";
+import { MAX_SNAP_M } from "#core/routing/schemas.js";
+import { cellKeysIn, TRAIL_LAYER } from "../region/format.js";
+import { worldBounds } from "../region/world.js";
+
+// A waypoint on a junction must not first need a step of whichever way happens to be nearest.
+const ON_NODE_M = 1;
+
+const nearestSegment = (network, { lon, lat }) => {
+  const { edges, vertices } = network;
+  const perLon = metresPerLon(lat);
+  const [reachLon, reachLat] = [Math.min(1, MAX_SNAP_M / perLon), MAX_SNAP_M / METRES_PER_LAT];
+  const box = worldBounds([lon - reachLon, lat - reachLat, lon + reachLon, lat + reachLat]);
+  let nearest = null;
+  let nearestM = MAX_SNAP_M;
+
+  for (const cell of cellKeysIn(TRAIL_LAYER, box)) {
+    for (const edge of network.edgesIn(cell)) {
+      const first = edges.firstVertex[edge];
+      let x = (vertices.lon[first] - lon) * perLon;
+      let y = (vertices.lat[first] - lat) * METRES_PER_LAT;
+      if (x * x + y * y > (nearestM + edges.lengthM[edge]) ** 2) continue;
+      for (let vertex = first + 1; vertex < edges.firstVertex[edge + 1]; vertex++) {
+        const dx = (vertices.lon[vertex] - lon) * perLon - x;
+        const dy = (vertices.lat[vertex] - lat) * METRES_PER_LAT - y;
+        const share = closestShare(x, y, dx, dy);
+        const awayM = Math.sqrt((x + dx * share) ** 2 + (y + dy * share) ** 2);
+        if (awayM < nearestM) {
+          nearestM = awayM;
+          nearest = { edge, segment: vertex - first - 1, share };
+        }
+        x += dx;
+        y += dy;
+      }
+    }
+  }
+  return nearest;
+};
+
+/**
+ * The point of an open trail that is nearest to a waypoint, or null when none is within reach.
+ * It lies at `position`, on the `segment` of an `edge`, with a `share` of the edge's length behind it.
+ */
+export const snap = (network, waypoint) => {
+  const nearest = nearestSegment(network, waypoint);
+  if (!nearest) return null;
+  const { edge, segment } = nearest;
+  const positions = network.positionsOf(edge);
+  const position = positionBetween(positions[segment], positions[segment + 1], nearest.share);
+  const behindM = lineLengthM([...positions.slice(0, segment + 1), position]);
+  const lengthM = network.edges.lengthM[edge];
+
+  const spot = place => ({ edge, ...place, distanceM: distanceM([waypoint.lon, waypoint.lat], place.position) });
+  if (behindM < ON_NODE_M) return spot({ position: positions[0], segment: 0, share: 0 });
+  if (lengthM - behindM < ON_NODE_M)
+    return spot({ position: positions.at(-1), segment: positions.length - 2, share: 1 });
+  return spot({ position, segment, share: behindM / lengthM });
+};

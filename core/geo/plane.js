@@ -1,0 +1,20 @@
+// Flat-earth arithmetic in metres, for hot loops over distances of some kilometres.
+const RADIANS = Math.PI / 180;
+
+/** Metres in a degree of latitude, on the sphere that `distanceM` uses. */
+export const METRES_PER_LAT = 6_371_008.8 * RADIANS;
+
+/** Metres in a degree of longitude at a latitude. */
+export const metresPerLon = lat => METRES_PER_LAT * Math.cos(lat * RADIANS);
+
+/** The share, from 0 to 1, at which a segment from `x, y` over `dx, dy` comes closest to the origin. */
+export const closestShare = (x, y, dx, dy) => {
+  const lengthSquared = dx * dx + dy * dy;
+  return lengthSquared > 0 ? Math.max(0, Math.min(1, -(x * dx + y * dy) / lengthSquared)) : 0;
+};
+
+/** The position at a share of the way between two positions. */
+export const positionBetween = (from, to, share) => [
+  from[0] + (to[0] - from[0]) * share,
+  from[1] + (to[1] - from[1]) * share,
+];
