@@ -3,8 +3,8 @@ import { availableParallelism } from "node:os";
 import path from "node:path";
 import { z } from "zod";
 
-// Four workers keep the whole server under 1 GB.
-const DEFAULT_TILE_WORKERS = Math.min(4, availableParallelism());
+// Three workers keep the whole server under 1 GB.
+const DEFAULT_TILE_WORKERS = Math.min(3, availableParallelism());
 
 const commaList = z.string().transform(text => text.split(",").map(item => item.trim()));
 

@@ -3,7 +3,7 @@ import { SizeEstimator } from "../offline/estimate/sizeEstimator.js";
 import { TileService } from "./tileService.js";
 import { createClientGate } from "./waitingClients.js";
 
-const MAX_WARM_UP_WAIT_MS = 2000;
+const MAX_WARM_UP_WAIT_MS = 5000;
 
 /**
  * Gives the app `tiles` (the TileService), `sizeEstimator`, `waitForTiles` (see `createClientGate`) and `warmUpTiles()`.

@@ -2,9 +2,6 @@ import { countRuns, tilesOf } from "#core/tiles/tileRuns.js";
 import { tileKey } from "./cache/tileCache.js";
 import { PRIORITY } from "./workers/drawQueue.js";
 
-// Past this share, the next tiles would push out the first ones.
-const FULL_SHARE = 0.98;
-
 function* tilesInLooks(runs, styles, formats) {
   for (const position of tilesOf(runs)) {
     for (const style of styles) for (const format of formats) yield { style, format, ...position };
@@ -15,7 +12,7 @@ function* tilesInLooks(runs, styles, formats) {
  * Draws every tile of `runs` that the cache lacks, so that a second run goes on where the first one ended.
  * Resolves to `{ drawn, kept }`. A tile that fails does not stop the others, and is thrown at the end.
  */
-export const prerender = async (service, { runs, styles, formats, cacheBytes, onProgress }) => {
+export const prerender = async (service, { runs, styles, formats, onProgress }) => {
   const { edition } = service;
   const total = countRuns(runs) * styles.length * formats.length;
   const pending = tilesInLooks(runs, styles, formats);
@@ -27,9 +24,11 @@ export const prerender = async (service, { runs, styles, formats, cacheBytes, on
       if (service.edition !== edition) throw new Error("A region changed while drawing. Run prerender again.");
       if (edition.cache.sizeOf(tile) !== undefined) {
         counts.kept++;
-      } else if (edition.cache.usedBytes > cacheBytes * FULL_SHARE) {
+      } else if (edition.cache.isFull) {
         const done = counts.drawn + counts.kept;
-        throw new Error(`The tile cache is full after ${done} of ${total} tiles. Raise TILE_CACHE_MB and run again.`);
+        throw new Error(
+          `The tile cache is full after ${done} of ${total} tiles. Raise TILE_CACHE_MB or free disk space.`
+        );
       } else {
         await service.draw(tile, { priority: PRIORITY.download }).then(
           () => counts.drawn++,

@@ -1,10 +1,15 @@
 import { setMaxListeners } from "node:events";
 import path from "node:path";
-import { tileChecksum } from "#core/offline/batch.js";
+import { setTimeout as sleep } from "node:timers/promises";
+import { crc32 } from "node:zlib";
 import { TileCache, tileKey } from "./cache/tileCache.js";
 import { mapVersionOf, readStyleVersion } from "./mapVersion.js";
 import { DrawQueue } from "./workers/drawQueue.js";
 import { TileWorker } from "./workers/tileWorker.js";
+
+// While a region is replaced, a worker and the server can see different files for a moment.
+const REGION_SWAP_MS = 300;
+const MAX_ATTEMPTS = 10;
 
 const rethrow = error => {
   throw new Error(`The tile cache failed: ${error.message}`, { cause: error });
@@ -53,16 +58,15 @@ export class TileService {
     return picture && { ...picture, version };
   }
 
-  /**
-   * Has a tile drawn, given `{ priority, signal }`, and resolves to `{ bytes, crc32, version }`.
-   * While a region is being replaced, that version can be another than the present one.
-   */
-  draw(tile, waiting) {
-    return this.#queue.request(
-      `${this.edition.version} ${tileKey(tile)}`,
-      worker => this.#drawOn(worker, tile),
-      waiting
-    );
+  /** Has a tile drawn, given `{ priority, signal }`, and resolves to `{ bytes, crc32, version }`. */
+  async draw(tile, waiting) {
+    for (let attempt = 1; attempt <= MAX_ATTEMPTS; attempt++) {
+      const key = `${this.edition.version} ${tileKey(tile)}`;
+      const drawn = await this.#queue.request(key, worker => this.#drawOn(worker, tile), waiting);
+      if (drawn.version === this.edition.version) return drawn;
+      await sleep(REGION_SWAP_MS);
+    }
+    throw new Error("The region files are not the ones that the server has open.");
   }
 
   /** The cached tile, else a newly drawn one. */
@@ -78,8 +82,9 @@ export class TileService {
 
   async #drawOn(worker, tile) {
     if (this.isClosed) throw new Error("The server is closing.");
-    const { bytes, atlasVersion } = await worker.draw(tile);
-    const picture = { bytes, crc32: tileChecksum(bytes) };
+    const regionNames = this.edition.atlas.regions.map(({ name }) => name);
+    const { bytes, atlasVersion } = await worker.draw(tile, regionNames);
+    const picture = { bytes, crc32: crc32(bytes) };
     const version = mapVersionOf(atlasVersion, this.#styleVersion);
     if (version === this.edition.version) this.edition.cache.write(tile, picture);
     else worker.renew();

@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { InvalidArgumentError, Option } from "commander";
 import { bboxTextSchema } from "#core/geo/bbox.js";
 import { MAP_STYLES, MAX_OFFLINE_ZOOM, MAX_ZOOM, MIN_ZOOM, TILE_FORMATS } from "#core/tiles/grid.js";
@@ -11,10 +12,10 @@ const parseBbox = text => {
   return data;
 };
 
-const parseZoom = text => {
-  const zoom = Number(text);
-  if (Number.isInteger(zoom) && zoom >= MIN_ZOOM && zoom <= MAX_ZOOM) return zoom;
-  throw new InvalidArgumentError(`Give a whole number from ${MIN_ZOOM} to ${MAX_ZOOM}.`);
+const wholeNumber = (least, most) => text => {
+  const number = Number(text);
+  if (Number.isInteger(number) && number >= least && number <= most) return number;
+  throw new InvalidArgumentError(`Give a whole number from ${least} to ${most}.`);
 };
 
 const chooseRuns = (regions, bbox, maxZoom) => {
@@ -25,21 +26,20 @@ const chooseRuns = (regions, bbox, maxZoom) => {
   return runs;
 };
 
-const fillCache = async ({ bbox, maxZoom, style, format }) => {
+const fillCache = async ({ bbox, maxZoom, style, format, workers }) => {
   const [{ watchRegions }, { TileService }, { prerender }] = await Promise.all([
     import("../../region/watchRegions.js"),
     import("../../tiles/tileService.js"),
     import("../../tiles/prerender.js"),
   ]);
-  const { dataDir, tileWorkers, tileCacheBytes: cacheBytes } = readSettings();
+  const { dataDir, tileCacheBytes: cacheBytes } = readSettings();
   const regions = watchRegions(dataDir);
-  const service = new TileService({ regions, dataDir, workerCount: tileWorkers, cacheBytes });
+  const service = new TileService({ regions, dataDir, workerCount: workers, cacheBytes });
   try {
     const { drawn, kept } = await prerender(service, {
       runs: chooseRuns(regions.atlas.regions, bbox, maxZoom),
       styles: style,
       formats: format,
-      cacheBytes,
       onProgress: createProgress(),
     });
     const cacheMb = Math.round(service.edition.cache.usedBytes / 1e6);
@@ -55,7 +55,8 @@ export default program =>
     .command("prerender")
     .description("draw tiles into the cache ahead of demand; a second run goes on where the first one ended")
     .option("--bbox <w,s,e,n>", "only the tiles that touch this box", parseBbox)
-    .option("--max-zoom <zoom>", "the deepest zoom", parseZoom, MAX_OFFLINE_ZOOM)
+    .option("--max-zoom <zoom>", "the deepest zoom", wholeNumber(MIN_ZOOM, MAX_ZOOM), MAX_OFFLINE_ZOOM)
+    .option("--workers <count>", "processes that draw, up to 250 MB each", wholeNumber(1, 256), availableParallelism())
     .addOption(new Option("--style <style...>", "the styles").choices(MAP_STYLES).default(MAP_STYLES))
     .addOption(new Option("--format <format...>", "the formats").choices(TILE_FORMATS).default(TILE_FORMATS))
     .action(fillCache);

@@ -12,8 +12,8 @@ const TIME_LIMITS = { measureUntilMs: 100, drawUntilMs: 200 };
 const MAX_DRAWN_PER_ESTIMATE = 24;
 const WANTED_SPREAD = 0.015;
 const CALIBRATION_TILES = 32;
-// With fewer known sizes, an answer would be a guess, so the estimate waits for them.
-const MIN_KNOWN_SIZES = 12;
+// Before calibration an answer would be a guess, so the estimate waits for this many tiles however long they take.
+const AWAITED_WHEN_UNCALIBRATED = 12;
 const RECENT_SAMPLES = 96;
 
 const LOOKS = MAP_STYLES.flatMap(style => TILE_FORMATS.map(format => ({ style, format })));
@@ -30,18 +30,20 @@ export class SizeEstimator {
 
   /** Learns the sizes of a few unlike tiles in every look, so that no estimate has to wait. Always the same tiles. */
   async calibrate() {
-    const { covered, traitsOf, samplesOf } = this.#presentMap();
+    const map = this.#presentMap();
+    const { covered, traitsOf, samplesOf } = map;
     const probes = (await chooseProbes(covered, traitsOf, Infinity)).map(probe => ({ ...probe, weight: 1 }));
     const chosen = new SizeModel(probes).mostTelling(CALIBRATION_TILES, 0).map(index => probes[index]);
     const addSample = async (probe, look) =>
       samplesOf(look).lasting.push(await this.#sample(probe, look, { priority: PRIORITY.background }));
     await Promise.all(chosen.flatMap(probe => LOOKS.map(look => addSample(probe, look))));
+    map.isCalibrated = true;
   }
 
   /** `{ tiles, sizeBytes }` of those tiles of `runs` that are on the map, in one look `{ style, format }`. */
   async estimate(look, runs, { measureUntilMs, drawUntilMs } = TIME_LIMITS) {
     const startedAt = performance.now();
-    const { cache, covered, traitsOf, samplesOf } = this.#presentMap();
+    const { cache, covered, traitsOf, samplesOf, isCalibrated } = this.#presentMap();
     const onMap = intersectRuns(covered, runs);
     if (onMap.length === 0) return { tiles: 0, sizeBytes: 0 };
 
@@ -59,7 +61,7 @@ export class SizeEstimator {
       model.observe(index, sample.sizeBytes);
       if (recent.push(sample) > RECENT_SAMPLES) recent.shift();
     });
-    const needed = drawings.slice(0, Math.max(0, MIN_KNOWN_SIZES - model.knownCount));
+    const needed = isCalibrated ? [] : drawings.slice(0, AWAITED_WHEN_UNCALIBRATED);
     const timeUp = sleep(Math.max(0, startedAt + drawUntilMs - performance.now()), null, { signal: controller.signal });
     await Promise.race([Promise.allSettled(drawings), Promise.allSettled([...needed, timeUp])]);
     controller.abort();
@@ -73,6 +75,7 @@ export class SizeEstimator {
     if (!this.#byEdition.has(edition)) {
       const samples = new Map(LOOKS.map(look => [lookName(look), { lasting: [], recent: [] }]));
       this.#byEdition.set(edition, {
+        isCalibrated: false,
         cache: edition.cache,
         covered: coveredRuns(edition.atlas.regions),
         traitsOf: createTraitReader(edition.atlas),

@@ -15,8 +15,8 @@ const ONE_LOOK = ["--style", "winter", "--format", "jpg"];
 let dataDir;
 const command = (args, environment) => [
   process.execPath,
-  [CLI, "prerender", ...args],
-  { env: { ...process.env, ALPINE_DATA_DIR: dataDir, TILE_WORKERS: "1", ...environment }, encoding: "utf8" },
+  [CLI, "prerender", "--workers", "1", ...args],
+  { env: { ...process.env, ALPINE_DATA_DIR: dataDir, ...environment }, encoding: "utf8" },
 ];
 
 beforeAll(async () => {

@@ -70,6 +70,17 @@ test("two writers together stay within the limit, and a tile in use outlives new
   expect(errors).toEqual([]);
 });
 
+test("on a disk that is nearly full, new tiles take the place of old ones", () => {
+  const roomy = open();
+  for (let x = 0; x < 5; x++) roomy.write(tile(x), picture(x));
+  const { usedBytes } = roomy;
+  const cramped = open({ reserveBytes: Infinity });
+  expect([roomy.isFull, cramped.isFull]).toEqual([false, true]);
+  for (let x = 5; x < 10; x++) cramped.write(tile(x), picture(x));
+  expect(cramped.usedBytes).toBeLessThanOrEqual(usedBytes);
+  expect([0, 9].map(x => cramped.sizeOf(tile(x)))).toEqual([undefined, 50_000]);
+});
+
 test("a damaged tile counts as absent, and can be stored again", () => {
   const file = storeOneTile();
   const bytes = readFileSync(file);

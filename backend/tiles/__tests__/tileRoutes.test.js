@@ -1,3 +1,4 @@
+import { rmSync, writeFileSync } from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
 import { jest } from "@jest/globals";
 import sharp from "sharp";
@@ -6,6 +7,7 @@ import { mapInfoSchema } from "#core/tiles/schemas.js";
 import { runsInBbox, tilesOf } from "#core/tiles/tileRuns.js";
 import { makeDataDir } from "../../__tests__/support/sampleData.js";
 import { startTestServer } from "../../__tests__/support/testServer.js";
+import { regionPath } from "../../region/regionFolder.js";
 import { TileWorker } from "../workers/tileWorker.js";
 import { importSlope, SLOPE_BBOX } from "./slopeRegion.js";
 
@@ -141,10 +143,29 @@ test("an address that fills its share of the queue is told to come back, and oth
 
 test("a worker that hangs, or outgrows its memory, is replaced", async () => {
   const tile = { ...CENTRE, style: "summer", format: "jpg" };
-  await expect(new TileWorker(dataDir, { hangLimitMs: 1 }).draw(tile)).rejects.toThrow("it hung");
+  await expect(new TileWorker(dataDir, { hangLimitMs: 1 }).draw(tile, ["slope"])).rejects.toThrow("it hung");
   const greedy = new TileWorker(dataDir, { memoryLimitBytes: 1 });
-  expect((await greedy.draw(tile)).bytes.equals((await get(pathOf(CENTRE))).rawPayload)).toBe(true);
+  expect((await greedy.draw(tile, ["slope"])).bytes.equals((await get(pathOf(CENTRE))).rawPayload)).toBe(true);
   expect(greedy.pid).toBeUndefined();
+});
+
+test("a broken file among the regions does not keep a new worker from drawing", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  writeFileSync(regionPath(dataDir, "broken"), "not a region");
+  worker.renew();
+  const { statusCode } = await get(pathOf(nextUndrawn()));
+  rmSync(regionPath(dataDir, "broken"));
+  expect(statusCode).toBe(200);
+});
+
+test("a tile that was being drawn when its region was replaced is drawn again", async () => {
+  const { reply } = await holdWorker();
+  const { version } = await mapInfo();
+  await importSlope(dataDir, 2000);
+  await until(() => app.tiles.edition.version !== version);
+  process.kill(worker.pid, "SIGCONT");
+  const { rawPayload } = await reply;
+  expect(app.tiles.cached(draws.mock.calls[0][0]).bytes.equals(rawPayload)).toBe(true);
 });
 
 test("replacing the region drops no request, and no old tile is served afterwards", async () => {

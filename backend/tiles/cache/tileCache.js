@@ -1,11 +1,10 @@
-import { mkdirSync, readdirSync, rmSync } from "node:fs";
+import { mkdirSync, readdirSync, rmSync, statfsSync } from "node:fs";
 import path from "node:path";
-import { LRUCache } from "lru-cache";
 import { TileStore } from "./tileStore.js";
 
-const MEMORY_BYTES = 16 * 2 ** 20;
-// A tile that stays popular is read from disk now and then, which keeps it young there.
-const MEMORY_TTL_MS = 600_000;
+// Accounts and tours share the disk, and must still be saved when the cache has taken what it can.
+const DISK_RESERVE_BYTES = 500e6;
+const FULL_SHARE = 0.98;
 const STORE_FILE = /^[0-9a-f]+\.sqlite(-wal|-shm)?$/;
 const DAMAGE_CODE = /^SQLITE_(CORRUPT|NOTADB)/;
 
@@ -13,31 +12,30 @@ const DAMAGE_CODE = /^SQLITE_(CORRUPT|NOTADB)/;
 export const tileKey = ({ style, format, z, x, y }) => `${style}/${z}/${x}/${y}.${format}`;
 
 /**
- * The drawn tiles of one map version: the hottest in memory, the rest on disk, where it replaces other versions.
+ * The drawn tiles of one map version, in a file that replaces those of other versions.
  * A full, locked or damaged disk cache is reported to `onError` and counts as a miss.
  */
 export class TileCache {
-  #memory = new LRUCache({ maxSize: MEMORY_BYTES, sizeCalculation: tile => tile.bytes.length, ttl: MEMORY_TTL_MS });
   #store = null;
   #isClosed = false;
   #options;
 
-  constructor({ folder, version, maxBytes, onError }) {
-    this.#options = { folder, fileName: `${version}.sqlite`, maxBytes, onError };
+  constructor({ folder, version, maxBytes, reserveBytes = DISK_RESERVE_BYTES, onError }) {
+    this.#options = { folder, fileName: `${version}.sqlite`, maxBytes, reserveBytes, onError };
   }
 
   get usedBytes() {
     return this.#onDisk(store => store.usedBytes) ?? 0;
   }
 
+  /** Whether further tiles would soon push out earlier ones. */
+  get isFull() {
+    return this.#onDisk(store => store.usedBytes >= this.#limitOf(store) * FULL_SHARE);
+  }
+
   /** `{ bytes, crc32 }` of `{ style, format, z, x, y }`, or undefined. */
   read(tile) {
-    const key = tileKey(tile);
-    const remembered = this.#memory.get(key);
-    if (remembered) return remembered;
-    const stored = this.#onDisk(store => store.read(key));
-    if (stored) this.#memory.set(key, stored);
-    return stored;
+    return this.#onDisk(store => store.read(tileKey(tile)));
   }
 
   /** A stored tile's length in bytes, or undefined. */
@@ -46,13 +44,19 @@ export class TileCache {
   }
 
   write(tile, picture) {
-    this.#onDisk(store => store.write(tileKey(tile), picture));
+    this.#onDisk(store => store.write(tileKey(tile), picture, this.#limitOf(store)));
   }
 
   /** Later reads miss, so that work left over from this version cannot reopen it and remove its successor. */
   close() {
     this.#isClosed = true;
     this.#release();
+  }
+
+  #limitOf(store) {
+    const { folder, maxBytes, reserveBytes } = this.#options;
+    const { bavail, bsize } = statfsSync(folder);
+    return Math.min(maxBytes, store.fileBytes + Math.max(0, bavail * bsize - reserveBytes));
   }
 
   #release() {
@@ -76,10 +80,10 @@ export class TileCache {
   }
 
   #open() {
-    const { folder, fileName, maxBytes } = this.#options;
+    const { folder, fileName } = this.#options;
     mkdirSync(folder, { recursive: true });
     this.#removeStores(name => !name.startsWith(fileName));
-    return new TileStore(path.join(folder, fileName), maxBytes);
+    return new TileStore(path.join(folder, fileName));
   }
 
   #removeStores(isUnwanted) {

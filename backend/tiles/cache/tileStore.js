@@ -1,5 +1,5 @@
+import zlib from "node:zlib";
 import Database from "better-sqlite3";
-import { tileChecksum } from "#core/offline/batch.js";
 
 // The server and `prerender` may write at once; each write holds the lock for well under a millisecond.
 const LOCK_WAIT_MS = 250;
@@ -22,7 +22,8 @@ const STATEMENTS = {
   addTile: "INSERT INTO tiles (key, size, crc32, usedAt) VALUES (?, ?, ?, ?)",
   addPicture: "INSERT INTO pictures (id, bytes) VALUES (?, ?)",
   evict: "DELETE FROM tiles WHERE id = (SELECT id FROM tiles ORDER BY usedAt, id LIMIT 1)",
-  usedPages: "SELECT page_count - freelist_count AS pages FROM pragma_page_count, pragma_freelist_count",
+  pages: "SELECT page_count AS count FROM pragma_page_count",
+  usedPages: "SELECT page_count - freelist_count AS count FROM pragma_page_count, pragma_freelist_count",
 };
 
 const nowS = () => Math.floor(Date.now() / 1000);
@@ -36,14 +37,12 @@ const prepare = db => {
   return Object.fromEntries(Object.entries(STATEMENTS).map(([name, text]) => [name, db.prepare(text)]));
 };
 
-/** One SQLite file of tiles, held to `maxBytes` by dropping those unused for longest. */
+/** One SQLite file of tiles, held to a size by dropping those unused for longest. */
 export class TileStore {
   #db;
   #sql;
-  #maxBytes;
 
-  constructor(file, maxBytes) {
-    this.#maxBytes = maxBytes;
+  constructor(file) {
     this.#db = new Database(file, { timeout: LOCK_WAIT_MS });
     try {
       this.#sql = prepare(this.#db);
@@ -53,14 +52,19 @@ export class TileStore {
     }
   }
 
+  /** The file's size, which includes the room that dropped tiles have left. */
+  get fileBytes() {
+    return this.#sql.pages.get().count * PAGE_BYTES;
+  }
+
   get usedBytes() {
-    return this.#sql.usedPages.get().pages * PAGE_BYTES;
+    return this.#sql.usedPages.get().count * PAGE_BYTES;
   }
 
   /** `{ bytes, crc32 }`, or undefined when the tile is absent or damaged. */
   read(key) {
     const row = this.#sql.read.get(key);
-    if (!row || tileChecksum(row.bytes) !== row.crc32) return undefined;
+    if (!row || zlib.crc32(row.bytes) !== row.crc32) return undefined;
     if (nowS() - row.usedAt > AGE_STEP_S) this.#sql.touch.run(nowS(), row.id);
     return { bytes: row.bytes, crc32: row.crc32 };
   }
@@ -69,10 +73,10 @@ export class TileStore {
     return this.#sql.sizeOf.get(key)?.size;
   }
 
-  write(key, { bytes, crc32 }) {
+  write(key, { bytes, crc32 }, maxBytes) {
     const replace = () => {
       this.#sql.remove.run(key);
-      while (this.usedBytes + bytes.length > this.#maxBytes) {
+      while (this.usedBytes + bytes.length > maxBytes) {
         if (this.#sql.evict.run().changes === 0) return;
       }
       this.#sql.addPicture.run(this.#sql.addTile.run(key, bytes.length, crc32, nowS()).lastInsertRowid, bytes);

@@ -3,7 +3,9 @@ import { fileURLToPath } from "node:url";
 
 const WORKER_MAIN = fileURLToPath(new URL("workerMain.js", import.meta.url));
 const HANG_LIMIT_MS = 60_000;
-const MEMORY_LIMIT_BYTES = 230 * 2 ** 20;
+const MEMORY_LIMIT_BYTES = 250e6;
+// Left alone, V8 sizes each heap for the whole machine and collects garbage late.
+const HEAP_FLAGS = ["--max-semi-space-size=4", "--max-old-space-size=512"];
 
 /**
  * Draws one tile at a time in a process that starts on demand, and is replaced when it dies, hangs or grows too large.
@@ -26,13 +28,13 @@ export class TileWorker {
     return this.#child?.pid;
   }
 
-  /** Draws `{ style, format, z, x, y }`, and resolves to `{ bytes, atlasVersion }`. */
-  async draw(tile) {
+  /** Draws `{ style, format, z, x, y }` from the named regions, and resolves to `{ bytes, atlasVersion }`. */
+  async draw(tile, regionNames) {
     const timer = setTimeout(() => this.stop("it hung"), this.#limits.hangLimitMs);
     try {
       const { failure, memoryBytes, ...drawn } = await new Promise((resolve, reject) => {
         this.#job = { resolve, reject };
-        this.#child ??= this.#start();
+        this.#child ??= this.#start(regionNames);
         this.#child.send(tile);
       });
       if (failure || memoryBytes > this.#limits.memoryLimitBytes) this.#isStale = true;
@@ -59,10 +61,10 @@ export class TileWorker {
     this.#job?.reject(new Error(`A tile worker stopped: ${reason}.`));
   }
 
-  #start() {
-    const child = fork(WORKER_MAIN, [this.#dataDir], {
+  #start(regionNames) {
+    const child = fork(WORKER_MAIN, [this.#dataDir, ...regionNames], {
       serialization: "advanced",
-      execArgv: [],
+      execArgv: HEAP_FLAGS,
       // With an arena per thread, glibc keeps most of what the encoder frees.
       env: { MALLOC_ARENA_MAX: "1", ...process.env },
       stdio: ["ignore", "inherit", "inherit", "ipc"],

@@ -3,7 +3,9 @@ import { openAtlas } from "../../region/atlas.js";
 import { drawTile } from "../draw/drawTile.js";
 import { encodeTile } from "../draw/encode.js";
 
-const atlas = openAtlas(process.argv[2]);
+// Only the regions that the server uses, so that a broken file beside them does not stop the drawing.
+const [dataDir, ...names] = process.argv.slice(2);
+const atlas = openAtlas(dataDir, { names });
 
 process.on("message", async ({ format, ...tile }) => {
   const answer = {};
