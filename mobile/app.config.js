@@ -57,6 +57,19 @@ module.exports = {
       },
     ],
     ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-image-picker",
+      { photosPermission: "Photos that you pick are added to your tour.", microphonePermission: false },
+    ],
+    [
+      "expo-camera",
+      {
+        cameraPermission: "Photos that you take are added to your tour.",
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
     "expo-font",
     "expo-localization",
     "./plugins/withTileLayerOrder",

@@ -1,4 +1,4 @@
-import { create } from "axios";
+import { CanceledError, create } from "axios";
 import { serverUrl } from "../platform/serverUrl";
 import { toRequestError } from "./requestError";
 
@@ -11,7 +11,10 @@ const http = create({ baseURL: `${SERVER_URL}/api`, timeout: 20_000 });
 let credentials = null;
 let onUnreachable = null;
 
-/** Lets calls be signed: `{ accessToken(), renew(refusedToken), drop() }`. A call with `anonymous: true` never is. */
+/**
+ * Lets calls be signed: `{ accessToken(userId?), renew(refusedToken), drop() }`. A call with `anonymous: true` never is,
+ * and one with `asUser: userId` goes out only while that member is signed in.
+ */
 export const signCallsWith = source => {
   credentials = source;
 };
@@ -22,7 +25,8 @@ export const watchUnreachable = listener => {
 };
 
 http.interceptors.request.use(async config => {
-  config.sentToken = config.anonymous ? null : await credentials?.accessToken();
+  config.sentToken = config.anonymous ? null : await credentials?.accessToken(config.asUser);
+  if (config.asUser && !config.sentToken) throw new CanceledError("The call's member is no longer signed in.");
   if (config.sentToken) config.headers.set("Authorization", `Bearer ${config.sentToken}`);
   else config.headers.delete("Authorization");
   return config;

@@ -66,9 +66,9 @@ export const signOut = async () => {
 };
 
 signCallsWith({
-  accessToken: async () => {
+  accessToken: async userId => {
     await restoring;
-    return session?.accessToken;
+    return !userId || userId === session?.user.id ? session?.accessToken : null;
   },
   renew: async refusedToken => {
     if (session?.accessToken !== refusedToken) return;

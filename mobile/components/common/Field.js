@@ -10,7 +10,12 @@ const Field = ({ label, hint, error, trailing, style, ...props }) => (
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={colors.textMuted}
-        style={[styles.input, trailing && styles.besideTrailing, error && styles.invalid]}
+        style={[
+          styles.input,
+          props.multiline && styles.lines,
+          trailing && styles.besideTrailing,
+          error && styles.invalid,
+        ]}
         {...props}
       />
       {trailing && <View style={styles.trailing}>{trailing}</View>}
@@ -36,6 +41,7 @@ const styles = StyleSheet.create({
     borderColor: colors.fieldLine,
     backgroundColor: colors.surface,
   },
+  lines: { minHeight: 2 * sizes.roundButton, paddingVertical: spacing.md, verticalAlign: "top" },
   besideTrailing: { paddingRight: sizes.roundButton },
   trailing: { position: "absolute", top: 0, right: 0, bottom: 0, justifyContent: "center" },
   invalid: { borderColor: colors.danger },

@@ -1,0 +1,53 @@
+import { inConflict } from "./pushTour.js";
+import { isUnsentPhoto, newRecord, queuedPhoto, syncedRecord, withServerPhotos } from "./records.js";
+
+const versionHeld = record => (record.theirs ? record.theirs.copy?.row.updatedAt : record.updatedAt);
+const followsServer = record => record.state === "synced" || record.state === "conflict";
+
+const afterDeletion = (record, folder) => {
+  if (!record || record.isDeleted) return null;
+  if (record.state === "synced" && !record.photos.some(isUnsentPhoto)) return null;
+  return inConflict(record, folder, null);
+};
+
+// A server that was restored from a backup has lost what it once confirmed. The device's copy may be the only one.
+const sendAgain = async (record, folder, serverPhotoIds) => {
+  if (record?.state !== "synced") return record;
+  const photos = [];
+  for (const photo of record.photos) {
+    const isLost = photo.state === "uploaded" && !serverPhotoIds.includes(photo.id);
+    if (!isLost) photos.push(photo);
+    else if (await folder.hasPhoto(photo.id)) photos.push(queuedPhoto(photo.id));
+  }
+  return { ...record, state: "pending", photos };
+};
+
+const fetchInto = async ({ shelf, server, newId }, id) => {
+  const tour = await server.getTour(id);
+  const photoIds = tour.photos.map(photo => photo.id);
+  await shelf.update(id, async (record, folder) => {
+    if (record?.state === "conflict") return inConflict(record, folder, tour);
+    // An edit made during the download stays, and meets this version when it is sent.
+    if (record && record.state !== "synced") return record;
+    const adopted = syncedRecord(record ?? newRecord(id), await folder.writeTour(tour), newId());
+    return { ...adopted, photos: withServerPhotos(adopted.photos, photoIds) };
+  });
+};
+
+/** Brings one tour in line with `entry`, the server's word on it, which is undefined for a tour that it never heard of. */
+export const pullTour = async (context, id, known, entry) => {
+  const update = change => context.shelf.update(id, change);
+  if (entry?.isDeleted) return known && known.theirs?.copy !== null && update(afterDeletion);
+  if (!known) return fetchInto(context, id);
+  if (known.state === "synced" && (!entry || entry.updatedAt < known.updatedAt)) {
+    return update((record, folder) => sendAgain(record, folder, entry?.photoIds ?? []));
+  }
+  if (!entry || !followsServer(known)) return;
+  if (entry.updatedAt !== versionHeld(known)) return fetchInto(context, id);
+  if (
+    known.isDeleted ||
+    JSON.stringify(withServerPhotos(known.photos, entry.photoIds)) === JSON.stringify(known.photos)
+  )
+    return;
+  await update(record => record && { ...record, photos: withServerPhotos(record.photos, entry.photoIds) });
+};

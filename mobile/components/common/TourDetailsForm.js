@@ -1,0 +1,116 @@
+import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from "@alpine-tours/core/own-tours/limits.js";
+import { tourDetailsFormSchema } from "@alpine-tours/core/own-tours/schemas.js";
+import { SPORTS } from "@alpine-tours/core/tours/sports.js";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect, useState } from "react";
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text, View } from "react-native";
+import { SPORT_ICONS } from "../../constants/sportIcons";
+import { spacing, type } from "../../styles/theme";
+import { describeOwnTourError } from "../../utils/describeOwnTourError";
+import ActionButton from "./ActionButton";
+import Chip from "./Chip";
+import Field from "./Field";
+import Notice from "./Notice";
+import PhotoPicker from "./PhotoPicker";
+
+const inputOf = ({ field: { ref, value, onChange } }) => ({ ref, value, onChangeText: onChange });
+
+/**
+ * A tour's title, sport, description and photos, starting from `initial`; `children` sit above the button.
+ * `onSubmit(values)` is awaited and its failure shown. `onChange(values)` follows the typing, for a draft.
+ * It needs a scrolling parent, such as a Dialog.
+ */
+const TourDetailsForm = ({ initial, onSubmit, onChange, submitLabel, children }) => {
+  const { t } = useTranslation("myTours");
+  const [photos, setPhotos] = useState(initial?.photos ?? []);
+  const [isAddingPhotos, setAddingPhotos] = useState(false);
+  const [failure, setFailure] = useState(null);
+  const { control, handleSubmit, formState, subscribe, getValues } = useForm({
+    resolver: zodResolver(tourDetailsFormSchema),
+    defaultValues: {
+      title: initial?.title ?? "",
+      sport: initial?.sport ?? "hike",
+      description: initial?.description ?? "",
+    },
+  });
+  const title = useController({ control, name: "title" });
+  const { field: sport } = useController({ control, name: "sport" });
+  const description = useController({ control, name: "description" });
+
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => onChange?.({ ...values, photos }) }),
+    [subscribe, onChange, photos]
+  );
+
+  const changePhotos = changed => {
+    setPhotos(changed);
+    onChange?.({ ...getValues(), photos: changed });
+  };
+
+  const submit = handleSubmit(async values => {
+    setFailure(null);
+    try {
+      await onSubmit({ ...values, photos });
+    } catch (error) {
+      setFailure(error);
+    }
+  });
+
+  return (
+    <View style={styles.form}>
+      <Field
+        {...inputOf(title)}
+        testID="field-title"
+        label={t("form.title")}
+        error={title.fieldState.invalid ? t("form.invalidTitle", { max: MAX_TITLE_LENGTH }) : undefined}
+        returnKeyType="done"
+      />
+      <View role="radiogroup" aria-label={t("form.sport")}>
+        <Text style={type.label}>{t("form.sport")}</Text>
+        <View style={styles.sports}>
+          {SPORTS.map(name => (
+            <Chip
+              key={name}
+              role="radio"
+              testID={`form-sport-${name}`}
+              icon={SPORT_ICONS[name]}
+              label={t(`sports.${name}`)}
+              selected={sport.value === name}
+              onPress={() => sport.onChange(name)}
+            />
+          ))}
+        </View>
+      </View>
+      <Field
+        {...inputOf(description)}
+        multiline
+        testID="field-description"
+        label={t("form.description")}
+        error={
+          description.fieldState.invalid ? t("form.invalidDescription", { max: MAX_DESCRIPTION_LENGTH }) : undefined
+        }
+      />
+      <PhotoPicker photos={photos} onChange={changePhotos} onBusy={setAddingPhotos} />
+      {children}
+      {failure && (
+        <Notice testID="save-failure" tone="danger" title={t("form.notSaved")} text={describeOwnTourError(failure)} />
+      )}
+      <ActionButton
+        testID="tour-form-submit"
+        label={submitLabel ?? t("save")}
+        busy={formState.isSubmitting}
+        disabled={isAddingPhotos}
+        onPress={submit}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.md },
+  sports: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+});
+
+export default TourDetailsForm;

@@ -1,0 +1,6 @@
+import { createExclusively } from "@alpine-tours/core/own-tours/device/exclusively.js";
+
+/** Runs the tasks of one name one after another: across a browser's tabs where it can, else within this app. */
+export const exclusively = globalThis.navigator?.locks
+  ? (name, task) => navigator.locks.request(name, () => task())
+  : createExclusively();
