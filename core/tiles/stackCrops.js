@@ -24,6 +24,13 @@ const withMargin = (bbox, z) => {
   return Array.from({ length: maxY - minY + 3 }, (_, row) => [z, minY - 1 + row, minX - 1, maxX + 1]);
 };
 
+// While navigating, the view changes every second and the route does not.
+const routeRuns = new WeakMap();
+const runsAlongRoute = route => {
+  if (!routeRuns.has(route)) routeRuns.set(route, runsAlong(route, ROUTE_RADIUS_M, FIRST_CROP_ZOOM, FIRST_CROP_ZOOM));
+  return routeRuns.get(route);
+};
+
 /** The crops to make, in groups by urgency: what the view shows, then what lies around it, then the route. */
 export const cropsWanted = ({ view, route, stored }) => {
   if (!view || view.zoom < LOOK_AHEAD_FROM_ZOOM) return [];
@@ -41,6 +48,6 @@ export const cropsWanted = ({ view, route, stored }) => {
   const deepest = Math.min(MAX_ZOOM, Math.floor(view.zoom) + 1);
   const visible = runsInBbox(view.bbox, FIRST_CROP_ZOOM, deepest);
   const around = subtractRuns(withMargin(view.bbox, FIRST_CROP_ZOOM), visible);
-  const along = route ? runsAlong(route, ROUTE_RADIUS_M, FIRST_CROP_ZOOM, FIRST_CROP_ZOOM) : [];
+  const along = route ? runsAlongRoute(route) : [];
   return [nearestFirst(visible), nearestFirst(around, MAX_CROPS_AROUND), nearestFirst(along, MAX_CROPS_ALONG)];
 };

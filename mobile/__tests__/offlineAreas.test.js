@@ -275,6 +275,6 @@ test("acceptance 11: an area of 600 MB is refused with the size-limit message", 
 
 test("too little free storage has its own message", async () => {
   disk.setFreeBytes(200e6);
-  for (let step = 0; step < 5; step++) await app.press("picker-zoom-in");
+  for (let step = 0; step < 5; step++) await app.press("map-zoom-in");
   await expectText("picker-problem", /Not enough free storage: 200\sMB must stay free/);
 });

@@ -6,19 +6,21 @@ import { offlineStore } from "../services/offline/store";
 import { useConnection } from "./useConnection";
 
 /**
- * `{ plan, isStale, error }` for a choice `{ bbox, shape?, styles }`, or for null. While a changed choice is worked
- * out, the plan before it stays, marked as stale. The server is asked again only when the tiles differ.
+ * `{ plan, error }` for a choice `{ bbox, shape?, styles }`, or for null. While a changed choice is worked
+ * out, the plan before it stays. The server is asked again only when the tiles differ.
  */
 export const useDownloadPlan = choice => {
   const { status, mapVersion } = useConnection();
-  const stock = useStore(offlineStore, ({ revisions, areas }) => [...Object.values(revisions), areas.length].join());
+  const stock = useStore(offlineStore, state =>
+    [state.status, state.areas.length, ...Object.values(state.revisions)].join()
+  );
   const tiles = choice && [tileRange(choice.bbox, MAX_OFFLINE_ZOOM), choice.shape, choice.styles];
-  const { data, isPlaceholderData, error } = useQuery({
+  const { data, error } = useQuery({
     queryKey: ["downloadPlan", tiles, stock, status, mapVersion],
     queryFn: ({ signal }) => planDownload(choice, signal),
     enabled: choice !== null,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  return { plan: data ?? null, isStale: isPlaceholderData, error };
+  return { plan: data ?? null, error };
 };

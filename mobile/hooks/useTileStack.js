@@ -14,7 +14,7 @@ import { useConnection } from "./useConnection";
 import { useMapInfo } from "./useMapInfo";
 
 // A running download changes the areas with every batch, which a map need not hear of.
-const selectTiles = ({ stored, revisions, status }) => ({ stored, revisions, isOpening: status === "opening" });
+const selectTiles = ({ stored, revisions, status }) => ({ stored, revisions, status });
 
 const useGreyTile = () => {
   const language = useTranslation().i18n.resolvedLanguage;
@@ -44,16 +44,17 @@ const useCrops = ({ stack, stored, revisions, view, route }) => {
 export const useTileStack = ({ style, view, route }) => {
   const { status: connection } = useConnection();
   const mapInfo = useMapInfo();
-  const { stored, revisions, isOpening } = useStore(offlineStore, useShallow(selectTiles));
+  const { stored, revisions, status } = useStore(offlineStore, useShallow(selectTiles));
   const regions = mapInfo?.regions ?? null;
 
   const { stack, notice } = useMemo(() => {
     const situation = { connection, style, stored, view, regions, needsCrops: tileCropper !== null };
     return {
-      stack: stackLayers(situation),
+      // While another tab owns the files, they may be gone, so no view counts as wholly downloaded.
+      stack: stackLayers(status === "inUseElsewhere" ? { ...situation, view: null } : situation),
       notice: stackNotice({ ...situation, areas: offlineStore.getState().areas }),
     };
-  }, [connection, style, stored, view, regions]);
+  }, [connection, style, stored, view, regions, status]);
 
   useEffect(() => {
     for (const layer of stack) if (view && layer.kind === "stored") spotCheck(layer.style, view);
@@ -67,5 +68,5 @@ export const useTileStack = ({ style, view, route }) => {
     [stack, revisions, crops, greyTileUrl, mapVersion]
   );
 
-  return { layers, notice: isOpening ? null : notice };
+  return { layers, notice: status === "opening" ? null : notice };
 };

@@ -1,9 +1,8 @@
-import { lineCoverage, lineRuns, styleForSport, tourChoice } from "@alpine-tours/core/offline/tourCoverage.js";
+import { lineCoverage, styleForSport, tourChoice } from "@alpine-tours/core/offline/tourCoverage.js";
 import { useQuery } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 import { useStore } from "zustand";
-import { downloadChoice } from "../services/offline/actions";
-import { offlineAreas } from "../services/offline/areas";
+import { downloadChoice, verifyLine } from "../services/offline/actions";
 import { offlineStore } from "../services/offline/store";
 import { useDownloadPlan } from "./useDownloadPlan";
 import { useMapInfo } from "./useMapInfo";
@@ -12,17 +11,17 @@ import { useMapInfo } from "./useMapInfo";
  * A tour's offline state. `coverage` (core's lineCoverage) is null until the files along the line have been read
  * and checked; `area` is the tour's own download, and `plan` what it would add.
  */
-export const useTourOffline = ({ id, title, sport, geometry }) => {
+export const useTourOffline = ({ id, title, sport, geometry, updatedAt }) => {
   const style = styleForSport(sport);
   const regions = useMapInfo()?.regions ?? null;
   const area = useStore(offlineStore, state => state.areas.find(candidate => candidate.tourId === id));
   const stored = useStore(offlineStore, state => state.stored[style]);
-  const revision = useStore(offlineStore, state => state.revisions[style]);
+  const filesState = useStore(offlineStore, state => `${state.status} ${state.revisions[style]}`);
   const [isStarting, setStarting] = useState(false);
 
   const check = useQuery({
-    queryKey: ["tourFiles", id, style, revision],
-    queryFn: () => offlineAreas.verify(style, lineRuns(geometry)),
+    queryKey: ["tourFiles", id, updatedAt, style, filesState],
+    queryFn: () => verifyLine(style, geometry),
     gcTime: 0,
   });
   const coverage = useMemo(

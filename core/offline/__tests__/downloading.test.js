@@ -69,6 +69,14 @@ test.each(["failing", "hanging"])(
   }
 );
 
+test("a failed area becomes ready when its missing tile comes with another area", async () => {
+  server.failing.add(SOME_TILE);
+  await phone.download("a", HUNDRED_TILES);
+  server.failing.clear();
+  await phone.download("b", HUNDRED_TILES);
+  expectWhole("a");
+});
+
 test("a hotel's Wi-Fi page is never stored, and the area is never ready", async () => {
   server.faults = Array(100).fill("portal");
   await phone.download("a", HUNDRED_TILES);

@@ -16,6 +16,12 @@ export const EMPTY_INDEX = { areas: [], deleted: [], stored: perStyle(() => []),
 
 const describes = (entry, file) => entry?.[0] === file.sizeBytes && entry[1] === file.crc32;
 
+// A ready area that has lost tiles needs repair; a failed one whose tiles came with another area can now finish.
+const requeued = area => {
+  if (area.state === "ready" && missingTiles(area) > 0) return { state: "queued", task: "repair", failure: null };
+  return area.state === "failed" && missingTiles(area) === 0 ? { state: "queued", failure: null } : null;
+};
+
 /** `publish` hears of every change. Whatever touches the disk runs inside `exclusively`. */
 export const createShelf = ({ files, format, publish }) => {
   let index = EMPTY_INDEX;
@@ -86,7 +92,7 @@ export const createShelf = ({ files, format, publish }) => {
       }
     },
 
-    /** Counts every area's tiles and bytes from the ledger. A ready area that has lost tiles is queued for repair. */
+    /** Counts every area's tiles and bytes from the ledger. */
     async recount() {
       const areas = [];
       for (const area of index.areas) {
@@ -97,8 +103,7 @@ export const createShelf = ({ files, format, publish }) => {
           counted.storedTiles += countRuns(runs);
           counted.sizeBytes += sizeBytes;
         }
-        const needsRepair = area.state === "ready" && missingTiles(counted) > 0;
-        areas.push(needsRepair ? { ...counted, state: "queued", task: "repair", failure: null } : counted);
+        areas.push({ ...counted, ...requeued(counted) });
         await files.letScreenDraw();
       }
       const stored = {};

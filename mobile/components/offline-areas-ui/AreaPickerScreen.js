@@ -1,6 +1,5 @@
 import { dragCorner, firstSelection, selectionBbox } from "@alpine-tours/core/offline/selection.js";
 import { useMemo, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAreaChoice } from "../../hooks/useAreaChoice";
 import { useAreaOutlines } from "../../hooks/useAreaOutlines";
@@ -9,8 +8,8 @@ import { useMemberAction } from "../../hooks/useMemberAction";
 import { useWideWindow } from "../../hooks/useWideWindow";
 import { lastViewStore } from "../../services/lastView";
 import { colors, sizes, spacing } from "../../styles/theme";
-import RoundButton from "../common/RoundButton";
 import TopoMap from "../common/TopoMap";
+import ZoomPill from "../map-ui/elements/ZoomPill";
 import ChoicePanel from "./sections/ChoicePanel";
 import SelectionFrame from "./sections/SelectionFrame";
 
@@ -24,7 +23,6 @@ const firstView = () => {
 
 /** Chooses a rectangle to download: the map moves beneath it, and its corners can be dragged. */
 const AreaPickerScreen = ({ navigation }) => {
-  const { t } = useTranslation("offline");
   const map = useRef(null);
   const [initialView] = useState(firstView);
   const [view, setView] = useState(null);
@@ -60,22 +58,12 @@ const AreaPickerScreen = ({ navigation }) => {
               size={size}
               isRefused={Boolean(choice.plan?.refusal)}
               onDragCorner={(corner, move) => setSelection(current => dragCorner(current, corner, move, size))}
-            />
+            >
+              <View style={styles.zoom}>
+                <ZoomPill onZoom={steps => map.current.zoomBy(steps)} />
+              </View>
+            </SelectionFrame>
           )}
-          <View style={styles.zoom}>
-            <RoundButton
-              testID="picker-zoom-in"
-              icon="plus"
-              label={t("picker.zoomIn")}
-              onPress={() => map.current.zoomBy(1)}
-            />
-            <RoundButton
-              testID="picker-zoom-out"
-              icon="minus"
-              label={t("picker.zoomOut")}
-              onPress={() => map.current.zoomBy(-1)}
-            />
-          </View>
         </TopoMap>
       </View>
       <ChoicePanel
@@ -93,7 +81,7 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: "row-reverse" },
   beside: { flexGrow: 0, width: sizes.panel, backgroundColor: colors.surface },
   beneath: { flexGrow: 0, maxHeight: "55%", backgroundColor: colors.surface },
-  zoom: { position: "absolute", right: spacing.md, bottom: sizes.target, gap: spacing.sm },
+  zoom: { position: "absolute", right: spacing.md, bottom: sizes.target },
 });
 
 export default AreaPickerScreen;

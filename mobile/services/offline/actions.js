@@ -1,6 +1,7 @@
 // What the user can do with offline areas, with the questions and messages that go with it.
 import { expectedBytes } from "@alpine-tours/core/offline/area.js";
 import { OfflineRefusal } from "@alpine-tours/core/offline/limits.js";
+import { lineRuns } from "@alpine-tours/core/offline/tourCoverage.js";
 import { showMessage } from "react-native-flash-message";
 import uuid from "react-native-uuid";
 import i18n from "../../locales";
@@ -16,12 +17,17 @@ import { offlineStore } from "./store";
 
 const t = (key, values) => i18n.t(key, { ns: "offline", ...values });
 
+// The store would make the caller wait until the other tab closes.
+const refuseIfInUse = () => {
+  if (offlineStore.getState().status === "inUseElsewhere") throw new OfflineRefusal("inUseElsewhere");
+};
+
 // Resolves to whether the action worked; if not, the user has been told why.
 const reported =
   action =>
   async (...args) => {
     try {
-      if (offlineStore.getState().status === "inUseElsewhere") throw new OfflineRefusal("inUseElsewhere");
+      refuseIfInUse();
       await action(...args);
       return true;
     } catch (error) {
@@ -47,6 +53,7 @@ export const areaName = area => area.name ?? t("area.recovered");
 
 /** What a choice `{ bbox, shape?, styles }` would add; see core's planArea. */
 export const planDownload = async (choice, signal) => {
+  refuseIfInUse();
   const mapInfo = mapInfoStore.getState().value ?? (await refreshMapInfo());
   return offlineAreas.plan(choice, mapInfo, signal);
 };
@@ -102,6 +109,12 @@ export const verifyArea = reported(async (area, onProgress) => {
   if (damaged === 0) showMessage({ message: t("verified.intact"), backgroundColor: colors.success });
   else showMessage({ message: t("verified.damaged", { count: damaged }), backgroundColor: colors.warning });
 });
+
+/** Checks the files beneath a line, and queues the repair of those that are damaged. */
+export const verifyLine = async (style, geometry) => {
+  refuseIfInUse();
+  return offlineAreas.verify(style, lineRuns(geometry));
+};
 
 /** Hides the note that the sample areas were removed. */
 export const dismissSampleNote = () => offlineStore.setState({ wereSamplesRemoved: false });

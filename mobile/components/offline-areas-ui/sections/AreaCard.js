@@ -44,7 +44,7 @@ const AreaCard = ({ area, onShow }) => {
       <View style={styles.header}>
         <Tappable
           testID="area-show"
-          aria-label={`${t("area.show", { name })}. ${facts.join(", ")}`}
+          accessibilityHint={t("area.show", { name })}
           style={styles.summary}
           onPress={() => onShow(area)}
         >

@@ -4,8 +4,11 @@ import CornerHandle from "../elements/CornerHandle";
 
 const CORNERS = ["nw", "ne", "sw", "se"];
 
-/** The picker's rectangle over a map of some `size`. Only its corners take touches; the map moves beneath it. */
-const SelectionFrame = ({ selection, size, isRefused, onDragCorner }) => {
+/**
+ * The picker's rectangle over a map of some `size`. Only its corners take touches; the map moves beneath it.
+ * `children` lie beneath the corners, so that none can be lost behind a button.
+ */
+const SelectionFrame = ({ selection, size, isRefused, onDragCorner, children }) => {
   const { width, height } = size;
   const left = width / 2 + selection.left;
   const top = height / 2 + selection.top;
@@ -21,6 +24,7 @@ const SelectionFrame = ({ selection, size, isRefused, onDragCorner }) => {
     <View style={styles.overlay}>
       <View style={[styles.veil, veil]} />
       <View testID="selection" style={[styles.frame, isRefused && styles.refused, inside]} />
+      {children}
       {CORNERS.map(corner => (
         <CornerHandle
           key={corner}

@@ -1,0 +1,150 @@
+// One browser's story against the real server. Each test starts where the one before it ended.
+import { execFileSync } from "node:child_process";
+import { fileURLToPath } from "node:url";
+import { SAMPLE_SPOTS } from "../backend/sample/extent.js";
+import {
+  accessibilityFindings,
+  describeInBrowser,
+  launchBrowser,
+  openPage,
+  registerOnPage,
+  screenshot,
+  startWebServer,
+} from "./support/browser.js";
+
+const IMPORT_WIDE_REGION = fileURLToPath(new URL("../scripts/importWideRegion.js", import.meta.url));
+
+describeInBrowser("offline areas in the browser", () => {
+  let server;
+  let browser;
+  let page;
+  let context;
+  let problems;
+
+  const openMapAt = ([lon, lat], zoom) => page.goto(`/?lon=${lon}&lat=${lat}&zoom=${zoom}`);
+  const seeText = (testID, text) => page.getByTestId(testID).filter({ hasText: text }).first().waitFor();
+
+  // The kind of layer whose tile is on top at the middle of the window.
+  const seeLayer = kind =>
+    page.waitForFunction(wanted => {
+      const [x, y] = [innerWidth / 2, innerHeight / 2];
+      const shown = [...document.querySelectorAll(".leaflet-tile-loaded")].filter(tile => {
+        const { left, top, right, bottom } = tile.getBoundingClientRect();
+        return tile.naturalWidth === 512 && left <= x && x < right && top <= y && y < bottom;
+      });
+      const layers = shown.map(tile => tile.closest(".leaflet-layer")).sort((a, b) => b.style.zIndex - a.style.zIndex);
+      return layers[0]?.classList.contains(`tiles-${wanted}`);
+    }, kind);
+
+  const dragCorner = async (corner, dx, dy) => {
+    const { x, y, width, height } = await page.getByTestId(`corner-${corner}`).boundingBox();
+    await page.mouse.move(x + width / 2, y + height / 2);
+    await page.mouse.down();
+    await page.mouse.move(x + width / 2 + dx, y + height / 2 + dy, { steps: 8 });
+  };
+
+  beforeAll(async () => {
+    [server, browser] = await Promise.all([startWebServer({ region: "sample" }), launchBrowser()]);
+    ({ page, context, problems } = await openPage(browser, server));
+  });
+
+  afterEach(() => expect(problems).toEqual([]));
+
+  afterAll(() => Promise.all([browser?.close(), server?.remove()]));
+
+  test('acceptance 1: with no network and no downloads, the app opens and says "Not downloaded"', async () => {
+    await page.goto("/offline");
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await server.stop();
+    await openMapAt(SAMPLE_SPOTS.village, 14);
+    await seeText("fallback-missing", "Not downloaded");
+    await seeLayer("placeholder");
+    await screenshot(page, "acceptance-1");
+    await server.start();
+  });
+
+  test("the size follows a corner while it is dragged, and the area downloads", async () => {
+    await openMapAt(SAMPLE_SPOTS.village, 14);
+    await page.getByTestId("map-style-summer").click();
+    await page.getByTestId("tab-Offline").click();
+    await page.getByTestId("offline-add").click();
+    await registerOnPage(page);
+    await seeText("picker-size", "About");
+    const before = await page.getByTestId("picker-size").textContent();
+
+    await dragCorner("nw", 70, 70);
+    await page.getByTestId("picker-size").filter({ hasNotText: before }).waitFor();
+    await page.mouse.up();
+    await dragCorner("se", -70, -70);
+    await page.mouse.up();
+    await seeText("picker-name", "St. Orlen");
+    expect(await accessibilityFindings(page)).toEqual([]);
+    await screenshot(page, "offline-picker");
+
+    await page.getByTestId("picker-download").click();
+    await seeText("area-state", "Ready");
+    expect(await accessibilityFindings(page)).toEqual([]);
+    await screenshot(page, "offline-areas");
+  });
+
+  test("zoom 16 inside an area while the server hangs: the app opens and shows the enlarged tile", async () => {
+    server.freeze();
+    await openMapAt(SAMPLE_SPOTS.village, 16);
+    await seeLayer("stored");
+    server.thaw();
+    await openMapAt(SAMPLE_SPOTS.village, 16);
+    await seeLayer("backend");
+  });
+
+  test("with the server gone, the area draws, also in place of the winter map, and the rest is grey", async () => {
+    await server.stop();
+    await openMapAt(SAMPLE_SPOTS.village, 15);
+    await seeLayer("stored");
+    await page.getByTestId("map-style-winter").click();
+    await seeText("fallback-season", "no slope shading");
+    await seeLayer("stored");
+    await screenshot(page, "offline-other-season");
+    await page.getByTestId("map-style-summer").click();
+
+    await openMapAt(SAMPLE_SPOTS.glacier, 15);
+    await seeLayer("placeholder");
+    await page.getByTestId("fallback-way-out").click();
+    await seeLayer("stored");
+    await screenshot(page, "offline-overview");
+    await server.start();
+  });
+
+  test("a second tab shows the areas, and may change them only once the first has closed", async () => {
+    const first = page;
+    page = await context.newPage();
+    await page.goto("/offline");
+    await seeText("offline-status", "another tab");
+    await seeText("area-state", "Ready");
+    await first.close();
+    await page.getByTestId("offline-status").waitFor({ state: "detached" });
+  });
+
+  test("the sample's areas go once the server has a real region", async () => {
+    execFileSync(process.execPath, [IMPORT_WIDE_REGION, server.dataDir]);
+    await server.stop();
+    await server.start();
+    await page.reload();
+    await page.getByText("the invented sample areas were removed").waitFor();
+    expect(await page.getByTestId("area-card").count()).toBe(0);
+  });
+
+  test("acceptance 11: an area of 600 MB is refused with the size-limit message", async () => {
+    await openMapAt([11.5, 47], 7);
+    await page.getByTestId("tab-Offline").click();
+    await page.getByTestId("offline-add").click();
+    await seeText("picker-size", /About ([6-9]\d\d\sMB|[\d.]+\sGB)/);
+    await page.getByTestId("picker-download").click();
+    await page
+      .getByText(/An area is limited to 500\sMB/)
+      .nth(1)
+      .waitFor();
+    await screenshot(page, "acceptance-11");
+    await page.goto("/offline");
+    await page.getByText("No maps on this device yet").waitFor();
+  });
+});
