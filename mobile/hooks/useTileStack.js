@@ -62,10 +62,9 @@ export const useTileStack = ({ style, view, route }) => {
 
   const greyTileUrl = useGreyTile();
   const crops = useCrops({ stack, stored, revisions, view, route });
-  const mapVersion = mapInfo?.version;
   const layers = useMemo(
-    () => mountableLayers(stack, { revisions, crops, greyTileUrl, mapVersion }),
-    [stack, revisions, crops, greyTileUrl, mapVersion]
+    () => mountableLayers(stack, { revisions, crops, greyTileUrl, mapInfo }),
+    [stack, revisions, crops, greyTileUrl, mapInfo]
   );
 
   return { layers, notice: status === "opening" ? null : notice };

@@ -1,3 +1,4 @@
+import { isCovered } from "@alpine-tours/core/tiles/coverage.js";
 import { MAX_ZOOM } from "@alpine-tours/core/tiles/grid.js";
 import L from "leaflet";
 import { useEffect, useEffectEvent } from "react";
@@ -21,9 +22,17 @@ const StoredLayer = L.GridLayer.extend({
   },
 });
 
-const createLayer = ({ kind, urlTemplate, loadTile, zIndex, maximumNativeZ = MAX_ZOOM }) => {
+// The server has no tiles beyond its regions, so none are asked for.
+const UrlLayer = L.TileLayer.extend({
+  _isValidTile(tile) {
+    const { regions } = this.options;
+    return L.TileLayer.prototype._isValidTile.call(this, tile) && (!regions || isCovered(regions, tile));
+  },
+});
+
+const createLayer = ({ kind, urlTemplate, loadTile, regions, zIndex, maximumNativeZ = MAX_ZOOM }) => {
   const options = { zIndex, maxNativeZoom: maximumNativeZ, className: `tiles-${kind}`, noWrap: true };
-  return loadTile ? new StoredLayer({ ...options, loadTile }) : L.tileLayer(urlTemplate, options);
+  return loadTile ? new StoredLayer({ ...options, loadTile }) : new UrlLayer(urlTemplate, { ...options, regions });
 };
 
 const TileLayer = ({ layer, map }) => {

@@ -4,10 +4,10 @@ import { cropSet } from "./crops";
 
 // A map view remembers each tile, and each miss, for the life of a layer. So a key changes whenever the files do.
 const SOURCES = {
-  backend: (style, { mapVersion }) => {
-    const query = mapVersion ? `?v=${encodeURIComponent(mapVersion)}` : "";
+  backend: (style, { mapInfo }) => {
+    const query = mapInfo ? `?v=${encodeURIComponent(mapInfo.version)}` : "";
     const urlTemplate = `${SERVER_URL}/tiles/${style}/{z}/{x}/{y}.${TILE_FORMAT}${query}`;
-    return [{ key: urlTemplate, urlTemplate }];
+    return [{ key: urlTemplate, urlTemplate, regions: mapInfo?.regions }];
   },
 
   stored: (style, { revisions }) => [{ key: `${style}-${revisions[style]}`, ...storedTileSource(style) }],
