@@ -54,7 +54,8 @@ const buildFile = async (file, options, osmFiles, demFiles) => {
   }
 };
 
-const isOutOfSpace = error => /ENOSPC|EDQUOT|EFBIG|SQLITE_FULL/.test(`${error.code} ${error.message}`);
+const isOutOfSpace = error =>
+  /ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_WRITE/.test(`${error.code} ${error.message}`);
 
 /**
  * Turns OpenStreetMap extracts and terrain into the region `name`, and replaces a region of that name only once the
@@ -83,6 +84,8 @@ export const importRegion = async given => {
     });
   } catch (error) {
     if (!isOutOfSpace(error)) throw error;
-    throw new Error(`The disk that holds ${dataDir} is full. The regions are as they were`, { cause: error });
+    throw new Error(`The disk that holds ${dataDir} is full or failing. The regions are as they were`, {
+      cause: error,
+    });
   }
 };

@@ -3,6 +3,7 @@ import { TRAIL_LAYER, cellKeyAt, cellKeysIn } from "../region/format.js";
 import { writeTrailPiece } from "../region/trailFormat.js";
 import { boundsOf } from "../region/world.js";
 import { isClosedToWalkers } from "./osm/tags.js";
+import { isFerrataWay } from "./tours/select.js";
 
 const WALKABLE = new Set(
   `path footway track steps bridleway cycleway pedestrian via_ferrata ladder living_street residential service road
@@ -27,7 +28,8 @@ export const trailTraitsOf = tags =>
           highway: tags.highway,
           sac: tags.sac_scale,
           ferrata: tags.via_ferrata_scale,
-          oneway: tags["oneway:foot"],
+          // Elsewhere, a plain `oneway` is meant for vehicles.
+          oneway: tags["oneway:foot"] ?? (isFerrataWay(tags) ? tags.oneway : undefined),
           isClosed: isClosedToWalkers(tags) || (tags.motorroad === "yes" && !ALLOWED.has(tags.foot)) || undefined,
           isOffGround: isSet(tags.bridge) || isSet(tags.tunnel) || undefined,
         })

@@ -1,6 +1,16 @@
 import { availableParallelism } from "node:os";
 import { Piscina } from "piscina";
 
+// Below 2 GB, V8 collects garbage well before a heap has grown to four times what is in use.
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 1900 };
+
+/** A task's result whose large typed `arrays` move to the main thread, and are not copied. */
+export const handOver = (result, arrays) =>
+  Piscina.move({
+    [Piscina.transferableSymbol]: [...new Set(arrays.map(({ buffer }) => buffer))],
+    [Piscina.valueSymbol]: result,
+  });
+
 /** Splits `items` into consecutive batches that each weigh about `batchWeight`. */
 export const inBatches = (items, weightOf, batchWeight) => {
   const batches = [];
@@ -19,7 +29,13 @@ export const inBatches = (items, weightOf, batchWeight) => {
 /** A worker thread per core. A task is a module whose default export gets the task's input. */
 export const createWorkers = ({ onProgress, threads = availableParallelism() }) => {
   // geotiff fails to load in a thread that has no workerData.
-  const pool = new Piscina({ minThreads: threads, maxThreads: threads, recordTiming: false, workerData: {} });
+  const pool = new Piscina({
+    minThreads: threads,
+    maxThreads: threads,
+    recordTiming: false,
+    workerData: {},
+    resourceLimits: HEAP_LIMITS,
+  });
   const run = (task, input) => pool.run(input, { filename: task.href });
 
   /** Runs a task per input, and resolves to what `take` makes of each result, in the inputs' order. */

@@ -5,6 +5,7 @@ import Database from "better-sqlite3";
 import { regionsDir } from "../region/regionFolder.js";
 
 const RETRY_MS = 250;
+const STOP_SIGNALS = ["SIGINT", "SIGTERM"];
 
 // SQLite's file lock is the operating system's, so it ends with a killed process and never goes stale.
 const takeLock = async (file, onWait) => {
@@ -28,12 +29,19 @@ export const withWorkspace = async (dataDir, onProgress, work) => {
   mkdirSync(regionsDir(dataDir), { recursive: true });
   const lock = await takeLock(path.join(dataDir, "import.lock"), () => onProgress("Waiting for another import to end"));
   const folder = path.join(regionsDir(dataDir), ".import");
+  const clear = () => rmSync(folder, { recursive: true, force: true });
+  const onSignal = signal => {
+    clear();
+    process.kill(process.pid, signal);
+  };
+  for (const signal of STOP_SIGNALS) process.once(signal, onSignal);
   try {
-    rmSync(folder, { recursive: true, force: true });
+    clear();
     mkdirSync(folder);
     return await work(folder);
   } finally {
-    rmSync(folder, { recursive: true, force: true });
+    for (const signal of STOP_SIGNALS) process.off(signal, onSignal);
+    clear();
     lock.close();
   }
 };

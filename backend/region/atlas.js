@@ -4,7 +4,7 @@ import { createFeatureReader } from "./featureReader.js";
 import { MAP_LAYERS } from "./format.js";
 import { createPlaceReader } from "./placeReader.js";
 import { openRegionFile } from "./regionFile.js";
-import { regionPaths } from "./regionFolder.js";
+import { regionPath, regionPaths } from "./regionFolder.js";
 import { createTerrainReader } from "./terrainReader.js";
 import { readTours } from "./tourReader.js";
 import { createTrailGraph } from "./trailGraph.js";
@@ -13,9 +13,9 @@ import { WORLD, worldBounds } from "./world.js";
 // The edges that stand in for the far parts of a large area stay this share of a tile away from the box.
 const TRIM_MARGIN_TILES = 1 / 8;
 
-const openRegions = dataDir => {
+const openRegions = files => {
   const opened = [];
-  for (const file of regionPaths(dataDir)) {
+  for (const file of files) {
     try {
       opened.push(openRegionFile(file));
     } catch (error) {
@@ -28,9 +28,12 @@ const openRegions = dataDir => {
   return opened;
 };
 
-/** Opens every region of a data folder, read-only, as one map. The sample shows only while no real region exists. */
-export const openAtlas = dataDir => {
-  const opened = openRegions(dataDir);
+/**
+ * Opens the regions of a data folder, all or those in `names`, read-only and as one map.
+ * The sample shows only while no real region exists.
+ */
+export const openAtlas = (dataDir, { names } = {}) => {
+  const opened = openRegions(names?.map(name => regionPath(dataDir, name)) ?? regionPaths(dataDir));
   const real = opened.filter(({ info }) => !info.sample);
   const regions = real.length > 0 ? real : opened;
   const readFeatures = createFeatureReader(regions);

@@ -8,14 +8,16 @@ import { readTrailPieces } from "./trailFormat.js";
 import { worldBounds, worldX, worldY } from "./world.js";
 
 const CACHED_VERTICES = 400_000;
+const CACHED_GROUNDS = 2000;
 
 /** The key of the cell that holds a position. */
 export const cellOf = ([lon, lat]) => cellKeyAt(TRAIL_LAYER, worldX(lon), worldY(lat));
 
-const slicePiece = (piece, first, last) => ({
-  ...piece,
-  nodeIds: piece.nodeIds.slice(first, last + 1),
-  coordinates: piece.coordinates.slice(first, last + 1),
+const slicePiece = ({ wayId, traitsJson, nodeIds, coordinates }, first, last) => ({
+  wayId,
+  traitsJson,
+  nodeIds: nodeIds.slice(first, last + 1),
+  coordinates: coordinates.slice(first, last + 1),
 });
 
 /** Leaves out the segments that an earlier region holds too. */
@@ -39,49 +41,61 @@ const withoutDoubles = piecesByRegion => {
 };
 
 /** Cuts at junctions, and at both ends of a segment that crosses into another cell, so that cells agree on it. */
-const cutIntoEdges = pieces => {
-  const uses = new Map();
-  for (const { nodeIds } of pieces) for (const id of nodeIds) uses.set(id, (uses.get(id) ?? 0) + 1);
-  return pieces.flatMap(piece => {
-    const cells = piece.coordinates.map(cellOf);
-    const edges = [];
-    for (let first = 0, index = 1; index < cells.length; index++) {
-      const staysInCell = cells[index - 1] === cells[index] && cells[index] === cells[index + 1];
-      if (staysInCell && uses.get(piece.nodeIds[index]) === 1) continue;
+const cutIntoEdges = (pieces, cell) => {
+  const isJunction = new Map();
+  for (const { nodeIds } of pieces) for (const id of nodeIds) isJunction.set(id, isJunction.has(id));
+  const edges = [];
+  for (const piece of pieces) {
+    const { nodeIds, coordinates } = piece;
+    const isInside = coordinates.map(position => cellOf(position) === cell);
+    for (let first = 0, index = 1; index < nodeIds.length; index++) {
+      if (isInside[index - 1] && isInside[index] && isInside[index + 1] && !isJunction.get(nodeIds[index])) continue;
       edges.push(slicePiece(piece, first, index));
       first = index;
     }
-    return edges;
-  });
+  }
+  return edges;
 };
 
 const climbOf = (samples, altitudeAt) => {
-  const heights = samples.map(({ lon, lat }) => altitudeAt(lon, lat));
-  if (heights.includes(null)) return { ascentM: null, descentM: null };
-  const ascentM = heights.reduce((sum, height, index) => sum + Math.max(0, height - (heights[index - 1] ?? height)), 0);
-  return { ascentM, descentM: Math.max(0, ascentM - (heights.at(-1) - heights[0])) };
+  let [ascentM, descentM, lastM] = [0, 0, null];
+  for (const { lon, lat } of samples) {
+    const altM = altitudeAt(lon, lat);
+    if (altM === null) return { ascentM: null, descentM: null };
+    const riseM = altM - (lastM ?? altM);
+    if (riseM > 0) ascentM += riseM;
+    else descentM -= riseM;
+    lastM = altM;
+  }
+  return { ascentM, descentM };
 };
 
+const grounds = new LRUCache({
+  max: CACHED_GROUNDS,
+  memoMethod: traitsJson => {
+    const { highway = null, sac, ferrata, oneway, isClosed = false, isOffGround = false } = JSON.parse(traitsJson);
+    return {
+      highway,
+      grade: parseSacScale(sac),
+      isFerrata: highway === "via_ferrata" || ferrata !== undefined,
+      ferrataLevel: parseFerrataScale(ferrata),
+      isClosed,
+      isOneWay: oneway === "yes",
+      isOneWayBack: oneway === "-1",
+      isOffGround,
+    };
+  },
+});
+
 const describeEdge = ({ wayId, traitsJson, nodeIds, coordinates }, altitudeAt) => {
-  const { highway = null, sac, ferrata, oneway, isClosed = false, isOffGround } = JSON.parse(traitsJson);
+  const ground = grounds.memo(traitsJson);
   const samples = sampleLine(coordinates);
-  const nodeAt = index => ({ id: nodeIds.at(index), lon: coordinates.at(index)[0], lat: coordinates.at(index)[1] });
-  return {
-    wayId,
-    from: nodeAt(0),
-    to: nodeAt(-1),
-    coordinates,
-    lengthM: samples.at(-1).distanceM,
-    // A bridge or tunnel does not follow the ground.
-    ...climbOf(isOffGround ? [samples[0], samples.at(-1)] : samples, altitudeAt),
-    highway,
-    grade: parseSacScale(sac),
-    isFerrata: highway === "via_ferrata" || ferrata !== undefined,
-    ferrataLevel: parseFerrataScale(ferrata),
-    isClosed,
-    isOneWay: oneway === "yes",
-    isOffGround: Boolean(isOffGround),
-  };
+  const nodeAt = index => ({ id: nodeIds[index], lon: coordinates[index][0], lat: coordinates[index][1] });
+  const end = samples[samples.length - 1];
+  // A bridge or tunnel does not follow the ground.
+  const { ascentM, descentM } = climbOf(ground.isOffGround ? [samples[0], end] : samples, altitudeAt);
+  const [from, to] = [nodeAt(0), nodeAt(nodeIds.length - 1)];
+  return { wayId, from, to, coordinates, lengthM: end.distanceM, ascentM, descentM, ground };
 };
 
 /**
@@ -91,14 +105,14 @@ const describeEdge = ({ wayId, traitsJson, nodeIds, coordinates }, altitudeAt) =
 export const createTrailGraph = (regions, altitudeAt) => {
   const edgesIn = key => {
     const blobs = regions.map(region => region.cell(key)).filter(Boolean);
-    return cutIntoEdges(withoutDoubles(blobs.map(readTrailPieces))).map(edge => describeEdge(edge, altitudeAt));
+    return cutIntoEdges(withoutDoubles(blobs.map(readTrailPieces)), key).map(edge => describeEdge(edge, altitudeAt));
   };
 
   const cells = new LRUCache({
     maxSize: CACHED_VERTICES,
     sizeCalculation: ({ edges }) => edges.reduce((sum, { coordinates }) => sum + coordinates.length, 1),
     memoMethod: key => {
-      const edges = edgesIn(key);
+      const edges = edgesIn(key).map(({ ground, ...edge }) => ({ ...edge, ...ground }));
       const byNode = new Map();
       for (const edge of edges) {
         for (const id of new Set([edge.from.id, edge.to.id])) byNode.set(id, [...(byNode.get(id) ?? []), edge]);
@@ -108,7 +122,10 @@ export const createTrailGraph = (regions, altitudeAt) => {
   });
 
   return {
-    /** The edges that touch a cell of `TRAIL_LAYER`, read afresh. Only a single segment can leave its cell. */
+    /**
+     * The edges that touch a cell of `TRAIL_LAYER`, read afresh, with what their ways' tags say in a shared `ground`.
+     * Only an edge of a single segment can leave its cell.
+     */
     edgesIn,
     /** The edges that start or end at a node. */
     edgesAt: ({ id, lon, lat }) => cells.memo(cellOf([lon, lat])).byNode.get(id) ?? [],

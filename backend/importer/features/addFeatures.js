@@ -43,7 +43,7 @@ const writePlaces = (places, writer) =>
 
 /** Writes the map's features, the trails and the places. Returns the ids of the ways that may be tours. */
 export const addFeatures = async (
-  { tables, wayBlocks, nodes, relations },
+  { ways, wayTasks, nodes, relations },
   { bbox, inputBytes },
   { workers, spill, writer }
 ) => {
@@ -54,17 +54,23 @@ export const addFeatures = async (
     return rest;
   };
 
-  const wayTasks = wayBlocks.map(block => ({ ...block, tables, job }));
-  const ways = await workers.map("Drawing ways", WAYS_TASK, wayTasks, storeShapes);
+  const drawWays = tasks =>
+    workers.map(
+      "Drawing ways",
+      WAYS_TASK,
+      tasks.map(task => ({ ...task, job })),
+      storeShapes
+    );
+  const drawnWays = await drawWays(wayTasks.splice(0));
   const areaTasks = inBatches(
     relations.filter(({ isArea }) => isArea),
     ({ wayIds }) => wayIds.length,
     AREA_BATCH_WAYS
-  ).map(batch => ({ slices: batch.map(({ slice }) => slice), tables, job }));
-  const drawn = [...ways, ...(await workers.map("Assembling areas", AREAS_TASK, areaTasks, storeShapes))];
+  ).map(batch => ({ slices: batch.map(({ slice }) => slice), ways, job }));
+  const drawn = [...drawnWays, ...(await workers.map("Assembling areas", AREAS_TASK, areaTasks, storeShapes))];
 
-  const nodePoints = nodes.flatMap(({ id, lon, lat, drawn }) =>
-    drawn.map(({ kind, minZoom, props }, index) => ({
+  const nodePoints = nodes.flatMap(({ id, lon, lat, uses }) =>
+    uses.drawn.map(({ kind, minZoom, props }, index) => ({
       key: featureKey(objectId("node", id), index),
       kind,
       minZoom,
@@ -74,8 +80,8 @@ export const addFeatures = async (
     }))
   );
   const nodePlaces = nodes
-    .filter(({ place }) => place)
-    .map(({ id, place, lon, lat }) => ({ id: objectId("node", id), ...place, lon, lat }));
+    .filter(({ uses }) => uses.place)
+    .map(({ id, uses, lon, lat }) => ({ id: objectId("node", id), ...uses.place, lon, lat }));
   const isInside = ({ lon, lat }) => bboxContains(bbox, lon, lat);
   const points = nodePoints.concat(drawn.flatMap(result => result.points)).filter(isInside);
   const flushes = [...drawn.map(({ buckets }) => buckets), ...spillPoints(points, writer, job)];
@@ -86,5 +92,5 @@ export const addFeatures = async (
     slices: bucketSlices(flushes, bucket),
   }));
   await workers.map("Writing the map", PACK_TASK, packTasks, ({ cells }) => writer.addCells(cells));
-  return ways.flatMap(({ tourWayIds }) => tourWayIds);
+  return drawnWays.flatMap(({ tourWayIds }) => tourWayIds);
 };

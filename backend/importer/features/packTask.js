@@ -1,5 +1,6 @@
 import { CELL_HEADER_WORDS, ENTRY, ENTRY_WORDS, TRAIL_LAYER, layerIdOf } from "../../region/format.js";
 import { readBucket } from "../scratch/cellSink.js";
+import { handOver } from "../workers.js";
 
 const styleStart = (words, at) => at + ENTRY_WORDS + words[at + ENTRY.GEOMETRY];
 const recordEnd = (words, at) => at + words[at - 1] / 4;
@@ -52,5 +53,8 @@ export default ({ spill, slices }) => {
       key,
       data: (layerIdOf(key) === TRAIL_LAYER.id ? packTrails : packFeatures)(bucket, records),
     }));
-  return { cells };
+  return handOver(
+    { cells },
+    cells.map(({ data }) => data)
+  );
 };

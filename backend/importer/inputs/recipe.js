@@ -1,10 +1,11 @@
 import { existsSync, readFileSync, readdirSync, statSync } from "node:fs";
 import { homedir } from "node:os";
 import path from "node:path";
+import { fileURLToPath } from "node:url";
 import { z } from "zod";
 import { bboxSchema, bboxTextSchema } from "#core/geo/bbox.js";
 
-const SHIPPED_DIR = path.join(import.meta.dirname, "../../../recipes");
+const SHIPPED_DIR = fileURLToPath(new URL("../../../recipes", import.meta.url));
 const MAX_BYTES = 5 * 2 ** 20;
 
 const text = z.string().trim().min(1);

@@ -3,18 +3,17 @@ import { FeatureWriter, describeArea } from "../features/featureWriter.js";
 import { relationArea } from "../features/rings.js";
 
 import { IdTable } from "../scratch/idTable.js";
-import { readSpill } from "../scratch/spill.js";
 
-import { readKeptWay } from "./tables.js";
+import { readKeptWay, readRelation } from "./tables.js";
 
 const RING_ROLES = new Set(["outer", "inner", ""]);
 
 /** Third pass: draws some multipolygons from their kept ways. */
-export default ({ slices, tables, job }) => {
-  const ways = new IdTable(tables.ways);
+export default ({ slices, ways: wayTable, job }) => {
+  const ways = new IdTable(wayTable);
   const writer = new FeatureWriter(job);
   for (const slice of slices) {
-    const { id, tags, members } = JSON.parse(readSpill(job.spill, slice));
+    const { id, tags, members } = readRelation(job.spill, slice);
     const roles = new Map(
       members.filter(({ type, role }) => type === "way" && RING_ROLES.has(role)).map(({ ref, role }) => [ref, role])
     );

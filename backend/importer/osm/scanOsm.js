@@ -5,6 +5,16 @@ import { LINK, NODE, WAY, toSpillWord } from "./tables.js";
 
 const SCAN_TASK = new URL("scanTask.js", import.meta.url);
 const SCAN_BATCH_BYTES = 400_000;
+const FULL_BLOCK = 8000;
+
+// The format has no end mark. A writer that was stopped leaves a full block last, and never reached the relations.
+const checkComplete = ({ path }, blocks) => {
+  if (blocks.every(({ nodes }) => nodes === 0)) throw new Error(`${path} holds no nodes`);
+  const { nodes, ways } = blocks.at(-1);
+  if (nodes + ways === FULL_BLOCK && blocks.every(({ relations }) => relations === 0)) {
+    throw new Error(`${path} is cut off after its first ${ways > 0 ? "ways" : "nodes"}. Download or write it again`);
+  }
+};
 
 // Results are in the files' order, so the first copy of an object comes from the file that wins.
 const firstOfEach = objects => {
@@ -61,17 +71,24 @@ export const scanOsm = async (pbfs, { workers, spill }) => {
   );
 
   const extents = files.map(({ file, bbox }) => {
-    const own = results.filter(result => result.file === file && result.extent[0] !== Infinity);
-    if (own.length === 0) throw new Error(`${file.path} holds no nodes`);
-    return bbox ?? boxAround(own.map(({ extent }) => extent));
+    const own = results.filter(result => result.file === file);
+    checkComplete(
+      file,
+      own.flatMap(({ blocks }) => blocks)
+    );
+    return bbox ?? boxAround(own.map(({ extent }) => extent).filter(([west]) => west !== Infinity));
   });
   const relations = firstOfEach(results.flatMap(result => result.relations));
-  const tables = { nodes: nodeTable.finish(), ways: wayTable.finish() };
+  const [nodes, ways] = [nodeTable.finish(), wayTable.finish()];
+  const routeLinks = markMembers(new IdTable(ways), relations);
   return {
     extent: boxAround(extents),
-    tables: { ...tables, routeLinks: markMembers(new IdTable(tables.ways), relations) },
-    wayBlocks: results.flatMap(({ file, waySlices }) => waySlices.map(slice => ({ file, slice }))),
-    nodes: withoutSuperseded(results, new IdTable(tables.nodes)),
+    ways,
+    nodes: withoutSuperseded(results, new IdTable(nodes)),
     relations,
+    // Only these tasks hold the node table, the import's largest use of memory. Taking them out frees it.
+    wayTasks: results.flatMap(({ file, waySlices }) =>
+      waySlices.map(slice => ({ file, slice, tables: { nodes, ways, routeLinks } }))
+    ),
   };
 };

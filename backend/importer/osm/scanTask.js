@@ -5,14 +5,16 @@ import { memo } from "../memo.js";
 import { toPages } from "../scratch/idTable.js";
 import { writeSpillAll } from "../scratch/spill.js";
 import { isTourNode, isTourRelation } from "../tours/select.js";
+import { handOver } from "../workers.js";
 import { PbfBlock } from "./pbfBlock.js";
 import { blamingFile, readBlockBytes } from "./pbfFile.js";
 import { describePlace } from "./places.js";
-import { NODE, WAY } from "./tables.js";
+import { NODE, WAY, packRelation } from "./tables.js";
 import { UNUSED_KEYS } from "./tags.js";
 
 const AREA_TYPES = new Set(["multipolygon", "boundary"]);
-const ROUTE_TYPES = new Set(["route", "boundary"]);
+
+const isDrawnRoute = ({ type }) => type === "route" || type === "boundary";
 
 const widen = (extent, { lons, lats }) => {
   for (let index = 0; index < lons.length; index++) {
@@ -36,7 +38,7 @@ const notableNodes = ({ ids, lons, lats, tagged }) => {
       id: ids[index],
       lon: lons[index] / UNITS_PER_DEGREE,
       lat: lats[index] / UNITS_PER_DEGREE,
-      ...usesOf(tags),
+      uses: usesOf(tags),
     }));
 };
 
@@ -48,16 +50,19 @@ const spillRelations = (spill, relations) => {
     .map(relation => {
       const { tags } = relation;
       const isArea = AREA_TYPES.has(tags.type) && describeArea(tags).isArea;
-      return { relation, isArea, isRoute: ROUTE_TYPES.has(tags.type), isTour: isTourRelation(tags) };
+      return { relation, isArea, isRoute: isDrawnRoute(tags), isTour: isTourRelation(tags) };
     })
     .filter(({ isArea, isRoute, isTour }) => isArea || isRoute || isTour);
-  const pieces = used.flatMap(({ relation }) =>
-    [relation, relation.tags].map(value => Buffer.from(JSON.stringify(value)))
-  );
+  const pieces = used.flatMap(({ relation, isArea, isTour }) => [
+    isArea || isTour ? packRelation(relation) : Buffer.alloc(0),
+    Buffer.from(JSON.stringify(relation.tags)),
+  ]);
   const slices = writeSpillAll(spill, pieces);
-  return used.map(({ relation: { id, members }, ...uses }, index) => ({
+  return used.map(({ relation: { id, members }, isArea, isRoute, isTour }, index) => ({
     id,
-    ...uses,
+    isArea,
+    isRoute,
+    isTour,
     slice: slices[2 * index],
     tagsSlice: slices[2 * index + 1],
     wayIds: refsOf(members, "way"),
@@ -67,12 +72,18 @@ const spillRelations = (spill, relations) => {
 
 /** First pass over some blocks of a file: node positions, way ids, notable nodes and relations. */
 export default ({ file, slices, spill }) => {
+  const blocks = [];
   const extent = [Infinity, Infinity, -Infinity, -Infinity];
   const found = { nodePages: [], wayPages: [], waySlices: [], nodes: [], relations: [] };
   for (const slice of slices) {
     const { runs, wayIds, relations } = blamingFile(file.path, () => {
       const block = new PbfBlock(readBlockBytes(file, slice), UNUSED_KEYS);
       return { runs: block.nodes(), wayIds: block.wayIds(), relations: block.relations() };
+    });
+    blocks.push({
+      nodes: runs.reduce((sum, { ids }) => sum + ids.length, 0),
+      ways: wayIds.length,
+      relations: relations.length,
     });
     for (const run of runs) {
       widen(extent, run);
@@ -84,5 +95,9 @@ export default ({ file, slices, spill }) => {
     found.relations.push(spillRelations(spill, relations));
   }
   const lists = Object.entries(found).map(([name, perBlock]) => [name, perBlock.flat()]);
-  return { ...Object.fromEntries(lists), extent: extent.map(units => units / UNITS_PER_DEGREE) };
+  const result = { ...Object.fromEntries(lists), blocks, extent: extent.map(units => units / UNITS_PER_DEGREE) };
+  return handOver(
+    result,
+    [...result.nodePages, ...result.wayPages].map(({ rows }) => rows)
+  );
 };

@@ -1,5 +1,7 @@
-// The shared id tables' columns, and the ways that relations need again, kept in the spill.
+// The shared id tables' columns, and the ways and relations that later passes need, kept in the spill.
+import { deserialize, serialize } from "node:v8";
 import { SPILL_ALIGNMENT, readSpill } from "../scratch/spill.js";
+import { asTags } from "./tags.js";
 
 export const NODE = { LON: 1, LAT: 2, WIDTH: 3 };
 /** `ROUTES` is the first link of the way's list in `routeLinks`; `IS_KEPT` asks for a copy at `SPILL_AT`. */
@@ -62,4 +64,18 @@ export const readKeptWay = (spill, ways, id) => {
     positions.push(view.getInt32(at + 8, true), view.getInt32(at + 12, true));
   }
   return { tagsJson: bytes.toString("utf8", tagsAt, length), nodeIds, positions };
+};
+
+/** A relation as bytes for the spill. V8's own format writes large ids far faster than JSON does. */
+export const packRelation = ({ id, tags, members }) =>
+  serialize([id, tags, ...["type", "ref", "role"].map(field => members.map(member => member[field]))]);
+
+/** A spilled relation as `{ id, tags, members: [{ type, ref, role }] }`. */
+export const readRelation = (spill, slice) => {
+  const [id, tags, types, refs, roles] = deserialize(readSpill(spill, slice));
+  return {
+    id,
+    tags: asTags(tags),
+    members: refs.map((ref, index) => ({ type: types[index], ref, role: roles[index] })),
+  };
 };

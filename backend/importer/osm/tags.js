@@ -13,8 +13,8 @@ const BARRED = new Set(["no", "private", "military"]);
 /** Keys that nothing here reads. Without them, most buildings have the same tags as the next one. */
 export const UNUSED_KEYS = /^(?:addr:|building:|roof:|contact:|source|created_by|check_date|survey:date|maxspeed|lit$)/;
 
-/** Tags from their JSON, as the same kind of object that a PBF block gives. */
-export const parseTags = json => Object.assign(Object.create(null), JSON.parse(json));
+/** Tags as the kind of object that a PBF block gives, so that the rules see only one kind. */
+export const asTags = plain => Object.assign(Object.create(null), plain);
 
 /** Metres from an `ele` value as mappers write it (`2599`, `2.599`, `2599 m`, `2599,5`), or null. */
 export const parseEle = text => {

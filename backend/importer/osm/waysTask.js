@@ -12,7 +12,7 @@ import { PbfBlock } from "./pbfBlock.js";
 import { blamingFile, readBlockBytes } from "./pbfFile.js";
 
 import { LINK, WAY, WAY_PADDING, fromSpillWord, locateNodes, packWay, toSpillWord } from "./tables.js";
-import { UNUSED_KEYS, parseTags } from "./tags.js";
+import { UNUSED_KEYS, asTags } from "./tags.js";
 
 const NONE = [];
 
@@ -31,7 +31,7 @@ const routeReader = (spill, links) => {
     for (let link = first; link !== 0; link = links[link + LINK.NEXT]) {
       const word = links[link + LINK.SPILL_AT];
       if (!tagsAt.has(word))
-        tagsAt.set(word, parseTags(readSpill(spill, [fromSpillWord(word), links[link + LINK.LENGTH]])));
+        tagsAt.set(word, asTags(JSON.parse(readSpill(spill, [fromSpillWord(word), links[link + LINK.LENGTH]]))));
       routes.push(tagsAt.get(word));
     }
     return routes;

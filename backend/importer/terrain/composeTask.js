@@ -1,5 +1,6 @@
 import { bboxOverlap } from "#core/geo/bbox.js";
 import { TILE_SAMPLES, columnAt, gridAt, levelStepM, rowAt, samplesIn } from "../../region/terrainFormat.js";
+import { handOver } from "../workers.js";
 import { tileBox } from "./lattice.js";
 import { fillSmallVoids, layOver } from "./mend.js";
 import { childrenOf, mergeChildren, rowsOf } from "./pyramid.js";
@@ -92,5 +93,9 @@ export default async ({ lattice, bbox, tile, level, sources }) => {
     rows.push(...rowsOf(part, heights));
     return heights;
   };
-  return { heights: build(tile), rows, resolutionM };
+  const heights = build(tile);
+  return handOver(
+    { heights, rows, resolutionM },
+    rows.map(({ data }) => data)
+  );
 };

@@ -14,6 +14,8 @@ const SAMPLE_KINDS = { 1: "UInt", 2: "Int", 3: "Float" };
 const DEFLATE = [8, 32946];
 const COMPRESSIONS = new Set([1, 5, 32773, 34887, 50000, ...DEFLATE]);
 const [MODEL_PROJECTED, PIXEL_IS_POINT, USER_DEFINED, METRE] = [1, 2, 32767, 9001];
+const SYSTEMS_IN_FEET = new Set([6360, 8228]);
+const SYSTEMS_ON_ELLIPSOID = new Set([4937, 4979, 5030]);
 const CONVERT = 'Convert it with "gdalwarp -t_srs EPSG:4326 -r bilinear -ot Float32"';
 
 /** A file that is sound, but holds something that the importer cannot use. */
@@ -72,6 +74,15 @@ const epsgOf = keys => {
   throw new UnsupportedTerrain(`is in the coordinate system "${name}" (${code}), which is not supported. ${CONVERT}`);
 };
 
+const checkHeights = ({ VerticalUnitsGeoKey: unit = METRE, VerticalCSTypeGeoKey: system }, band) => {
+  if (unit !== METRE || SYSTEMS_IN_FEET.has(system) || /^(us.*)?(ft|f(oo|ee)t)$/i.test(band.UNITTYPE ?? "")) {
+    throw new UnsupportedTerrain("has heights in feet or another unit; they must be in metres");
+  }
+  if (SYSTEMS_ON_ELLIPSOID.has(system)) {
+    throw new UnsupportedTerrain("has heights above the ellipsoid, some 50 m off; they must be above sea level");
+  }
+};
+
 /** The outer corner of the first pixel, and the pixel's size. */
 const placementOf = async (image, keys) => {
   const [matrix, tie, scale] = await Promise.all(
@@ -94,9 +105,7 @@ export const describeGeoTiff = path =>
     const keys = image.getGeoKeys();
     const placement = await placementOf(image, keys);
     const band = (await image.getGDALMetadata(0)) ?? {};
-    if ((keys.VerticalUnitsGeoKey ?? METRE) !== METRE || /^(us.*)?(ft|f(oo|ee)t)$/i.test(band.UNITTYPE ?? "")) {
-      throw new UnsupportedTerrain("has heights in feet or another unit; they must be in metres");
-    }
+    checkHeights(keys, band);
     return {
       format: "tiff",
       path,

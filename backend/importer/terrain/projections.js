@@ -3,7 +3,7 @@ import { createRequire } from "node:module";
 // Loaded on demand, since most terrain needs no projection and every thread would pay for it.
 const loadProj4 = () => createRequire(import.meta.url)("proj4");
 
-const GEOGRAPHIC = new Set([4326, 4258, 4979, 4937]);
+const GEOGRAPHIC = new Set([4326, 4258]);
 const ETRS89 = "+ellps=GRS80 +towgs84=0,0,0";
 const MGI = "+ellps=bessel +towgs84=577.326,90.129,463.919,5.137,1.474,5.297,2.4232";
 const AUSTRIA_LAMBERT = "+proj=lcc +lat_0=47.5 +lon_0=13.3333333333333 +lat_1=49 +lat_2=46 +x_0=400000 +y_0=400000";

@@ -27,14 +27,14 @@ const families = relations => {
 const wayCount = relations => relations.reduce((sum, { wayIds }) => sum + wayIds.length, 0);
 
 /** Builds the region's tours, first of relations and then of the named ways that none of those holds. */
-export const addTours = async ({ tables, nodes, relations }, tourWayIds, { workers, spill, writer }) => {
+export const addTours = async ({ ways, nodes, relations }, tourWayIds, { workers, spill, writer }) => {
   const tourNodes = nodes
-    .filter(node => node.tourTags)
-    .map(({ id, tourTags, lon, lat }) => ({ id, tags: tourTags, lon, lat }));
+    .filter(({ uses }) => uses.tourTags)
+    .map(({ id, uses, lon, lat }) => ({ id, tags: uses.tourTags, lon, lat }));
   const shared = {
     file: writer.db.name,
     spill,
-    tables,
+    ways,
     nodesSlice: writeSpill(spill, Buffer.from(JSON.stringify(tourNodes))),
   };
   const routes = relations.filter(({ isTour }) => isTour);

@@ -1,4 +1,4 @@
-import { deflateRawSync } from "node:zlib";
+import { constants, deflateRawSync } from "node:zlib";
 import { LRUCache } from "lru-cache";
 import { bboxContains } from "#core/geo/bbox.js";
 
@@ -10,13 +10,15 @@ import { METRES_PER_DEGREE } from "../../region/terrainFormat.js";
 import { createTerrainReader } from "../../region/terrainReader.js";
 import { areaContains, worldX, worldY } from "../../region/world.js";
 import { memo } from "../memo.js";
-import { MISSING, readKeptWay } from "../osm/tables.js";
-import { parseTags } from "../osm/tags.js";
+import { MISSING, readKeptWay, readRelation } from "../osm/tables.js";
+import { asTags } from "../osm/tags.js";
 import { IdTable } from "../scratch/idTable.js";
-import { readSpill, writeSpillAll } from "../scratch/spill.js";
+import { readSpill, writeSpill } from "../scratch/spill.js";
 import { buildTours } from "../tours/buildTours.js";
 
 const RADIANS = Math.PI / 180;
+// A tour is mostly digits, in which searching for repeats costs much and finds little.
+const FAST_DEFLATE = { strategy: constants.Z_HUFFMAN_ONLY };
 const WAYS_KEPT = 5000;
 // Places are looked up for squares of this size, and then picked by distance.
 const SQUARE_DEGREES = 0.02;
@@ -32,7 +34,7 @@ const coordinatesOf = positions => {
 };
 
 const wayReader = (spill, table) => {
-  const tagsOf = memo(parseTags);
+  const tagsOf = memo(json => asTags(JSON.parse(json)));
   const cache = new LRUCache({ max: WAYS_KEPT });
   return id => {
     const kept = cache.has(id) ? null : readKeptWay(spill, table, id);
@@ -85,13 +87,13 @@ const groundOf = region => ({
 });
 
 /** Builds the tours of some relations or named ways, on the terrain and places already in the unfinished file. */
-export default ({ file, spill, tables, nodesSlice, relationSlices = [], tourWayIds = [], routedWays = new Set() }) => {
+export default ({ file, spill, ways, nodesSlice, relationSlices = [], tourWayIds = [], routedWays = new Set() }) => {
   const region = openRegionFile(file);
   try {
-    const get = wayReader(spill, new IdTable(tables.ways));
-    const relations = relationSlices.map(slice => JSON.parse(readSpill(spill, slice)));
-    const rows = [];
-    const packed = [];
+    const get = wayReader(spill, new IdTable(ways));
+    const relations = relationSlices.map(slice => readRelation(spill, slice));
+    const tours = [];
+
     for (const tour of buildTours({
       relations: new Map(relations.map(relation => [relation.id, relation])),
       ways: { get, tourWayIds },
@@ -99,10 +101,10 @@ export default ({ file, spill, tables, nodesSlice, relationSlices = [], tourWayI
       routedWays,
       ...groundOf(region),
     })) {
-      rows.push({ id: tour.id, isPartial: tour.isPartial, lengthM: tour.lengthM });
-      packed.push(deflateRawSync(JSON.stringify(tour), { level: 1 }));
+      const slice = writeSpill(spill, deflateRawSync(JSON.stringify(tour), FAST_DEFLATE));
+      tours.push({ id: tour.id, isPartial: tour.isPartial, lengthM: tour.lengthM, slice });
     }
-    return { routedWays, tours: writeSpillAll(spill, packed).map((slice, index) => ({ ...rows[index], slice })) };
+    return { routedWays, tours };
   } finally {
     region.db.close();
   }
