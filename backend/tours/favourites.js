@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { decodeCursor, toPage } from "./cursor.js";
-import { catalogueTours } from "./tourRows.js";
+import { visibleTours } from "./tourRows.js";
 
 const LIST = "favourites";
 
@@ -19,13 +19,13 @@ export const listFavourites = async (db, userId, { cursor, limit }) => {
 };
 
 // A phone may send a favourite long after it was chosen, when an import has dropped the tour.
-const wasEverInCatalogue = async (db, tourId) =>
-  (await catalogueTours(db).select("id").where("id", "=", tourId).executeTakeFirst()) ??
+const wasEverVisible = async (db, userId, tourId) =>
+  (await visibleTours(db, userId).select("id").where("id", "=", tourId).executeTakeFirst()) ??
   (await db.selectFrom("removedTours").select("id").where("id", "=", tourId).executeTakeFirst());
 
 /** Makes a tour a member's favourite, if it is none yet. False when there is no such tour. */
 export const addFavourite = async (db, userId, tourId) => {
-  if (!(await wasEverInCatalogue(db, tourId))) return false;
+  if (!(await wasEverVisible(db, userId, tourId))) return false;
   await db
     .insertInto("favourites")
     .values({ userId, tourId, createdAt: new Date().toISOString() })

@@ -1,18 +1,18 @@
 import { inBatches } from "../db/batches.js";
 import { toRecords } from "./tourRows.js";
 
-// Taking the revision first locks its row, so changes are committed in the order of their revisions.
-const changeCatalogue = (db, change) =>
-  db.transaction().execute(async transaction => {
-    const { revision } = await transaction
-      .updateTable("catalogueState")
-      .set(column => ({ revision: column("revision", "+", 1) }))
-      .returning("revision")
-      .executeTakeFirstOrThrow();
-    await change(transaction, revision);
-  });
+/** Starts a change of the catalogue within a transaction. It locks the revision's row, so changes commit in its order. */
+export const nextRevision = async transaction => {
+  const { revision } = await transaction
+    .updateTable("catalogueState")
+    .set(column => ({ revision: column("revision", "+", 1) }))
+    .returning("revision")
+    .executeTakeFirstOrThrow();
+  return revision;
+};
 
-const upsert = (db, table, key, records) =>
+/** Adds records to a table, replacing those with the same `key`. */
+export const upsert = (db, table, key, records) =>
   db
     .insertInto(table)
     .values(records)
@@ -28,7 +28,8 @@ const upsert = (db, table, key, records) =>
 /** Stores the results of `toRecords` as catalogue tours, in one revision. */
 export const saveCatalogueRecords = async (db, records) => {
   if (records.length === 0) return;
-  await changeCatalogue(db, async (transaction, revision) => {
+  await db.transaction().execute(async transaction => {
+    const revision = await nextRevision(transaction);
     const stamp = { revision, source: "catalog", visibility: "public", updatedAt: new Date().toISOString() };
     for (const batch of inBatches(records)) {
       const ids = batch.map(({ record }) => record.id);
@@ -44,14 +45,17 @@ export const saveCatalogueRecords = async (db, records) => {
 /** Adds or replaces catalogue tours: those of `buildTours`, each with its `origin`, `isSample` and `credit`. */
 export const saveCatalogueTours = (db, tours) => saveCatalogueRecords(db, tours.map(toRecords));
 
-/** Removes catalogue tours, and notes their ids for the phones' copies. */
-export const removeCatalogueTours = async (db, ids) => {
+/** Removes public tours within a transaction, and notes their ids for the phones' copies. */
+export const withdrawTours = async (transaction, ids) => {
   if (ids.length === 0) return;
-  await changeCatalogue(db, async (transaction, revision) => {
-    for (const batch of inBatches(ids)) {
-      const tombstones = batch.map(id => ({ id, revision }));
-      await transaction.deleteFrom("tours").where("id", "in", batch).execute();
-      await upsert(transaction, "removedTours", "id", tombstones);
-    }
-  });
+  const revision = await nextRevision(transaction);
+  for (const batch of inBatches(ids)) {
+    const tombstones = batch.map(id => ({ id, revision }));
+    await transaction.deleteFrom("tours").where("id", "in", batch).execute();
+    await upsert(transaction, "removedTours", "id", tombstones);
+  }
 };
+
+/** Removes catalogue tours in one revision. */
+export const removeCatalogueTours = (db, ids) =>
+  db.transaction().execute(transaction => withdrawTours(transaction, ids));

@@ -1,5 +1,6 @@
+import { photoLinks } from "../photos/photoLinks.js";
 import { unpackProfile } from "./storedShape.js";
-import { catalogueTours, recordsById, ROW_COLUMNS, toRow } from "./tourRows.js";
+import { recordsById, ROW_COLUMNS, toRow, visibleTours } from "./tourRows.js";
 
 const CONTENT_COLUMNS = ["description", "credit", "hasBranches", "stageIds", "geometry", "profile"];
 
@@ -12,7 +13,7 @@ const toDetail = async (db, record) => {
     hasBranches: tour.hasBranches === 1,
     geometry: JSON.parse(tour.geometry),
     profile: unpackProfile(JSON.parse(tour.profile)),
-    photos: [],
+    photos: tour.ownerId ? await photoLinks(db, tour.id) : [],
     // A stage may belong to several tours; here it is numbered as this one's.
     stages: stageIds.flatMap((id, stageIndex) =>
       stages.has(id) ? { ...toRow(stages.get(id)), parentTourId: tour.id, stageIndex } : []
@@ -20,10 +21,10 @@ const toDetail = async (db, record) => {
   };
 };
 
-/** The details of catalogue tours, in the order asked for. Unknown ids are left out. */
-export const tourDetails = async (db, ids) => {
+/** The details of catalogue tours and of `userId`'s own, in the order asked for. Unknown ids are left out. */
+export const tourDetails = async (db, ids, userId) => {
   if (ids.length === 0) return [];
-  const records = await catalogueTours(db)
+  const records = await visibleTours(db, userId)
     .innerJoin("tourContents", "tourId", "id")
     .select([...ROW_COLUMNS, ...CONTENT_COLUMNS])
     .where("id", "in", ids)

@@ -51,11 +51,21 @@ export const toRecords = ({ geometry, profile, description, credit, hasBranches,
 /** The start of a query on the tours that everyone may see. */
 export const catalogueTours = db => db.selectFrom("tours").where("visibility", "=", "public");
 
-/** A map from those ids that the catalogue holds to their records with `ROW_COLUMNS`. */
-export const recordsById = async (db, ids) => {
+/** The start of a query on the tours that only this member may see. */
+export const privateTours = (db, userId) =>
+  db.selectFrom("tours").where("ownerId", "=", userId).where("visibility", "=", "private");
+
+/** The start of a query on the catalogue, and on the member's own tours if there is a `userId`. */
+export const visibleTours = (db, userId) =>
+  userId
+    ? db.selectFrom("tours").where(({ eb }) => eb("visibility", "=", "public").or("ownerId", "=", userId))
+    : catalogueTours(db);
+
+/** A map from those ids that the caller may see to their records with `ROW_COLUMNS`. */
+export const recordsById = async (db, ids, userId) => {
   const records = new Map();
   for (const batch of inBatches(ids)) {
-    for (const record of await catalogueTours(db).select(ROW_COLUMNS).where("id", "in", batch).execute()) {
+    for (const record of await visibleTours(db, userId).select(ROW_COLUMNS).where("id", "in", batch).execute()) {
       records.set(record.id, record);
     }
   }

@@ -53,6 +53,8 @@ const contentSchema = ({ maxWaypoints, maxPoints }, more = {}) =>
       visibility: z.enum(["private", "public"]).default("private"),
       source: z.enum(["planned", "recorded"]).optional(),
       durationMin: orNull(z.number().min(0).max(MAX_DURATION_MIN).overwrite(Math.round)),
+      // False in a tour that is sent back as it was given out, whose duration is computed.
+      isDurationEdited: z.boolean().optional(),
       difficulty: orNull(z.int().min(1).max(6)),
       grade: orNull(text.max(20)),
       waypoints: listOf(waypointSchema, maxWaypoints).nullish(),
@@ -73,7 +75,8 @@ const contentSchema = ({ maxWaypoints, maxPoints }, more = {}) =>
       else if (!waypoints && (source === "planned" || !track)) refuse("waypoints", TOO_FEW);
       else if (waypoints && geometry?.type === "MultiLineString") refuse("geometry", "must be a LineString");
     })
-    .transform(({ waypoints, geometry, track, ...tour }) => {
+    .transform(({ waypoints, geometry, track, isDurationEdited, ...given }) => {
+      const tour = isDurationEdited === false ? { ...given, durationMin: null } : given;
       if (track) return { ...tour, source: "recorded", track };
       const coordinates =
         geometry?.coordinates.map(([lon, lat]) => [lon, lat]) ?? waypoints.map(({ lon, lat }) => [lon, lat]);

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { ownerFieldsSchema } from "#core/own-tours/schemas.js";
 import {
   tourDetailSchema,
   tourDetailsRequestSchema,
@@ -6,12 +7,14 @@ import {
   tourPageSchema,
   tourQuerySchema,
 } from "#core/tours/schemas.js";
+import { noSuchTour } from "../../own-tours/ownership.js";
+import { readTour } from "../../own-tours/readTour.js";
 import { listTours } from "../../tours/listing/listTours.js";
 import { syncRegionTours } from "../../tours/syncRegionTours.js";
 import { tourDetails } from "../../tours/tourDetails.js";
-import { ApiError } from "../apiError.js";
 
 const DETAILS_BODY_LIMIT = 8192;
+const anyTourSchema = tourDetailSchema.extend(ownerFieldsSchema.partial().shape);
 
 const followRegions = async app => {
   await syncRegionTours(app.db, app.regions.atlas);
@@ -29,24 +32,31 @@ const followRegions = async app => {
 
 export default async app => {
   await followRegions(app);
+  app.addHook("onRequest", async (request, reply) => {
+    await app.identifyMember(request);
+    if (request.userId) reply.header("cache-control", "no-store");
+  });
 
   app.get("/api/tours", { schema: { querystring: tourQuerySchema, response: { 200: tourPageSchema } } }, request =>
-    listTours(app.db, request.query)
+    listTours(app.db, request.query, request.userId)
   );
 
   app.get(
     "/api/tours/:id",
-    { schema: { params: z.object({ id: z.string() }), response: { 200: tourDetailSchema } } },
+    { schema: { params: z.object({ id: z.string() }), response: { 200: anyTourSchema } } },
     async request => {
-      const [detail] = await tourDetails(app.db, [request.params.id]);
-      if (!detail) throw new ApiError(404, "not_found", "There is no such tour.");
-      return detail;
+      // One snapshot, so that a tour's points belong to the version that it names.
+      const tour = await app.db
+        .transaction()
+        .execute(snapshot => readTour(snapshot, request.params.id, request.userId));
+      if (!tour) throw noSuchTour();
+      return tour;
     }
   );
 
   app.post(
     "/api/tours/details",
     { bodyLimit: DETAILS_BODY_LIMIT, schema: { body: tourDetailsRequestSchema, response: { 200: tourDetailsSchema } } },
-    async request => ({ items: await tourDetails(app.db, request.body.ids) })
+    async request => ({ items: await tourDetails(app.db, request.body.ids, request.userId) })
   );
 };

@@ -3,7 +3,7 @@ import { distanceM } from "#core/geo/distance.js";
 import { matchesQuery, parseQuery } from "#core/search/match.js";
 import { recordsById } from "../tourRows.js";
 import { compareKeys, KEYS_BY_SORT } from "./sorts.js";
-import { tourSummaries, unitVector } from "./tourSummaries.js";
+import { privateSummaries, tourSummaries, unitVector } from "./tourSummaries.js";
 
 // The Earth's radius as distanceM has it.
 const RADIUS_M = distanceM([0, 0], [90, 0]) / (Math.PI / 2);
@@ -80,9 +80,11 @@ export const readByScanning = async (db, query, after, count) => {
   const shortlist = createShortlist(after, count);
   const distanceScan = query.q || query.bbox ? scanMatchesByDistance : scanByDistance;
   const scan = query.sort === "distance" ? distanceScan : scanByColumns;
-  scan(await tourSummaries(db), query, filterFor(query), after, shortlist);
+  const passes = filterFor(query);
+  scan(await tourSummaries(db), query, passes, after, shortlist);
+  if (query.userId) scan(await privateSummaries(db, query.userId), query, passes, after, shortlist);
   const found = shortlist.first();
   const ids = found.map(keys => keys.at(-1));
-  const records = await recordsById(db, ids);
+  const records = await recordsById(db, ids, query.userId);
   return found.map((keys, index) => ({ record: records.get(ids[index]), keys }));
 };

@@ -1,4 +1,5 @@
 import { catalogueState } from "../catalogueChanges.js";
+import { privateTours } from "../tourRows.js";
 import { KEYS_BY_SORT } from "./sorts.js";
 
 const RADIANS = Math.PI / 180;
@@ -47,3 +48,11 @@ export const tourSummaries = db =>
     summariesByDatabase.set(db, summaries);
     return summaries;
   });
+
+/** As `tourSummaries`, of a member's private tours. */
+export const privateSummaries = async (db, userId) => {
+  const tours = await privateTours(db, userId)
+    .select([...SORT_COLUMNS, ...FILTER_COLUMNS])
+    .execute();
+  return { tours, starts: shuffledStarts(tours) };
+};

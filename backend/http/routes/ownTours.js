@@ -1,0 +1,61 @@
+import { z } from "zod";
+import { MAX_TOUR_BYTES } from "#core/own-tours/limits.js";
+import { tourUploadSchema, tourVersionsSchema } from "#core/own-tours/schemas.js";
+import { tourIdSchema } from "#core/tours/schemas.js";
+import { deleteOwnTour } from "../../own-tours/deleteOwnTour.js";
+import { saveOwnTour } from "../../own-tours/saveOwnTour.js";
+import { tourVersions } from "../../own-tours/tourVersions.js";
+
+const SAVES_PER_MINUTE = 1200;
+const params = z.object({ id: tourIdSchema });
+// Empty for a device that never learnt the tour's version.
+const base = z.object({ updatedAt: z.union([z.iso.datetime({ offset: true }), z.literal("")]).optional() });
+
+const sendConflict = (reply, tour) => {
+  const error = tour
+    ? { code: "conflict", message: "The tour has changed since the version that this request started from." }
+    : { code: "deleted", message: "The tour was deleted. Save it under a new id to keep it." };
+  return reply.code(409).send({ error, tour });
+};
+
+export default async app => {
+  app.addHook("onRequest", app.requireMember);
+
+  app.put(
+    "/api/tours/:id",
+    {
+      bodyLimit: MAX_TOUR_BYTES,
+      config: { rateLimit: { max: SAVES_PER_MINUTE } },
+      schema: { params, body: tourUploadSchema },
+    },
+    async (request, reply) => {
+      const { isConflict, tour } = await saveOwnTour(app, request.userId, request.params.id, request.body);
+      return isConflict ? sendConflict(reply, tour) : tour;
+    }
+  );
+
+  app.delete("/api/tours/:id", { schema: { params, querystring: base } }, async (request, reply) => {
+    const { isConflict, tour } = await deleteOwnTour(
+      app.db,
+      request.userId,
+      request.params.id,
+      request.query.updatedAt
+    );
+    return isConflict ? sendConflict(reply, tour) : reply.code(204).send();
+  });
+
+  app.get(
+    "/api/me/tours",
+    {
+      schema: {
+        querystring: z.object({ known: z.string().max(64).optional() }),
+        response: { 200: tourVersionsSchema },
+      },
+    },
+    async (request, reply) => {
+      const versions = await tourVersions(app.db, request.userId);
+      reply.header("cache-control", "no-store");
+      return versions.version === request.query.known ? reply.code(204).send() : versions;
+    }
+  );
+};

@@ -1,0 +1,67 @@
+import { randomUUID } from "node:crypto";
+import multipart from "@fastify/multipart";
+import { z } from "zod";
+import { MAX_PHOTO_BYTES } from "#core/own-tours/limits.js";
+import { tourIdSchema } from "#core/tours/schemas.js";
+import { requireOwnTour } from "../../own-tours/ownership.js";
+import { cleanImage } from "../../photos/cleanImage.js";
+import { photoLink } from "../../photos/photoLinks.js";
+import { addPhoto, readPhoto, removePhoto } from "../../photos/photoStore.js";
+import { ApiError } from "../apiError.js";
+
+const UPLOADS_PER_MINUTE = 300;
+const ROOM_FOR_FORM_BYTES = 100_000;
+const onePhoto = { params: z.object({ id: tourIdSchema, photoId: tourIdSchema }) };
+
+const tooLarge = () => new ApiError(413, "too_large", `A photo has at most ${MAX_PHOTO_BYTES / 2 ** 20} MB.`);
+
+const readUpload = async request => {
+  if (Number(request.headers["content-length"]) > MAX_PHOTO_BYTES + ROOM_FOR_FORM_BYTES) throw tooLarge();
+  try {
+    return await (await request.file()).toBuffer();
+  } catch (error) {
+    if (error.statusCode === 413) throw tooLarge();
+    throw new ApiError(400, "invalid_request", "Send the photo as the file of a multipart/form-data body.");
+  }
+};
+
+export default async app => {
+  await app.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1000 } });
+
+  app.post(
+    "/api/tours/:id/photos",
+    {
+      onRequest: app.requireMember,
+      config: { rateLimit: { max: UPLOADS_PER_MINUTE } },
+      schema: { params: z.object({ id: tourIdSchema }), querystring: z.object({ id: tourIdSchema.optional() }) },
+    },
+    async (request, reply) => {
+      const tourId = request.params.id;
+      const id = request.query.id ?? randomUUID();
+      await requireOwnTour(app.db, request.userId, tourId);
+      await addPhoto(app.db, request.userId, tourId, id, await cleanImage(await readUpload(request)));
+      return reply.code(201).send({ ...photoLink(tourId, id), tourId });
+    }
+  );
+
+  app.get(
+    "/api/tours/:id/photos/:photoId",
+    { onRequest: app.identifyMember, config: { compress: false }, schema: onePhoto },
+    async (request, reply) => {
+      const photo = await readPhoto(app.db, request.userId, request.params.id, request.params.photoId);
+      if (!photo) throw new ApiError(404, "not_found", "There is no such photo.");
+      // No shared cache may keep a photo, since its tour can turn private.
+      reply.header("cache-control", photo.visibility === "public" ? "private, max-age=600" : "no-store");
+      return reply.type("image/jpeg").send(photo.image);
+    }
+  );
+
+  app.delete(
+    "/api/tours/:id/photos/:photoId",
+    { onRequest: app.requireMember, schema: onePhoto },
+    async (request, reply) => {
+      await removePhoto(app.db, request.userId, request.params.id, request.params.photoId);
+      return reply.code(204).send();
+    }
+  );
+};

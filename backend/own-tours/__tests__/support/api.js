@@ -1,0 +1,16 @@
+/** The tour calls of one caller, each resolving to the server's reply. Without `headers`, the caller is a visitor. */
+export const callsOf = (app, headers = {}) => {
+  const call = (method, url, more) => app.inject({ method, url, headers, ...more });
+  return {
+    call,
+    get: id => call("GET", `/api/tours/${id}`),
+    put: (id, payload) => call("PUT", `/api/tours/${id}`, { payload }),
+    remove: (id, query) => call("DELETE", `/api/tours/${id}`, { query }),
+    list: async query => (await call("GET", "/api/tours", { query })).json(),
+    postPhoto: (tourId, bytes, query) => {
+      const payload = new FormData();
+      payload.append("file", new Blob([bytes], { type: "image/jpeg" }), "photo.jpg");
+      return call("POST", `/api/tours/${tourId}/photos`, { payload, query });
+    },
+  };
+};

@@ -1,0 +1,51 @@
+import { describeTour, contentLengthM, measureContent } from "#core/own-tours/describeTour.js";
+import { MAX_TOUR_LENGTH_M } from "#core/own-tours/limits.js";
+import { ApiError } from "../http/apiError.js";
+import { createNearFinder, namesOf, placeAt } from "../importer/tours/places.js";
+import { packProfile, roundPosition } from "../tours/storedShape.js";
+import { toRecords } from "../tours/tourRows.js";
+
+// Further than any place can be from a start that it names.
+const PLACE_REACH_DEGREES = 0.1;
+const NO_MAP = { altitudeAt: () => null, places: () => [] };
+
+const placeOf = (map, [lon, lat]) => {
+  const box = [lon, lat, lon, lat].map((degrees, side) => degrees + (side < 2 ? -1 : 1) * PLACE_REACH_DEGREES);
+  return placeAt([lon, lat], createNearFinder([...map.places(box)]));
+};
+
+/** The `toRecords` of a member's tour, measured on the map, and its `ownerFields`. */
+export const memberTourRecords = (id, content, atlas) => {
+  if (contentLengthM(content) > MAX_TOUR_LENGTH_M) {
+    throw new ApiError(400, "too_long", `The tour is longer than ${MAX_TOUR_LENGTH_M / 1000} km.`);
+  }
+  const isSampleMap = atlas.regions.some(region => region.sample);
+  // A track is real, so the invented valley lends it no heights or names.
+  const map = isSampleMap && content.track ? NO_MAP : atlas;
+  const tour = describeTour(content, measureContent(content, { altitudeAt: map.altitudeAt }));
+  const [startLon, startLat] = roundPosition([tour.startLon, tour.startLat]);
+  const start = placeOf(map, [startLon, startLat]);
+  const heightAt = ({ lon, lat, altM }) => {
+    const terrainM = map.altitudeAt(lon, lat);
+    return altM ?? (terrainM === null ? null : Math.round(terrainM));
+  };
+  return {
+    ...toRecords({
+      ...tour,
+      id,
+      origin: "member",
+      startLon,
+      startLat,
+      placeName: start?.name ?? null,
+      searchNames: namesOf([start]),
+      isSample: isSampleMap && map === atlas && tour.profile.some(({ altM }) => altM !== null),
+      stageIds: [],
+      profile: packProfile(tour.profile),
+    }),
+    ownerFields: {
+      waypoints: content.waypoints?.map(waypoint => ({ ...waypoint, altM: heightAt(waypoint) })),
+      track: content.track,
+      isDurationEdited: content.durationMin !== null,
+    },
+  };
+};
