@@ -64,9 +64,8 @@ export const parseQuery = text =>
   wordsOf(text ?? "").map((word, index, words) => spellingsTyped(word, index === words.length - 1));
 
 /**
- * A query as a list of lists of strings. A stored `searchText` matches when it contains at least one string of every
- * inner list: `AND` of `OR` of `LIKE '%string%'`. The strings may start with a space, and may hold `%`, `_` and `\`,
- * which need escaping. None spans two terms.
+ * A query as a list of lists of strings, for indexes. A stored `searchText` matches when it contains at least one
+ * string of every inner list. A string may start with a space, and none spans two terms.
  */
 export const requiredSubstrings = query => query;
 

@@ -1,7 +1,10 @@
+import { parseQuery } from "@alpine-tours/core/search/match.js";
 import { useEffect, useMemo } from "react";
 
 const NO_TOURS = new Uint32Array(0);
 const PREPARE_SEARCH_AFTER_MS = 500;
+// Among a handful of matches, a header for nearly each would only push them apart.
+const MIN_MATCHES_FOR_LETTERS = 20;
 
 const limitedTo = (selection, catalogue, ids) => {
   const indices = new Set([...ids].map(catalogue.indexOf));
@@ -9,8 +12,8 @@ const limitedTo = (selection, catalogue, ids) => {
 };
 
 /**
- * The catalogue's indices that match, in order, with their `letters` when sorted by name.
- * `favourites` and `downloads` are Sets of ids to keep to, or null; without an `origin`, distance gives way to name.
+ * The `selection` of the catalogue's indices that match, in order, its `letters` if it is to have any, and the parsed
+ * `query`. `favourites` and `downloads` are Sets of ids to keep to, or null. Without an `origin`, distance gives way to name.
  */
 export const useTourSelection = (
   catalogue,
@@ -24,13 +27,14 @@ export const useTourSelection = (
   const from = wantedSort === "distance" ? origin : null;
   const sort = wantedSort === "distance" && !from ? "name" : wantedSort;
   return useMemo(() => {
-    if (!catalogue) return { selection: NO_TOURS, letters: [] };
+    if (!catalogue) return { selection: NO_TOURS };
     const selection = [favourites, downloads]
       .filter(Boolean)
       .reduce(
         (rest, ids) => limitedTo(rest, catalogue, ids),
         catalogue.select({ q, sports, minQuality, sort, ...from })
       );
-    return { selection, letters: sort === "name" ? catalogue.letters(selection) : [] };
+    const hasLetters = sort === "name" && selection.length >= Math.min(catalogue.count, MIN_MATCHES_FOR_LETTERS);
+    return { selection, letters: hasLetters ? catalogue.letters(selection) : [], query: parseQuery(q) };
   }, [catalogue, q, sports, minQuality, sort, from, favourites, downloads]);
 };

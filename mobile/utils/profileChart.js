@@ -1,17 +1,19 @@
 import { firstFailing } from "@alpine-tours/core/catalogue/firstFailing.js";
+import { FOOT_M, MILE_M } from "@alpine-tours/core/settings/units.js";
 
 // Without a least span, a valley stroll would look like a mountain.
 const MIN_SPAN_M = 200;
 const ALTITUDE_TICKS = 4;
+const ROUNDING_SLACK = 1e-9;
 const POINTS_PER_DISTANCE_TICK = 70;
 
-const roundStep = least => {
-  const power = 10 ** Math.floor(Math.log10(least));
-  return [1, 2, 5, 10].find(factor => factor * power >= least) * power;
+const roundStep = (leastM, unitM) => {
+  const powerM = unitM * 10 ** Math.floor(Math.log10(leastM / unitM));
+  return [1, 2, 5, 10].find(factor => factor * powerM >= leastM) * powerM;
 };
 
 const ticksBetween = (from, to, step) =>
-  Array.from({ length: Math.floor((to - from) / step) + 1 }, (_, index) => from + index * step);
+  Array.from({ length: Math.floor((to - from) / step + ROUNDING_SLACK) + 1 }, (_, index) => from + index * step);
 
 // A line ends where the route breaks off or the altitude is unknown, so that neither is drawn as ground.
 const unbrokenRuns = profile => {
@@ -25,18 +27,19 @@ const unbrokenRuns = profile => {
   return runs;
 };
 
-/** An elevation profile laid out in a box of `{ left, top, right, bottom }`; null if it has nothing to draw. */
-export const profileChart = (profile, { left, top, right, bottom }) => {
+/** An elevation profile laid out in a box of `{ left, top, right, bottom }`, with round ticks in `units`; null if it has nothing to draw. */
+export const profileChart = (profile, { left, top, right, bottom }, units) => {
   const runs = unbrokenRuns(profile);
   const lengthM = profile[profile.length - 1]?.distanceM;
   if (runs.length === 0 || !lengthM) return null;
 
+  const [heightUnitM, lengthUnitM] = units === "imperial" ? [FOOT_M, MILE_M] : [1, 1000];
   const altitudes = runs.flat().map(sample => sample.altM);
   const [lowest, highest] = [Math.min(...altitudes), Math.max(...altitudes)];
-  const stepM = roundStep(Math.max(MIN_SPAN_M, highest - lowest) / ALTITUDE_TICKS);
+  const stepM = roundStep(Math.max(MIN_SPAN_M, highest - lowest) / ALTITUDE_TICKS, heightUnitM);
   const floorM = Math.floor(lowest / stepM) * stepM;
   const ceilingM = Math.max(Math.ceil(highest / stepM) * stepM, floorM + MIN_SPAN_M);
-  const distanceStepM = roundStep(lengthM / Math.max(1, (right - left) / POINTS_PER_DISTANCE_TICK));
+  const distanceStepM = roundStep(lengthM / Math.max(1, (right - left) / POINTS_PER_DISTANCE_TICK), lengthUnitM);
 
   const x = distanceM => left + ((right - left) * distanceM) / lengthM;
   const y = altM => bottom - ((bottom - top) * (altM - floorM)) / (ceilingM - floorM);

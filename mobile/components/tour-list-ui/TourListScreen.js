@@ -7,10 +7,10 @@ import { useDownloadedTourIds } from "../../hooks/useDownloadedTourIds";
 import { useFavourites } from "../../hooks/useFavourites";
 import { useOrigin } from "../../hooks/useOrigin";
 import { useTourSelection } from "../../hooks/useTourSelection";
-import { readingColumn } from "../../styles/theme";
 import ScreenTitle from "../common/ScreenTitle";
 import StateMessage from "../common/StateMessage";
 import TourCount from "./elements/TourCount";
+import { listColumn } from "./rowMetrics";
 import CopyNotice from "./sections/CopyNotice";
 import ListControls from "./sections/ListControls";
 import NoCatalogue from "./sections/NoCatalogue";
@@ -32,7 +32,7 @@ const TourListScreen = ({ navigation }) => {
   if (chosen.sort === "distance" && !origin) change({ sort: "name" });
   // The field shows each letter at once, and the rows follow.
   const listed = useDeferredValue(chosen);
-  const { selection, letters } = useTourSelection(catalogue, {
+  const { selection, letters, query } = useTourSelection(catalogue, {
     ...listed,
     origin,
     favourites: listed.onlyFavourites ? favouriteIds : null,
@@ -58,7 +58,7 @@ const TourListScreen = ({ navigation }) => {
 
   return (
     <View style={styles.screen}>
-      <View style={readingColumn}>
+      <View style={listColumn}>
         <ScreenTitle title={t("screens.Tours")}>
           {hasTours && <TourCount count={selection.length} total={catalogue.count} />}
         </ScreenTitle>
@@ -79,6 +79,7 @@ const TourListScreen = ({ navigation }) => {
           catalogue={catalogue}
           selection={selection}
           letters={letters}
+          query={query}
           resetKey={listed}
           origin={origin}
           favouriteIds={favouriteIds}

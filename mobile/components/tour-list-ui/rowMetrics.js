@@ -1,28 +1,33 @@
 import { useMemo } from "react";
 import { useWindowDimensions } from "react-native";
-import { spacing } from "../../styles/theme";
+import { readingColumn, sizes, spacing } from "../../styles/theme";
 
 /** Text in the list grows with the system's setting up to this factor. */
 export const MAX_FONT_SCALE = 2;
 export const TITLE_LINE = 20;
 export const DETAIL_LINE = 20;
 
+/** Wide enough for all the sports' chips, which a mouse cannot swipe. */
+export const listColumn = { ...readingColumn, maxWidth: sizes.wideWindow };
+
 const HEADER_LINE = 20;
-// The width, in units of normal text, from which the marks and the figures each fit one line.
-const ONE_LINE_WIDTH = 340;
+const ROW_PADDING = 24;
+// The widths, in units of normal text, below which a part of the row gets another line.
+const WRAP_BELOW = { marks: 340, figures: 315, title: 280 };
 
 /** Rows all have one height, so that the list can jump to any of them exactly. It follows the text size. */
 export const useRowMetrics = () => {
   const { width, fontScale } = useWindowDimensions();
   return useMemo(() => {
     const scale = Math.min(Math.max(1, fontScale), MAX_FONT_SCALE);
-    const isTight = width / scale < ONE_LINE_WIDTH;
-    const titleLines = width / scale < 260 ? 3 : 2;
-    const textHeight = titleLines * TITLE_LINE + (isTight ? 4 : 2) * DETAIL_LINE;
+    const extra = part => (width / scale < WRAP_BELOW[part] ? 1 : 0);
+    const titleLines = 2 + extra("title");
+    const textHeight = titleLines * TITLE_LINE + (2 + extra("marks") + extra("figures")) * DETAIL_LINE;
     return {
-      isTight,
       titleLines,
-      rowHeight: Math.ceil(textHeight * scale) + 2 * spacing.sm,
+      wrapsMarks: extra("marks") > 0,
+      wrapsFigures: extra("figures") > 0,
+      rowHeight: Math.ceil(textHeight * scale) + ROW_PADDING,
       headerHeight: Math.ceil(HEADER_LINE * scale) + spacing.sm,
     };
   }, [width, fontScale]);

@@ -2,7 +2,7 @@ import { Fragment, memo } from "react";
 import { Platform } from "react-native";
 import { Line, Path, Text } from "react-native-svg";
 import { colors } from "../../../styles/theme";
-import { formatLength, formatNumber } from "../../../utils/format";
+import { formatHeight, formatLength } from "../../../utils/format";
 
 const LABEL = { fontSize: 11, fill: colors.textMuted, fontFamily: Platform.select({ web: "sans-serif" }) };
 const HALF_LABEL = 24;
@@ -15,7 +15,7 @@ const ProfileGraph = ({ chart: { x, y, line, area, breaksM, altitudeTicks, dista
       <Fragment key={altM}>
         <Line x1={box.left} x2={box.right} y1={y(altM)} y2={y(altM)} stroke={colors.line} />
         <Text x={box.left - 6} y={y(altM) + 4} textAnchor="end" {...LABEL}>
-          {formatNumber(altM)}
+          {formatHeight(altM)}
         </Text>
       </Fragment>
     ))}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Circle, Line, Svg } from "react-native-svg";
+import { useSettings } from "../../../hooks/useSettings";
 import { colors, sizes, type } from "../../../styles/theme";
 import { adjustable } from "../../../utils/adjustable";
 import { formatHeight, formatLength } from "../../../utils/format";
@@ -18,9 +19,10 @@ const SLOP = [-8, 8];
 /** The elevation profile. A tap or a drag hands the sample under the finger to `onSpot`, and `spot` is read out. */
 const ElevationProfile = ({ profile, spot, onSpot }) => {
   const { t } = useTranslation("tours");
+  const { units } = useSettings();
   const [width, setWidth] = useState(sizes.panel);
-  const box = useMemo(() => ({ left: 40, top: 8, right: width - 8, bottom: HEIGHT - 22 }), [width]);
-  const chart = useMemo(() => profileChart(profile, box), [profile, box]);
+  const box = useMemo(() => ({ left: 54, top: 8, right: width - 8, bottom: HEIGHT - 22 }), [width]);
+  const chart = useMemo(() => profileChart(profile, box, units), [profile, box, units]);
 
   const gesture = useMemo(() => {
     const read = ({ x }) => onSpot(chart.sampleAt(x));

@@ -1,13 +1,17 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { spacing } from "../../../styles/theme";
 import { fullGradeName } from "../../../utils/describeTour";
 import { formatDuration, formatHeight, formatLength } from "../../../utils/format";
 import FactTile from "../../common/FactTile";
 
+// Narrower than this, at normal text size, a tile breaks "Schwierigkeit".
+const MIN_TILE_WIDTH = 100;
+
 /** A tour's figures as tiles. */
 const TourFacts = ({ tour }) => {
   const { t } = useTranslation("tours");
+  const tile = { minWidth: MIN_TILE_WIDTH * useWindowDimensions().fontScale };
   const known = (value, format) => (value === null ? t("unknown") : format(value));
   const facts = [
     ["length", "arrow-left-right", formatLength(tour.lengthM)],
@@ -20,7 +24,14 @@ const TourFacts = ({ tour }) => {
   return (
     <View style={styles.tiles}>
       {facts.map(([name, icon, value]) => (
-        <FactTile key={name} testID={`fact-${name}`} icon={icon} label={t(`facts.${name}`)} value={value} />
+        <FactTile
+          key={name}
+          testID={`fact-${name}`}
+          icon={icon}
+          label={t(`facts.${name}`)}
+          value={value}
+          style={tile}
+        />
       ))}
     </View>
   );

@@ -1,12 +1,15 @@
 import { bboxAround } from "@alpine-tours/core/geo/bbox.js";
 import { linesOf } from "@alpine-tours/core/geo/distance.js";
-import { isWinterSport } from "@alpine-tours/core/tours/sports.js";
+import { styleForSport } from "@alpine-tours/core/offline/tourCoverage.js";
 import { useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { colors, spacing } from "../../../styles/theme";
 import RoundButton from "../../common/RoundButton";
 import TopoMap from "../../common/TopoMap";
+
+// Keeps the line clear of the start's pin, the button, the scale bar and the credit.
+const CLEARANCE = { top: 44, right: 64, bottom: 36, left: 24 };
 
 /**
  * A tour's line on the map, with its start, the profile's `spot`, and the `gaps` that lack an offline map.
@@ -16,11 +19,10 @@ const TourMap = ({ tour, spot, gaps, onEnlarge, style }) => {
   const { t } = useTranslation("tours");
   const map = useRef(null);
   const { geometry, startLon, startLat } = tour;
-  const initialView = useMemo(() => ({ bbox: bboxAround(linesOf(geometry).flat()) }), [geometry]);
+  const initialView = useMemo(() => ({ bbox: bboxAround(linesOf(geometry).flat()), padding: CLEARANCE }), [geometry]);
 
   const lines = useMemo(
     () => [
-      { id: "casing", geometry, color: colors.surface, width: 7 },
       { id: "tour", geometry, color: colors.route, width: 4 },
       ...(gaps.length > 0
         ? [{ id: "gaps", geometry: { type: "MultiLineString", coordinates: gaps }, color: colors.danger, width: 4 }]
@@ -42,7 +44,7 @@ const TourMap = ({ tour, spot, gaps, onEnlarge, style }) => {
         testID: "whole-tour",
         icon: "fit-to-screen-outline",
         label: t("detail.wholeTour"),
-        onPress: () => map.current?.fit(initialView.bbox),
+        onPress: () => map.current?.fit(initialView.bbox, CLEARANCE),
       };
 
   return (
@@ -50,7 +52,7 @@ const TourMap = ({ tour, spot, gaps, onEnlarge, style }) => {
       <TopoMap
         ref={map}
         testID="tour-map"
-        mapStyle={isWinterSport(tour.sport) ? "winter" : "summer"}
+        mapStyle={styleForSport(tour.sport)}
         initialView={initialView}
         interactive={!onEnlarge}
         showsPosition={!onEnlarge}

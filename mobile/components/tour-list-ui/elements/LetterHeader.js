@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, readingColumn, spacing, type } from "../../../styles/theme";
+import { colors, spacing, type } from "../../../styles/theme";
+import { listColumn } from "../rowMetrics";
 import RowText from "./RowText";
 
 /** The band that names a letter, `top` points down its parent. */
@@ -16,7 +17,7 @@ const LetterHeader = ({ letter, top, height, ...props }) => (
 
 const styles = StyleSheet.create({
   slot: { position: "absolute", left: 0, right: 0, pointerEvents: "none" },
-  band: { ...readingColumn, flex: 1, justifyContent: "center", paddingLeft: spacing.lg, backgroundColor: colors.tile },
+  band: { ...listColumn, flex: 1, justifyContent: "center", paddingLeft: spacing.lg, backgroundColor: colors.tile },
   letter: { ...type.heading, width: 40, fontWeight: "700", textAlign: "center", color: colors.accent },
 });
 

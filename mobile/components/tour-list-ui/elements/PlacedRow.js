@@ -1,17 +1,19 @@
 import { distanceM } from "@alpine-tours/core/geo/distance.js";
 import { memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { readingColumn, spacing } from "../../../styles/theme";
+import { spacing } from "../../../styles/theme";
+import { listColumn } from "../rowMetrics";
 import TourRow from "./TourRow";
 
 /** The catalogue's tour at `index`, read only now that it is shown, `top` points down the list. */
-const PlacedRow = ({ catalogue, index, top, metrics, origin, favouriteIds, downloadedIds, onOpen }) => {
+const PlacedRow = ({ catalogue, index, top, metrics, query, origin, favouriteIds, downloadedIds, onOpen }) => {
   const tour = useMemo(() => catalogue.row(index), [catalogue, index]);
   return (
     <View style={[styles.slot, { top, height: metrics.rowHeight }]}>
       <TourRow
         tour={tour}
         metrics={metrics}
+        query={query}
         awayM={origin && distanceM([origin.lon, origin.lat], [tour.startLon, tour.startLat])}
         isFavourite={favouriteIds.has(tour.id)}
         isDownloaded={downloadedIds.has(tour.id)}
@@ -25,7 +27,7 @@ const PlacedRow = ({ catalogue, index, top, metrics, origin, favouriteIds, downl
 const styles = StyleSheet.create({
   slot: { position: "absolute", left: 0, right: 0 },
   // The right edge belongs to the index rail.
-  row: { ...readingColumn, flex: 1, paddingLeft: spacing.lg, paddingRight: spacing.xl + spacing.xs },
+  row: { ...listColumn, flex: 1, paddingLeft: spacing.lg, paddingRight: spacing.xl + spacing.xs },
 });
 
 export default memo(PlacedRow);

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { SPORT_ICONS } from "../../../constants/sportIcons";
 import { colors, sizes, spacing, type } from "../../../styles/theme";
 import { spokenTour, stagesName } from "../../../utils/describeTour";
@@ -9,9 +9,12 @@ import Icon from "../../common/Icon";
 import Tappable from "../../common/Tappable";
 import { TITLE_LINE } from "../rowMetrics";
 import GradeBadge from "./GradeBadge";
+import MatchedText from "./MatchedText";
 import RowText from "./RowText";
 
 const SMALL_ICON = 14;
+// On the web, a link's own label has to repeat its visible text word for word.
+const IS_NAMED_BY_CONTENT = Platform.OS === "web";
 
 const figure = (icon, text) => (
   <View style={styles.figure}>
@@ -20,10 +23,11 @@ const figure = (icon, text) => (
   </View>
 );
 
-/** A tour in a list. `metrics` comes from `useRowMetrics`; `lead` takes the place of the sport's icon. */
+/** A tour in a list. `metrics` comes from `useRowMetrics`; a parsed `query` is marked in the title; `lead` replaces the sport's icon. */
 const TourRow = ({
   tour,
   metrics,
+  query,
   awayM = null,
   isDownloaded,
   isFavourite,
@@ -35,16 +39,16 @@ const TourRow = ({
   const { t } = useTranslation("tours");
   const warning = (tour.isSample && t("marks.sample")) || (tour.isPartial && t("marks.partial"));
   const where = [awayM !== null && t("away", { distance: formatLength(awayM) }), stagesName(tour), tour.placeName];
-  const line = [styles.line, metrics.isTight && styles.wrapping];
+  const spoken = { "aria-label": spokenTour(tour, { awayM, isDownloaded, isFavourite }) };
   return (
     <Tappable
       role="link"
       testID={testID}
-      aria-label={spokenTour(tour, { awayM, isDownloaded, isFavourite })}
+      {...(!IS_NAMED_BY_CONTENT && spoken)}
       style={[styles.row, style]}
       onPress={() => onOpen(tour.id)}
     >
-      <View style={styles.lead}>
+      <View aria-hidden={IS_NAMED_BY_CONTENT} style={styles.lead}>
         <View style={styles.disc}>{lead ?? <Icon name={SPORT_ICONS[tour.sport]} color={colors.accent} />}</View>
         {tour.quality !== null && (
           <View style={styles.figure}>
@@ -53,20 +57,20 @@ const TourRow = ({
           </View>
         )}
       </View>
-      <View style={styles.texts}>
+      <View style={styles.texts} {...(IS_NAMED_BY_CONTENT && { role: "group", ...spoken })}>
         <View style={styles.line}>
           <RowText testID={`${testID}-title`} numberOfLines={metrics.titleLines} style={styles.title}>
-            {tour.title}
+            <MatchedText text={tour.title} query={query} />
           </RowText>
           {isFavourite && <Icon name="heart" size={sizes.smallIcon} color={colors.accent} />}
           {isDownloaded && <Icon name="download-circle" size={sizes.smallIcon} color={colors.success} />}
         </View>
-        <View style={[line, styles.figures]}>
+        <View style={[styles.line, styles.figures, metrics.wrapsFigures && styles.wrapping]}>
           {figure("arrow-left-right", formatLength(tour.lengthM))}
           {figure("arrow-top-right", formatHeight(tour.ascentM))}
           {figure("clock-outline", formatDuration(tour.durationMin))}
         </View>
-        <View style={line}>
+        <View style={[styles.line, metrics.wrapsMarks && styles.wrapping]}>
           <GradeBadge tour={tour} />
           {warning && <RowText style={styles.warning}>{warning}</RowText>}
           <RowText style={styles.where}>{where.filter(Boolean).join(" · ")}</RowText>

@@ -1,11 +1,11 @@
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
-import { colors, readingColumn } from "../../../styles/theme";
+import { colors } from "../../../styles/theme";
 import IndexRail from "../elements/IndexRail";
 import LetterHeader from "../elements/LetterHeader";
 import PlacedRow from "../elements/PlacedRow";
-import { useRowMetrics } from "../rowMetrics";
+import { listColumn, useRowMetrics } from "../rowMetrics";
 import { useListWindow } from "../useListWindow";
 
 // A browser cannot tell a drag from the scroll to the top that follows each keystroke.
@@ -80,7 +80,7 @@ const TourIndex = ({ selection, letters, resetKey, onRefresh, ...rowProps }) => 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   overlay: { position: "absolute", inset: 0, pointerEvents: "box-none" },
-  column: { ...readingColumn, flex: 1, pointerEvents: "box-none" },
+  column: { ...listColumn, flex: 1, pointerEvents: "box-none" },
 });
 
 export default memo(TourIndex);

@@ -1,0 +1,144 @@
+import {
+  accessibilityFindings,
+  describeInBrowser,
+  DESKTOP,
+  launchBrowser,
+  openPage,
+  registerOnPage,
+  screenshot,
+  startWebServer,
+} from "./support/browser.js";
+import { dragRail, rowTitles, watchFrames } from "./support/tourList.js";
+
+describeInBrowser("tours in Chromium", () => {
+  let server;
+  let browser;
+  let tours;
+  let page;
+  let problems;
+
+  beforeAll(async () => {
+    server = await startWebServer();
+    browser = await launchBrowser();
+    tours = (await (await fetch(`${server.url}/api/tours?limit=500`)).json()).items;
+  });
+  afterEach(async () => {
+    await page.context().close();
+    expect(problems).toEqual([]);
+  });
+  afterAll(() => Promise.all([browser.close(), server.remove()]));
+
+  const open = async (address, testID, options) => {
+    ({ page, problems } = await openPage(browser, server, options));
+    await page.goto(address);
+    await page.getByTestId(testID).first().waitFor();
+  };
+  const tap = testID => page.getByTestId(testID).click();
+  const waitForText = (testID, hasText) => page.getByTestId(testID).filter({ hasText }).first().waitFor();
+  const waitForStoredFile = path =>
+    page.evaluate(async path => {
+      const answer = request => new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
+      const database = await answer(indexedDB.open("alpine-tours"));
+      while (!(await answer(database.transaction("files").objectStore("files").count(path)))) {
+        await new Promise(resolve => setTimeout(resolve, 100));
+      }
+    }, path);
+  const titlesOf = list => list.map(({ title }) => title);
+
+  test("acceptance 2: via ferratas only, in ascending duration", async () => {
+    await open("/sign-in", "account-submit");
+    await registerOnPage(page);
+    await tap("tab-Tours");
+    await tap("tour-sport-via_ferrata");
+    await tap("sort-button");
+    await tap("sort-duration");
+
+    const ferratas = tours.filter(({ sport }) => sport === "via_ferrata").sort((a, b) => a.durationMin - b.durationMin);
+    await waitForText("tour-count", `${ferratas.length} of`);
+    await waitForText("tour-list", new RegExp(titlesOf(ferratas).join(".*"), "s"));
+    expect(await rowTitles(page)).toEqual(titlesOf(ferratas));
+    await screenshot(page, "acceptance-2");
+  });
+
+  test("acceptance 3: with location denied, the distance option is disabled and a hint is shown", async () => {
+    await open("/tours", "tour-row");
+    await page.context().grantPermissions([]);
+    await page.reload();
+    await tap("sort-button");
+    await waitForText("distance-hint", "Location is not allowed");
+    expect(await page.getByTestId("sort-distance").isDisabled()).toBe(true);
+    await screenshot(page, "acceptance-3");
+  });
+
+  test("acceptance 4: three stages in order, whose lengths add up to the tour's", async () => {
+    const parent = tours.find(({ stageCount }) => stageCount === 3);
+    const stages = tours
+      .filter(({ parentTourId }) => parentTourId === parent.id)
+      .sort((a, b) => a.stageIndex - b.stageIndex);
+    await open(`/tours/${parent.id}`, "stage-row");
+    expect(await page.getByTestId("stage-row-title").allTextContents()).toEqual(titlesOf(stages));
+    const sumKm = stages.reduce((sum, { lengthM }) => sum + lengthM, 0) / 1000;
+    expect(await page.getByTestId("fact-length").textContent()).toContain(`${sumKm.toFixed(1)}\u00a0km`);
+    expect(await accessibilityFindings(page)).toEqual([]);
+    await page.getByTestId("stage-row").last().scrollIntoViewIfNeeded();
+    await screenshot(page, "acceptance-4");
+
+    await page.getByTestId("stage-row").nth(1).click();
+    await page.waitForURL(`**/tours/${stages[1].id}`);
+  });
+
+  test("the rail runs from # to Z without a blank frame, and place and filters survive a visit to a tour", async () => {
+    await open("/tours", "tour-row");
+    await tap("quality-button");
+    await tap("quality-1");
+    expect(await accessibilityFindings(page)).toEqual([]);
+    const seen = await watchFrames(page, tours.at(-1).title, async () => {
+      await dragRail(page, 0, 1, 6);
+      await waitForText("sticky-letter", "Z");
+    });
+    expect(seen).toMatchObject({ blankFrames: 0, mountedRows: [expect.any(Number)] });
+
+    const lastRow = page.getByTestId("tour-row").last();
+    const before = await lastRow.boundingBox();
+    await lastRow.click();
+    await waitForText("tour-title", tours.at(-1).title);
+    await page.goBack();
+    await waitForText("quality-button", "≥ 1");
+    expect(await lastRow.boundingBox()).toEqual(before);
+  });
+
+  test("the profile follows the mouse and the arrow keys, beside the map in a wide window", async () => {
+    await open(`/tours/${tours[0].id}`, "profile", { device: DESKTOP });
+    const profile = page.getByTestId("profile");
+    await profile.hover({ position: { x: 100, y: 50 } });
+    await page.mouse.down();
+    await page.mouse.move(0, (await profile.boundingBox()).y + 50, { steps: 10 });
+    await page.mouse.up();
+    await waitForText("profile-reading", /m at 0\sm/);
+    await page.getByTestId("tour-map").getByLabel("Spot on the profile").waitFor({ state: "attached" });
+    await profile.press("ArrowRight");
+    await waitForText("profile-reading", /m at [1-9]/);
+  });
+
+  test("offline, the list still works, a favourite opens in full, and another tour says what is missing", async () => {
+    const [favourite, other] = tours;
+    await open(`/tours/${favourite.id}`, "profile");
+    await tap("favourite");
+    await registerOnPage(page);
+    await waitForStoredFile(`tours/details/${favourite.id}.json`);
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await screenshot(page, "tour-detail");
+
+    await server.stop();
+    await page.goto(`/tours/${favourite.id}`);
+    await page.getByTestId("profile").waitFor();
+    await page.getByLabel("Remove from favourites").waitFor();
+    await page.goto("/tours");
+    await page.getByTestId("tour-search").fill(other.title);
+    await page.getByTestId("tour-row").filter({ hasText: other.title }).first().click();
+    await waitForText("detail-offline", "Not downloaded");
+    await screenshot(page, "tour-not-downloaded");
+    await server.start();
+    await page.getByTestId("profile").waitFor();
+  });
+});

@@ -1,0 +1,195 @@
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { Marker } from "react-native-maps";
+import http from "../api/http";
+import { register, signOut } from "../services/account";
+import { formatHeight, formatLength } from "../utils/format";
+import { newMember, startBackend } from "./support/backend";
+import { disk } from "./support/expoFileSystem";
+import { receiver } from "./support/expoLocation";
+import { showMap } from "./support/mapView";
+import { press, registerOnScreen, renderApp } from "./support/renderApp";
+import { renderTourList, shownTitles, toursOnServer } from "./support/tours";
+
+let backend;
+let tours;
+
+beforeAll(async () => {
+  backend = await startBackend();
+  tours = await toursOnServer();
+});
+beforeEach(async () => {
+  receiver.reset();
+  await signOut();
+});
+afterAll(() => backend.remove());
+
+const titlesOf = list => list.map(({ title }) => title);
+const expectTitles = list =>
+  waitFor(() => expect(shownTitles()).toEqual(titlesOf(list).slice(0, Math.max(1, shownTitles().length))));
+const drag = (testID, ...points) =>
+  act(async () =>
+    fireGestureHandler(getByGestureTestId(testID), [
+      { state: State.BEGAN, ...points[0] },
+      ...points.map(point => ({ state: State.ACTIVE, ...point })),
+      { state: State.END, ...points.at(-1) },
+    ])
+  );
+
+const openTour = async ({ id }) => {
+  const app = await renderApp();
+  await app.navigate("TourDetail", { id });
+  return app;
+};
+
+describe("Tour List", () => {
+  test("acceptance 2: via ferratas only, in ascending duration", async () => {
+    await register(newMember());
+    await renderTourList();
+    await press("tour-sport-via_ferrata");
+    await press("sort-button");
+    await press("sort-duration");
+
+    const ferratas = tours.filter(({ sport }) => sport === "via_ferrata").sort((a, b) => a.durationMin - b.durationMin);
+    expect(ferratas.length).toBeGreaterThan(2);
+    await waitFor(() => expect(shownTitles()).toEqual(titlesOf(ferratas)));
+    expect(screen.getByTestId("tour-count")).toHaveTextContent(`${ferratas.length} of ${tours.length}`);
+  });
+
+  test("acceptance 3: with location denied, the distance option is disabled and a hint is shown", async () => {
+    receiver.reset({ permission: "denied" });
+    await renderTourList();
+    await press("sort-button");
+    expect(await screen.findByText(/Location is not allowed/)).toBeOnTheScreen();
+    expect(screen.getByTestId("sort-distance")).toBeDisabled();
+    expect(screen.getByTestId("sort-length")).toBeEnabled();
+  });
+
+  test("asks for the location only when told to, and then sorts by distance", async () => {
+    const here = { lon: 11.4, lat: 47.07 };
+    await renderTourList();
+    await press("sort-button");
+    expect(receiver.prompts).toBe(0);
+    receiver.report(here);
+    await press("allow-location");
+    await press("sort-distance");
+    await expectTitles(await toursOnServer({ sort: "distance", ...here }));
+    expect(screen.getAllByTestId("tour-row")[0]).toHaveAccessibleName(/Length .* Ascent .* Duration .* away/);
+  });
+
+  test("searches, filters by quality, and offers a reset when nothing matches", async () => {
+    await renderTourList();
+    fireEvent.changeText(screen.getByTestId("tour-search"), "sankt orlen");
+    await expectTitles(await toursOnServer({ q: "St. Orlen" }));
+    await press("quality-button");
+    await press("quality-4");
+    await expectTitles(await toursOnServer({ q: "St. Orlen", minQuality: 4 }));
+
+    fireEvent.changeText(screen.getByTestId("tour-search"), "%");
+    expect(await screen.findByText("No tours match")).toBeOnTheScreen();
+    await press("reset-filters");
+    await expectTitles(tours);
+    expect(screen.getByTestId("tour-count")).toHaveTextContent(`${tours.length} tours`);
+  });
+
+  test("the rail jumps to a letter, under a finger and in a screen reader, with as many rows mounted", async () => {
+    await renderTourList();
+    const sticky = () => screen.getByTestId("sticky-letter", { includeHiddenElements: true });
+    const mounted = shownTitles().length;
+    expect(mounted).toBeLessThan(tours.length);
+    expect(sticky()).toHaveTextContent("#");
+
+    fireEvent(screen.getByTestId("index-rail"), "accessibilityAction", { nativeEvent: { actionName: "increment" } });
+    expect(sticky()).toHaveTextContent("A");
+    await drag("index-rail", { y: 30 }, { y: 5000 });
+    expect(sticky()).toHaveTextContent("Z");
+    expect(shownTitles()).toEqual(titlesOf(tours.slice(-mounted)));
+  });
+});
+
+describe("Tour Detail", () => {
+  test("acceptance 4: three stages in order, whose lengths add up to the tour's", async () => {
+    const parent = tours.find(({ stageCount }) => stageCount === 3);
+    const stages = tours
+      .filter(({ parentTourId }) => parentTourId === parent.id)
+      .sort((a, b) => a.stageIndex - b.stageIndex);
+    await openTour(parent);
+    await waitFor(() => expect(shownTitles("stage-row")).toEqual(titlesOf(stages)));
+    expect(stages).toHaveLength(3);
+    const sumM = stages.reduce((sum, { lengthM }) => sum + lengthM, 0);
+    expect(parent.lengthM).toBe(sumM);
+    expect(within(screen.getByTestId("fact-length")).getByText(formatLength(sumM))).toBeOnTheScreen();
+
+    fireEvent.press(screen.getAllByTestId("stage-row")[1]);
+    expect(await screen.findByText(`Stage 2 of ${parent.title}`)).toBeOnTheScreen();
+    expect(screen.getByTestId("tour-title")).toHaveTextContent(stages[1].title);
+  });
+
+  test("says what is invented, computed, general or not graded", async () => {
+    await openTour(tours.find(({ difficulty }) => difficulty === null));
+    expect(await screen.findByTestId("caveat-sample")).toHaveTextContent(/invented/);
+    expect(screen.getByTestId("fact-difficulty")).toHaveTextContent(/Not graded/);
+    expect(screen.getByTestId("tour-quality")).toHaveAccessibleName(/Computed quality/);
+    expect(screen.getByTestId("equipment")).toHaveTextContent(/general list/);
+  });
+
+  test("the profile reads out the spot under the finger and marks it on the map", async () => {
+    const end = (await http.get(`/tours/${tours[0].id}`)).data.profile.at(-1);
+    await openTour(tours[0]);
+    await showMap({ testID: "tour-map", height: 260 });
+    await drag("profile-drag", { x: 100 }, { x: 5000 });
+    expect(screen.getByTestId("profile-reading")).toHaveTextContent(
+      `${formatHeight(end.altM)} at ${formatLength(end.distanceM)}`
+    );
+    const marked = screen
+      .getByTestId("tour-map")
+      .findAllByType(Marker)
+      .map(({ props }) => props.coordinate);
+    expect(marked).toContainEqual({ longitude: end.lon, latitude: end.lat });
+  });
+
+  test("a visitor's favourite is made after signing in, and the list can keep to it", async () => {
+    const { navigationRef } = await openTour(tours[3]);
+    await press("favourite");
+    await registerOnScreen();
+    expect(await screen.findByLabelText("Remove from favourites")).toBeOnTheScreen();
+    await waitFor(async () =>
+      expect((await http.get("/favourites")).data.items).toMatchObject([{ tourId: tours[3].id }])
+    );
+
+    act(() => navigationRef.goBack());
+    await press("tab-Tours");
+    await press("onlyFavourites");
+    await waitFor(() => expect(shownTitles()).toEqual([tours[3].title]));
+  });
+
+  test("a wrong link says so and leads to the list", async () => {
+    await openTour({ id: "../nowhere" });
+    fireEvent.press(await screen.findByLabelText("Show all tours"));
+    await expectTitles(tours);
+  });
+});
+
+describe("offline", () => {
+  afterEach(() => backend.start());
+
+  test("the list works from its copy, and a tour never downloaded shows its facts and what is missing", async () => {
+    (await renderTourList()).unmount();
+    await backend.stop();
+    await renderTourList();
+    fireEvent.changeText(screen.getByTestId("tour-search"), "schmuggler");
+    await waitFor(() => expect(shownTitles()).toEqual(["Alter Schmugglerpfad"]));
+    await press("tour-row");
+    expect(await screen.findByTestId("detail-offline")).toHaveTextContent(/Not downloaded.*elevation profile/);
+    expect(screen.getByTestId("fact-length")).toHaveTextContent(/\d/);
+  });
+
+  test("a fresh install says that the list needs one connection", async () => {
+    await backend.stop();
+    disk.erase();
+    await renderApp();
+    await press("tab-Tours");
+    expect(await screen.findByTestId("catalogue-offline")).toHaveTextContent(/Connect once/);
+  });
+});
