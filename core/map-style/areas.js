@@ -7,7 +7,7 @@ const hatch = (color, size, width) => ({
 
 /**
  * Areas from the bottom up. `cover` lies under the relief; `ground` picks the contours' colour and the rock drawing.
- * A pattern's size in points must divide a tile's 256. `edge` is drawn outside the area.
+ * A pattern's size in points must divide a tile's 256. `edge` is its outline.
  */
 export const areaStyles = (c, isWinter) => ({
   cover: [
@@ -50,7 +50,7 @@ export const areaStyles = (c, isWinter) => ({
       pattern: { size: 8, paths: [stroked("m-3.5 -1.75h4m-0.5 4h3.5", c.waterInk, 0.5)] },
     },
     { kind: "scree", fill: c.scree, ground: "scree" },
-    { kind: "rock", fill: c.rock, ground: "rock" },
+    { kind: "rock", fill: c.rock, ground: "rock", edge: { fromZoom: 14, color: `${c.rockInk}80`, width: 0.4 } },
     { id: "glacier", kind: "glacier", fill: c.glacier, ground: "ice", edge: { color: c.contourIce, width: 0.6 } },
   ],
   water: [{ id: "lake", kind: "water", fill: c.water, edge: { fromZoom: 10, color: c.waterInk, width: 0.55 } }],

@@ -32,7 +32,7 @@ export const labelStyles = (c, isWinter) => {
       name("hamlet", text("regular", 12)),
       point("station"),
       point("castle", small(c.ink)),
-      point("inn", text("regular", 10.5, c.hut)),
+      point("inn", text("regular", 10, c.innText)),
       point("shelter"),
       point("spring", text("italic", 10, c.waterText, { fromZoom: 15 })),
       point("parking", undefined, { repeat: 30 }),

@@ -163,8 +163,8 @@ export const inTunnel = (symbol, c) => {
   const isRoad = symbol.growth === ROAD_GROWTH;
   const strokes = isRoad
     ? [
-        { color: `${c.roadCasing}b3`, width: outer.width, dash: [3, 2.5] },
-        { color: c.ground, width: inner.width },
+        { color: `${c.roadCasing}cc`, width: outer.width, dash: [3, 2.5] },
+        { color: `${c.ground}a6`, width: inner.width },
       ]
     : [
         {
@@ -181,11 +181,9 @@ export const onBridge = (symbol, c) => {
   const [outer, ...inner] = symbol.strokes;
   const isRoad = symbol.growth === ROAD_GROWTH;
   const deck = isRoad ? inner[0].width : Math.max(2.6, outer.width);
-  const parapets = { color: c.ink, width: deck + (isRoad ? 2.4 : 1.4), cap: "butt" };
-  const strokes = isRoad
-    ? [parapets, ...inner]
-    : [parapets, { color: c.white, width: deck, cap: "butt" }, ...symbol.strokes];
-  return { ...symbol, strokes };
+  const parapets = { color: c.ink, width: deck + (isRoad ? 2.4 : 1.4) };
+  const strokes = isRoad ? [parapets, ...inner] : [parapets, { color: c.white, width: deck }, ...symbol.strokes];
+  return { ...symbol, strokes, cap: "butt" };
 };
 
 /** Pistes and ski tours. */

@@ -2,11 +2,11 @@ const MAX_NAME_LENGTH = 80;
 const LOCAL_LANGUAGES = ["de", "it", "lld", "rm", "sl", "fur"];
 
 /** A map feature's rule. Props that say nothing are left out, so that equal features share them. */
-export const feature = (kind, minZoom, props = {}) => ({
-  kind,
-  minZoom,
-  props: Object.fromEntries(Object.entries(props).filter(([, value]) => value != null && value !== false)),
-});
+export const feature = (kind, minZoom, given) => {
+  const props = {};
+  for (const key in given) if (given[key] != null && given[key] !== false) props[key] = given[key];
+  return { kind, minZoom, props };
+};
 
 /** Whether a yes/no tag such as `bridge` or `tunnel` is set. */
 export const isSet = value => value !== undefined && value !== "no";

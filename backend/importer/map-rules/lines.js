@@ -74,13 +74,14 @@ const structure = tags => {
 };
 
 const border = (tags, routes) => {
+  if (tags.boundary === undefined && routes.length === 0) return [];
   const levels = [tags, ...routes].filter(each => each.boundary === "administrative").map(each => each.admin_level);
   if (levels.includes("2")) return [feature("countryBorder", 6)];
   return levels.includes("4") ? [feature("stateBorder", 8)] : [];
 };
 
 const winterWays = (tags, routes) => {
-  if (tags.area === "yes") return [];
+  if (tags.area === "yes" || (tags["piste:type"] === undefined && routes.length === 0)) return [];
   const sources = [tags, ...routes.filter(route => route.route === "piste" || route.route === "ski")];
   const withType = type => sources.filter(source => source["piste:type"]?.split(";").includes(type));
   const ways = Object.entries(WINTER_WAYS).flatMap(([type, rule]) => (withType(type).length ? [feature(...rule)] : []));
@@ -96,3 +97,6 @@ export const classifyLine = (tags, routes = []) =>
   [classifyHighway, waterway, railway, lift, landform, structure, border, winterWays].flatMap(rule =>
     rule(tags, routes)
   );
+
+/** Whether `classifyLine` has a use for a route or boundary relation. */
+export const isDrawnRoute = tags => /\b(hiking|foot|piste|ski)\b/.test(tags.route) || border(tags, []).length > 0;

@@ -67,7 +67,7 @@ const rankCarParks = carParks => {
 
 const RANKINGS = {
   peak: rankPeaks,
-  inn: inns => rankByCrowding(inns, 16),
+  inn: inns => rankByCrowding(inns, 17),
   parking: rankCarParks,
   busStop: stops => rankByCrowding(stops, 15),
   drinkingWater: taps => rankByCrowding(taps, 16),

@@ -1,6 +1,7 @@
 import { showsAt, STYLES } from "#core/map-style/style.js";
-import { frameAt, groupByKind } from "./frame.js";
-import { markBeyondMap, markUnknownTerrain, placeNotices, regionBoxes } from "./gaps.js";
+import { frameAt, groupByKind, regionBoxes } from "./frame.js";
+import { markBeyondMap, markUnknownTerrain, placeNotices } from "./gaps.js";
+import { inFrame } from "./labels/boxes.js";
 import { mapClutter } from "./labels/clutter.js";
 import { paintLabels } from "./labels/paintLabels.js";
 import { labelsIn } from "./labels/placement.js";
@@ -10,9 +11,10 @@ import { paintText } from "./raster/text.js";
 import { placeContourNumbers } from "./terrain/contourNumbers.js";
 import { paintContours } from "./terrain/contours.js";
 import { heightMesh } from "./terrain/mesh.js";
-import { paintRelief, reliefTones } from "./terrain/relief.js";
+import { reliefTones } from "./terrain/relief.js";
 import { paintRockTexture } from "./terrain/rock.js";
-import { paintSlopeClasses, slopeMesh } from "./terrain/slope.js";
+import { paintShading } from "./terrain/shading.js";
+import { slopeMesh } from "./terrain/slope.js";
 
 // Half the widest line, or the longest mark beside one.
 const FEATURE_MARGIN_PX = 16;
@@ -20,22 +22,16 @@ const LABEL_CLUTTER = 255;
 
 // Gives the heights, their tones, and a test for the pixels without terrain.
 const shadeGround = (atlas, style, frame) => {
-  const { relief, slope } = style.terrain;
+  const { slope } = style.terrain;
   const mesh = heightMesh(atlas, frame);
   const tones = reliefTones(mesh, frame);
-  if (!showsAt(slope, frame.zoom)) {
-    paintRelief(
-      mesh,
-      tones,
-      relief,
-      frame.zoom < relief.detailFromZoom ? relief.overviewShadeOpacity : relief.shadeOpacity
-    );
-    return { mesh, tones, isUnknownAt: markUnknownTerrain(mesh, tones, style, frame.zoom) };
-  }
-  paintRelief(mesh, tones, relief, relief.shadeOpacity);
-  const steepness = slopeMesh(atlas, frame);
-  paintSlopeClasses(steepness, slope);
-  return { mesh, tones, isUnknownAt: markUnknownTerrain(steepness, steepness.slopes, style, frame.zoom) };
+  const steepness = showsAt(slope, frame.zoom) ? slopeMesh(atlas, frame) : null;
+  paintShading(mesh, tones, steepness, style.terrain, frame.zoom);
+  // Slope needs more samples around a spot than relief does, so its gaps are the wider ones.
+  const isUnknownAt = steepness
+    ? markUnknownTerrain(steepness, steepness.slopes, style, frame.zoom)
+    : markUnknownTerrain(mesh, tones, style, frame.zoom);
+  return { mesh, tones, isUnknownAt };
 };
 
 const drawLandforms = ({ mesh, tones }, { contours, rock }, byKind, frame, clutter) => {
@@ -58,10 +54,8 @@ export const drawTile = (atlas, { style: styleName, z, x, y }) => {
   const byKind = groupByKind(features);
   const regions = regionBoxes(atlas.regions, frame);
   const labels = labelsIn(atlas, style, frame);
-  const clutter = mapClutter(features, frame);
-  for (const [left, top, right, bottom] of labels.flatMap(({ layout }) => layout.boxes)) {
-    clutter.add([left - frame.left, top - frame.top, right - frame.left, bottom - frame.top], LABEL_CLUTTER);
-  }
+  const clutter = mapClutter(features, frame, [0, 0, SIZE, SIZE]);
+  for (const box of labels.flatMap(({ layout }) => layout.boxes)) clutter.add(inFrame(box, frame), LABEL_CLUTTER);
 
   clearSurface(style.colors.ground);
   drawAreas(style.areas.cover, byKind, frame);

@@ -1,5 +1,6 @@
-import { latAtY, lonAtX, tileSpanM } from "#core/geo/mercator.js";
+import { latAtY, lonAtX, mercatorX, mercatorY, tileSpanM } from "#core/geo/mercator.js";
 import { WORLD } from "../../region/world.js";
+import { overlaps } from "./labels/boxes.js";
 import { SIZE } from "./raster/surface.js";
 
 /**
@@ -10,6 +11,7 @@ export const frameAt = (zoom, left, top) => {
   const worldPx = SIZE * 2 ** zoom;
   const lonAt = x => lonAtX((left + x) / worldPx);
   const latAt = y => latAtY((top + y) / worldPx);
+  const bboxOf = box => [lonAt(box[0]), latAt(box[3]), lonAt(box[2]), latAt(box[1])];
   return {
     zoom,
     left,
@@ -19,9 +21,24 @@ export const frameAt = (zoom, left, top) => {
     lonAt,
     latAt,
     metresPerPxAt: y => tileSpanM(zoom, latAt(y)) / SIZE,
-    bbox: (marginPx = 0) => [lonAt(-marginPx), latAt(SIZE + marginPx), lonAt(SIZE + marginPx), latAt(-marginPx)],
+    bboxOf,
+    bbox: (marginPx = 0) => bboxOf([-marginPx, -marginPx, SIZE + marginPx, SIZE + marginPx]),
   };
 };
+
+/** The regions as boxes in a frame's pixels, each with `sample`; those that miss the tile are left out. */
+export const regionBoxes = (regions, { worldPx, left, top }) =>
+  regions
+    .map(({ bbox: [west, south, east, north], sample }) => ({
+      sample,
+      box: [
+        mercatorX(west) * worldPx - left,
+        mercatorY(north) * worldPx - top,
+        mercatorX(east) * worldPx - left,
+        mercatorY(south) * worldPx - top,
+      ],
+    }))
+    .filter(({ box }) => overlaps(box, [0, 0, SIZE, SIZE]));
 
 /** Features by their kind. */
 export const groupByKind = features => {

@@ -1,6 +1,5 @@
 // Says in the picture what is not known or not real. A tile has no language, so the words come in three.
-import { mercatorX, mercatorY } from "#core/geo/mercator.js";
-import { boxAround, overlaps } from "./labels/boxes.js";
+import { boxAround, holds, overlaps } from "./labels/boxes.js";
 import { haloOf } from "./labels/paintLabels.js";
 import { fillArea } from "./layers.js";
 import { PX_PER_POINT, SIZE } from "./raster/surface.js";
@@ -44,22 +43,6 @@ export const markUnknownTerrain = (mesh, values, style, zoom) => {
   fillArea(spansOfRuns(SIZE / step, SIZE / step, step, isUnknown), style.areas.noTerrain, zoom);
   return (x, y) => isUnknown(Math.floor(x / step), Math.floor(y / step));
 };
-
-/** The regions as boxes in a frame's pixels, each with `sample`; those that miss the tile are left out. */
-export const regionBoxes = (regions, { worldPx, left, top }) =>
-  regions
-    .map(({ bbox: [west, south, east, north], sample }) => ({
-      sample,
-      box: [
-        mercatorX(west) * worldPx - left,
-        mercatorY(north) * worldPx - top,
-        mercatorX(east) * worldPx - left,
-        mercatorY(south) * worldPx - top,
-      ],
-    }))
-    .filter(({ box }) => overlaps(box, [0, 0, SIZE, SIZE]));
-
-const holds = (box, x, y) => x >= box[0] && y >= box[1] && x <= box[2] && y <= box[3];
 
 /** Covers the ground beyond every region. */
 export const markBeyondMap = (regions, style, zoom) => {

@@ -1,9 +1,10 @@
 // Draws features by the style's tables.
 import { fitsProps, growthAt, showsAt } from "#core/map-style/style.js";
 import { markGround, paintPattern, paintSpans, spansOf } from "./raster/fill.js";
-import { paintMask, uncover } from "./raster/mask.js";
+import { paintMask } from "./raster/mask.js";
 import { patternSprite } from "./raster/sprites.js";
-import { coverLines, coverMarks } from "./raster/stroke.js";
+import { coverMarks } from "./raster/marks.js";
+import { paintTrace, traceLines } from "./raster/stroke.js";
 import { GROUND, PX_PER_POINT } from "./raster/surface.js";
 
 /** Fills spans with an area symbol's colour and pattern. */
@@ -18,14 +19,12 @@ export const drawAreas = (symbols, byKind, frame) => {
   for (const symbol of symbols) {
     const areas = byKind.get(symbol.kind);
     if (!areas || !showsAt(symbol, frame.zoom)) continue;
-    const spans = spansOf(areas, frame);
     if (showsAt(symbol.edge, frame.zoom)) {
-      // Only the outer half of the stroke stays, so no line shows where two areas meet.
-      coverLines(areas, frame, { width: 2 * symbol.edge.width * PX_PER_POINT });
-      if (!symbol.fill) uncover(spans);
-      paintMask(symbol.edge.color);
+      // A fill hides the inner half of the stroke, and all of it where two areas meet.
+      const width = symbol.edge.width * PX_PER_POINT * (symbol.fill ? 2 : 1);
+      paintTrace(traceLines(areas, frame, width), { color: symbol.edge.color, width });
     }
-    fillArea(spans, symbol, frame.zoom);
+    if (symbol.fill || symbol.pattern) fillArea(spansOf(areas, frame), symbol, frame.zoom);
   }
 };
 
@@ -47,13 +46,16 @@ const drawLines = (layer, byKind, frame) => {
   const matches = matchLines(layer, byKind, frame.zoom);
   const passes = Math.max(0, ...matches.map(({ symbol }) => symbol.strokes.length));
   const scaler = symbol => points => points * growthAt(symbol, frame.zoom) * PX_PER_POINT;
+  const traces = matches.map(({ symbol, lines }) => {
+    const widest = Math.max(0, ...symbol.strokes.map(({ width }) => width));
+    return widest > 0 && traceLines(lines, frame, scaler(symbol)(widest), symbol.cap === "butt");
+  });
   for (let pass = 0; pass < passes; pass++) {
-    for (const { symbol, lines } of matches) {
-      if (pass >= symbol.strokes.length) continue;
-      const { color, width, dash, cap } = symbol.strokes[pass];
-      coverLines(lines, frame, { width: scaler(symbol)(width), dash: dash?.map(scaler(symbol)), cap });
-      paintMask(color);
-    }
+    matches.forEach(({ symbol }, at) => {
+      if (pass >= symbol.strokes.length) return;
+      const { color, width, dash } = symbol.strokes[pass];
+      paintTrace(traces[at], { color, width: scaler(symbol)(width), dash: dash?.map(scaler(symbol)) });
+    });
   }
   for (const { symbol, lines } of matches) {
     if (!symbol.marks) continue;

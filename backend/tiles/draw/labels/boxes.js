@@ -25,3 +25,10 @@ export const hullOf = boxes => {
 
 /** A box for each character of text that is turned or curved. */
 export const boxesOfRun = ({ shaped, places }) => places.map(({ x, y }) => boxAround(x, y, shaped.size * 0.52));
+
+export const holds = (box, x, y) => x >= box[0] && y >= box[1] && x <= box[2] && y <= box[3];
+
+export const encloses = (outer, inner) => holds(outer, inner[0], inner[1]) && holds(outer, inner[2], inner[3]);
+
+/** A box in pixels of the world, counted from a frame's corner. */
+export const inFrame = (box, { left, top }) => [box[0] - left, box[1] - top, box[2] - left, box[3] - top];

@@ -1,5 +1,3 @@
-import { SIZE } from "../raster/surface.js";
-
 const CELL_PX = 8;
 
 /** How much it matters when text covers each kind of feature. */
@@ -7,56 +5,69 @@ export const CLUTTER_WEIGHTS = new Map([
   ...["trail", "ferrata", "skiTour"].map(kind => [kind, 4]),
   ...["track", "piste", "cableCar", "chairLift", "dragLift", "rail", "water", "cliff"].map(kind => [kind, 2]),
   ...["motorway", "mainRoad", "linkRoad", "minorRoad", "street", "lane", "river"].map(kind => [kind, 2]),
-  ...["stream", "building", "footway", "countryBorder"].map(kind => [kind, 1]),
+  ...["stream", "building", "footway"].map(kind => [kind, 1]),
 ]);
 
-/** A coarse picture of what lies in a frame and its margin, for putting text where it hides least. */
-export const mapClutter = (features, { scale, left, top }, marginPx = 0) => {
-  const side = (SIZE + 2 * marginPx) / CELL_PX;
-  const cells = new Uint8Array(side * side);
-  const zoom = scale / CELL_PX;
-  const originX = (left - marginPx) / CELL_PX;
-  const originY = (top - marginPx) / CELL_PX;
-
-  const raise = (x, y, weight) => {
-    const at = (y | 0) * side + (x | 0);
-    if (x >= 0 && y >= 0 && x < side && y < side && cells[at] < weight) cells[at] = weight;
-  };
-
-  const addOutline = ({ coords, ends }, weight) => {
-    for (let part = 0, start = 0; part < ends.length; start = ends[part++] * 2) {
-      for (let at = start + 2; at < ends[part] * 2; at += 2) {
-        const x = coords[at - 2] * zoom - originX;
-        const y = coords[at - 1] * zoom - originY;
-        const dx = coords[at] * zoom - originX - x;
-        const dy = coords[at + 1] * zoom - originY - y;
-        const reach = Math.max(Math.abs(dx), Math.abs(dy));
-        if (x < -reach || y < -reach || x > side + reach || y > side + reach) continue;
-        const steps = (reach | 0) + 1;
-        for (let step = 0; step < steps; step++) raise(x + (dx * step) / steps, y + (dy * step) / steps, weight);
+const addOutline = (cells, columns, rows, { coords, ends }, weight, { zoom, originX, originY }) => {
+  for (let part = 0, start = 0; part < ends.length; start = ends[part++] * 2) {
+    let x = coords[start] * zoom - originX;
+    let y = coords[start + 1] * zoom - originY;
+    for (let at = start + 2, end = ends[part] * 2; at < end; at += 2) {
+      const nextX = coords[at] * zoom - originX;
+      const nextY = coords[at + 1] * zoom - originY;
+      if (
+        (x >= 0 || nextX >= 0) &&
+        (y >= 0 || nextY >= 0) &&
+        (x < columns || nextX < columns) &&
+        (y < rows || nextY < rows)
+      ) {
+        const stride = 1 / (Math.abs(nextX - x) + Math.abs(nextY - y) + 0.01);
+        for (let share = 0; share < 1; share += stride) {
+          const column = x + (nextX - x) * share;
+          const row = y + (nextY - y) * share;
+          if (column < 0 || row < 0 || column >= columns || row >= rows) continue;
+          const cell = (row | 0) * columns + (column | 0);
+          if (cells[cell] < weight) cells[cell] = weight;
+        }
       }
+      x = nextX;
+      y = nextY;
     }
-  };
+  }
+};
 
+/**
+ * A coarse picture of the features in a box of a frame, for putting text where it hides least.
+ * All boxes are in the frame's pixels.
+ */
+export const mapClutter = (features, frame, [left, top, right, bottom]) => {
+  const columns = Math.ceil((right - left) / CELL_PX);
+  const rows = Math.ceil((bottom - top) / CELL_PX);
+  const cells = new Uint8Array(columns * rows);
+  const view = {
+    zoom: frame.scale / CELL_PX,
+    originX: (frame.left + left) / CELL_PX,
+    originY: (frame.top + top) / CELL_PX,
+  };
   for (const feature of features) {
     const weight = CLUTTER_WEIGHTS.get(feature.kind);
-    if (weight) addOutline(feature, weight);
+    if (weight) addOutline(cells, columns, rows, feature, weight, view);
   }
 
-  const eachCell = (box, visit) => {
-    const cellAt = px => Math.max(0, Math.min(side - 1, Math.floor((px + marginPx) / CELL_PX)));
-    const [fromX, fromY, toX, toY] = box.map(cellAt);
-    for (let y = fromY; y <= toY; y++) for (let x = fromX; x <= toX; x++) visit(y * side + x);
+  // Raises the cells of a box to `floor`, and sums them.
+  const visit = (box, floor) => {
+    const fromColumn = Math.max(0, Math.floor((box[0] - left) / CELL_PX));
+    const toColumn = Math.min(columns, Math.ceil((box[2] - left) / CELL_PX));
+    const toRow = Math.min(rows, Math.ceil((box[3] - top) / CELL_PX));
+    let sum = 0;
+    for (let row = Math.max(0, Math.floor((box[1] - top) / CELL_PX)); row < toRow; row++) {
+      for (let cell = row * columns + fromColumn; cell < row * columns + toColumn; cell++) {
+        if (cells[cell] < floor) cells[cell] = floor;
+        sum += cells[cell];
+      }
+    }
+    return sum;
   };
 
-  return {
-    /** Marks a box, in the frame's pixels, as taken. */
-    add: (box, weight) => eachCell(box, at => (cells[at] = Math.max(cells[at], weight))),
-    /** The weight of what lies in a box. */
-    within: box => {
-      let sum = 0;
-      eachCell(box, at => (sum += cells[at]));
-      return sum;
-    },
-  };
+  return { add: visit, within: box => visit(box, 0) };
 };

@@ -1,7 +1,7 @@
 import { growthAt } from "#core/map-style/style.js";
 import { paintMask } from "../raster/mask.js";
 import { iconSprite, paintSprite } from "../raster/sprites.js";
-import { coverStroke } from "../raster/stroke.js";
+import { coverStroke } from "../raster/marks.js";
 import { PX_PER_POINT } from "../raster/surface.js";
 import { paintText } from "../raster/text.js";
 

@@ -5,7 +5,7 @@ import { isCovered } from "#core/tiles/coverage.js";
 import { frameAt } from "../frame.js";
 import { SIZE } from "../raster/surface.js";
 import { boxAround, grown, hullOf, overlaps } from "./boxes.js";
-import { candidatesIn, MAX_REACH_PX, OVERHANG_PX } from "./candidates.js";
+import { candidatesIn, labelPlan, MAX_REACH_PX, OVERHANG_PX } from "./candidates.js";
 
 const CACHED_CANDIDATES = 6000;
 const EMPTY_CELL_COST = 8;
@@ -14,6 +14,7 @@ const CELL_OFFSET_PX = SIZE / 2;
 
 const precedence = (a, b) => a.rank - b.rank || a.flaw - b.flaw || a.x - b.x || a.y - b.y || a.serial - b.serial;
 
+const plans = {};
 const caches = new WeakMap();
 const cellCacheOf = atlas => {
   if (!caches.has(atlas)) {
@@ -30,6 +31,7 @@ const cellCacheOf = atlas => {
 
 const createPlacer = (atlas, style, zoom) => {
   const cache = cellCacheOf(atlas);
+  const plan = (plans[`${style.name} ${zoom}`] ??= labelPlan(style, zoom));
   // The cache may drop a cell at any time, but one tile must not decide its labels twice.
   const inUse = new Map();
 
@@ -38,7 +40,7 @@ const createPlacer = (atlas, style, zoom) => {
     if (!inUse.has(place)) {
       const key = `${style.name} ${zoom} ${place}`;
       const frame = frameAt(zoom, column * SIZE + CELL_OFFSET_PX, row * SIZE + CELL_OFFSET_PX);
-      inUse.set(place, cache.get(key) ?? candidatesIn(atlas, style, frame).sort(precedence));
+      inUse.set(place, cache.get(key) ?? candidatesIn(atlas, plan, frame).sort(precedence));
       cache.set(key, inUse.get(place));
     }
     return inUse.get(place);
@@ -65,9 +67,10 @@ const createPlacer = (atlas, style, zoom) => {
   };
 
   const isRepeat = candidate => {
-    const { x, y, words, repeatPx, level } = candidate;
+    const { x, y, rank, words, repeatPx, level } = candidate;
     // An easy section of a via ferrata must not lend its grade to the name where the hard one found no room.
     const repeats = rival =>
+      rival.rank === rank &&
       rival.words === words &&
       Math.hypot(rival.x - x, rival.y - y) < repeatPx &&
       (rival.level > level || layoutOf(rival));
@@ -75,10 +78,10 @@ const createPlacer = (atlas, style, zoom) => {
   };
 
   // A tile beyond the map is never served, and would cut the label off.
-  const isOnMap = ([left, top, right, bottom]) =>
-    [left, right].every(x =>
-      [top, bottom].every(y => isCovered(atlas.regions, { z: zoom, x: Math.floor(x / SIZE), y: Math.floor(y / SIZE) }))
-    );
+  const isOnMap = box => {
+    const [left, top, right, bottom] = grown(box, OVERHANG_PX).map(px => Math.floor(px / SIZE));
+    return [left, right].every(x => [top, bottom].every(y => isCovered(atlas.regions, { z: zoom, x, y })));
+  };
 
   const fits = (candidate, { boxes }) => {
     const hull = hullOf(boxes);

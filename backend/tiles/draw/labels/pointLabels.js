@@ -23,8 +23,9 @@ const shorten = line => (line.length > MAX_LINE_CHARACTERS ? `${line.slice(0, MA
 
 // Breaks at the space or hyphen nearest the middle, and once more if a half is still too long.
 const wrap = (text, limit = WRAP_FROM_CHARACTERS) => {
-  const breaks = [...text.matchAll(/(?<=\S{3})[ -](?=\S.{2})/g)].map(({ index }) => index + 1);
-  if (text.length < limit || breaks.length === 0) return [shorten(text)];
+  if (text.length < limit) return [text];
+  const breaks = [...text.matchAll(/(?<=\S{3})[ -](?=[^\s-].{2})|(?<= -) /g)].map(({ index }) => index + 1);
+  if (breaks.length === 0) return [shorten(text)];
   const at = breaks.reduce((best, next) =>
     Math.abs(next - text.length / 2) < Math.abs(best - text.length / 2) ? next : best
   );
@@ -53,9 +54,9 @@ const runsAt = (lines, color, [left, top, right], align) => {
 
 /**
  * The ways to set a point's icon and text, each `{ boxes, cost, runs(), icon }`, in pixels of the world.
- * `text` is the rule's text style in pixels, or null where the zoom shows none.
+ * The rule is one of a `labelPlan`.
  */
-export const pointLayouts = ({ x, y, props, text, icon, growth, airPx, mayStandAlone }) => {
+export const pointLayouts = (x, y, props, { text, icon, growth, airPx, mayStandAlone }) => {
   const radius = icon ? icon.radius * growth * PX_PER_POINT : 0;
   const iconBoxes = icon ? [boxAround(x, y, radius + 1)] : [];
   const lines = text ? linesOf(props, text) : [];

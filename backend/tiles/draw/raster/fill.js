@@ -12,106 +12,110 @@ const ONE = 1 << 16;
 
 const cells = new Int32Array(STRIDE * SIZE);
 const usedCells = new Int32Array(WORDS_PER_ROW * SIZE);
-const spanStore = new Int32Array(SIZE * SIZE * 3);
+const usedWords = new Int32Array(SIZE);
+const spanStore = new Int32Array((SIZE + 2) * SIZE * 3);
 
-const addCell = (cell, amount) => {
-  cells[cell] += amount;
-  usedCells[cell >> 5] |= 1 << (cell & 31);
+const addCrossing = (row, column, height, right) => {
+  const cell = row * STRIDE + column;
+  cells[cell] += height - right;
+  cells[cell + 1] += right;
+  usedCells[cell >> 5] |= 1 << (column & 31);
+  usedCells[(cell + 1) >> 5] |= 1 << ((column + 1) & 31);
+  usedWords[row] |= 3 << (column >> 5);
 };
 
-const addCrossing = (cell, height, middle) => {
-  const right = (height * middle) | 0;
-  addCell(cell, height - right);
-  addCell(cell + 1, right);
-};
+// The edge in hand, from its top end. Numbers passed in a typed array are not boxed on each call.
+const edge = new Float64Array(4);
 
-const addShallowCrossing = (rowStart, left, right, height) => {
-  const perPixel = height / (right - left);
-  let done = left < 0 ? (-left * perPixel) | 0 : 0;
-  if (done !== 0) addCell(rowStart, done);
-  for (let column = left < 0 ? 0 : left | 0; column < right && column < SIZE; column++) {
-    const from = column > left ? column : left;
-    const to = column + 1 < right ? column + 1 : right;
-    const reached = to === right ? height : ((to - left) * perPixel) | 0;
-    addCrossing(rowStart + column, reached - done, (from + to) / 2 - column);
-    done = reached;
-  }
-};
-
-const addDownwardEdge = (x0, y0, x1, y1, sign) => {
-  const slant = (x1 - x0) / (y1 - y0);
-  const bottom = y1 < SIZE ? y1 : SIZE;
-  let y = y0 > 0 ? y0 : 0;
-  let x = x0 + (y - y0) * slant;
-  for (let row = y | 0; row < bottom; row++) {
+const addEdge = sign => {
+  const x0 = edge[0];
+  const y0 = edge[1];
+  const slant = (edge[2] - x0) / (edge[3] - y0);
+  const bottom = edge[3] < SIZE ? edge[3] : SIZE;
+  const top = y0 > 0 ? y0 : 0;
+  let x = x0 + (top - y0) * slant;
+  let level = (top * ONE) | 0;
+  for (let row = top | 0; row < bottom; row++) {
     const nextY = row + 1 < bottom ? row + 1 : bottom;
     const nextX = x0 + (nextY - y0) * slant;
-    const height = (((nextY * ONE) | 0) - ((y * ONE) | 0)) * sign;
-    const left = x < nextX ? x : nextX;
-    const right = x < nextX ? nextX : x;
-    if (right <= 0) addCell(row * STRIDE, height);
-    else if (left < SIZE) {
-      const column = left | 0;
-      if (left >= 0 && right <= column + 1) addCrossing(row * STRIDE + column, height, (left + right) / 2 - column);
-      else addShallowCrossing(row * STRIDE, left, right, height);
-    }
+    const nextLevel = (nextY * ONE) | 0;
+    const height = Math.imul(nextLevel - level, sign);
+    const left = slant > 0 ? x : nextX;
+    const right = slant > 0 ? nextX : x;
     x = nextX;
-    y = nextY;
+    level = nextLevel;
+    if (left >= SIZE) continue;
+    let column = left > 0 ? left | 0 : 0;
+    if (right <= 0) addCrossing(row, 0, height, 0);
+    else if (left >= 0 && right <= column + 1)
+      addCrossing(row, column, height, (height * ((left + right) * 0.5 - column)) | 0);
+    else {
+      const perPixel = height / (right - left);
+      let done = left < 0 ? (-left * perPixel) | 0 : 0;
+      if (done !== 0) addCrossing(row, 0, done, 0);
+      for (; column < right && column < SIZE; column++) {
+        const from = column > left ? column : left;
+        const to = column + 1 < right ? column + 1 : right;
+        const part = (to === right ? height : ((to - left) * perPixel) | 0) - done;
+        addCrossing(row, column, part, (part * ((from + to) * 0.5 - column)) | 0);
+        done += part;
+      }
+    }
   }
 };
 
 const addRings = ({ coords, ends }, { scale, left, top }) => {
-  let start = 0;
-  for (let ring = 0; ring < ends.length; ring++) {
+  for (let ring = 0, start = 0; ring < ends.length; start = ends[ring++] * 2) {
     const end = ends[ring] * 2;
     let x0 = coords[end - 2] * scale - left;
     let y0 = coords[end - 1] * scale - top;
     for (let at = start; at < end; at += 2) {
       const x1 = coords[at] * scale - left;
       const y1 = coords[at + 1] * scale - top;
-      if (x0 < SIZE || x1 < SIZE) {
-        if (y0 < y1 && y1 > 0 && y0 < SIZE) addDownwardEdge(x0, y0, x1, y1, 1);
-        else if (y1 < y0 && y0 > 0 && y1 < SIZE) addDownwardEdge(x1, y1, x0, y0, -1);
+      if ((y0 > 0 || y1 > 0) && (y0 < SIZE || y1 < SIZE) && (x0 < SIZE || x1 < SIZE) && y0 !== y1) {
+        const first = y0 < y1 ? 0 : 2;
+        edge[first] = x0;
+        edge[first + 1] = y0;
+        edge[2 - first] = x1;
+        edge[3 - first] = y1;
+        addEdge(1 - first);
       }
       x0 = x1;
       y0 = y1;
     }
-    start = end;
   }
+};
+
+const lowestBit = bits => 31 - Math.clz32(bits & -bits);
+
+// Each used cell starts a span. It is written at once, and kept only if it has any coverage.
+const sweepRow = (row, start) => {
+  let length = start;
+  let sum = 0;
+  let isOpen = 0;
+  for (let words = usedWords[row]; words !== 0; words &= words - 1) {
+    const word = lowestBit(words);
+    for (let bits = usedCells[row * WORDS_PER_ROW + word]; bits !== 0; bits &= bits - 1) {
+      const column = word * 32 + lowestBit(bits);
+      sum = (sum + cells[row * STRIDE + column]) | 0;
+      cells[row * STRIDE + column] = 0;
+      const size = ((sum ^ (sum >> 31)) + 128) >> 8;
+      spanStore[length + 1] = row * SIZE + column;
+      length += isOpen * 3;
+      spanStore[length] = row * SIZE + column;
+      spanStore[length + 2] = size > 256 ? 256 : size;
+      isOpen = -size >>> 31;
+    }
+    usedCells[row * WORDS_PER_ROW + word] = 0;
+  }
+  usedWords[row] = 0;
+  spanStore[length + 1] = (row + 1) * SIZE;
+  return length + isOpen * 3;
 };
 
 const sweep = () => {
   let length = 0;
-  for (let row = 0; row < SIZE; row++) {
-    let sum = 0;
-    let alpha = 0;
-    let from = 0;
-    for (let word = 0; word < WORDS_PER_ROW; word++) {
-      let bits = usedCells[row * WORDS_PER_ROW + word];
-      if (bits === 0) continue;
-      usedCells[row * WORDS_PER_ROW + word] = 0;
-      for (; bits !== 0; bits &= bits - 1) {
-        const column = word * 32 + 31 - Math.clz32(bits & -bits);
-        sum += cells[row * STRIDE + column];
-        cells[row * STRIDE + column] = 0;
-        const size = ((sum < 0 ? -sum : sum) + 128) >> 8;
-        const nextAlpha = size > 256 ? 256 : size;
-        if (nextAlpha === alpha) continue;
-        if (alpha > 0) {
-          spanStore[length++] = row * SIZE + from;
-          spanStore[length++] = row * SIZE + column;
-          spanStore[length++] = alpha;
-        }
-        alpha = nextAlpha;
-        from = column;
-      }
-    }
-    if (alpha > 0 && from < SIZE) {
-      spanStore[length++] = row * SIZE + from;
-      spanStore[length++] = (row + 1) * SIZE;
-      spanStore[length++] = alpha;
-    }
-  }
+  for (let row = 0; row < SIZE; row++) if (usedWords[row] !== 0) length = sweepRow(row, length);
   return spanStore.subarray(0, length);
 };
 

@@ -1,4 +1,4 @@
-// Strokes and glyphs gather here before they get their colour. A pixel keeps its highest coverage, so overlaps
+// Marks and glyphs gather here before they get their colour. A pixel keeps its highest coverage, so overlaps
 // within one layer do not darken, and only the pixels touched are visited.
 import * as surface from "./surface.js";
 
@@ -14,16 +14,6 @@ export const cover = (index, amount) => {
   if (amount <= before) return;
   if (before === 0) touched[count[0]++] = index;
   coverage[index] = amount;
-};
-
-/** Takes an area's spans out of the mask. */
-export const uncover = spans => {
-  for (let at = 0; at < spans.length; at += 3) {
-    const rest = 256 - spans[at + 2];
-    for (let index = spans[at], end = spans[at + 1]; index < end; index++) {
-      coverage[index] = (coverage[index] * rest) >> 8;
-    }
-  }
 };
 
 /** Colours the mask's pixels and empties it; with `onlyGround`, just those on that ground. */

@@ -1,171 +1,182 @@
-// Lines go into the mask by each pixel's distance from them, which gives round joins for free. Dashes and marks
-// count from the start of the whole line, so they meet across tile edges.
-import * as mask from "./mask.js";
+// A line is traced once: each pixel near it learns how close the line is, and how far along. Casing, fill and dashes
+// are all painted from that. Distances count from the start of the whole line, so dashes meet across tile edges.
 import * as surface from "./surface.js";
 
-const { cover } = mask;
-const { SIZE } = surface;
+const { blend, inkOf, pixels, SIZE } = surface;
 
-const DASH_STEPS_PER_PX = 8;
+// A traced pixel is its nearness to the line in 16ths of a pixel, above 22 bits of distance along it in 8ths.
+const NEARNESS_STEPS = 16;
+const ALONG_STEPS = 8;
+const ALONG_BITS = 22;
+const ALONG_WRAP = (1 << ALONG_BITS) - 1;
+// A vertex closer than this to the last one adds nothing that can be seen.
+const SHORTEST_SEGMENT_PX = 2;
+
+const traced = new Int32Array(SIZE * SIZE);
+const touched = new Int32Array(SIZE * SIZE + 1);
+
+// The segment in hand. Numbers passed in a typed array are not boxed on each call.
+const segment = new Float64Array(9);
+const [X, Y, UX, UY, LENGTH, BEFORE, AFTER, REACH, DONE] = segment.keys();
+
+// Visits the rectangle from `before` the segment's start to `after` its end; beyond the ends, distance is round.
+const traceSegment = touchedBefore => {
+  let count = touchedBefore;
+  const x0 = segment[X] - 0.5;
+  const y0 = segment[Y] - 0.5;
+  const ux = segment[UX];
+  const uy = segment[UY];
+  const length = segment[LENGTH];
+  const reach = segment[REACH];
+  const first = -segment[BEFORE];
+  const last = length + segment[AFTER];
+  const done = segment[DONE];
+  const middle = (first + last) * 0.5;
+  const halfHeight = Math.abs(uy) * (last - middle) + Math.abs(ux) * reach;
+  const top = y0 + uy * middle - halfHeight;
+  const bottom = y0 + uy * middle + halfHeight;
+  // A row meets the rectangle where it lies between both its sides and between both its ends.
+  const sideSlant = ux / uy;
+  const sideRun = Math.abs(reach / uy);
+  const endSlant = -uy / ux;
+  const endMiddle = middle / ux;
+  const endRun = Math.abs((last - middle) / ux);
+  const lastRow = bottom < SIZE - 1 ? Math.floor(bottom) | 0 : SIZE - 1;
+  for (let y = top > 0 ? Math.ceil(top) | 0 : 0; y <= lastRow; y++) {
+    const ry = y - y0;
+    const sideX = x0 + ry * sideSlant;
+    const endX = x0 + endMiddle + ry * endSlant;
+    const from = sideX - sideRun > endX - endRun ? sideX - sideRun : endX - endRun;
+    const to = sideX + sideRun < endX + endRun ? sideX + sideRun : endX + endRun;
+    const firstColumn = from > 0 ? Math.ceil(from) | 0 : 0;
+    const lastIndex = y * SIZE + (to < SIZE - 1 ? Math.floor(to) | 0 : SIZE - 1);
+    let along = (firstColumn - x0) * ux + ry * uy;
+    let across = (firstColumn - x0) * uy - ry * ux;
+    for (let index = y * SIZE + firstColumn; index <= lastIndex; index++, along += ux, across += uy) {
+      const beyond = (Math.abs(along) + Math.abs(along - length) - length) * 0.5;
+      const nearness = ((reach - Math.sqrt(beyond * beyond + across * across)) * NEARNESS_STEPS + 0.5) | 0;
+      const value = (nearness << ALONG_BITS) | ((Math.abs(done + along) * ALONG_STEPS) & ALONG_WRAP);
+      const before = traced[index];
+      const gain = (value - before) | 0;
+      const after = (before + (gain & ~(gain >> 31))) | 0;
+      traced[index] = after;
+      touched[count] = index;
+      count = (count + (((before - 1) & -after) >>> 31)) | 0;
+    }
+  }
+  return count;
+};
+
+const tracePart = (coords, start, end, { scale, left, top }, isButt, touchedBefore) => {
+  const reach = segment[REACH];
+  const cap = isButt ? 0 : reach;
+  let count = touchedBefore;
+  let x0 = coords[start] * scale - left;
+  let y0 = coords[start + 1] * scale - top;
+  let done = 0;
+  let ux = 0;
+  let uy = 0;
+  for (let at = start + 2; at < end; at += 2) {
+    const x1 = coords[at] * scale - left;
+    const y1 = coords[at + 1] * scale - top;
+    const length = Math.sqrt((x1 - x0) * (x1 - x0) + (y1 - y0) * (y1 - y0));
+    const isLast = at + 2 === end;
+    if (length < SHORTEST_SEGMENT_PX && !isLast) continue;
+    // The nudge keeps level and upright segments from dividing by zero.
+    const nextUx = length > 0 ? (x1 - x0) / length + 1e-7 : 1;
+    const nextUy = (length > 0 ? (y1 - y0) / length : 0) + 1e-7;
+    if (
+      (x0 > -reach || x1 > -reach) &&
+      (y0 > -reach || y1 > -reach) &&
+      (x0 < SIZE + reach || x1 < SIZE + reach) &&
+      (y0 < SIZE + reach || y1 < SIZE + reach)
+    ) {
+      // A join needs only the wedge that the turn opens.
+      const wedge = ux * nextUx + uy * nextUy > 0 ? Math.abs(ux * nextUy - uy * nextUx) * reach + 0.01 : reach;
+      segment[X] = x0;
+      segment[Y] = y0;
+      segment[UX] = nextUx;
+      segment[UY] = nextUy;
+      segment[LENGTH] = length;
+      segment[BEFORE] = ux === 0 ? cap : wedge;
+      segment[AFTER] = isLast ? cap : 0;
+      segment[DONE] = done;
+      count = traceSegment(count);
+    }
+    done += length;
+    ux = nextUx;
+    uy = nextUy;
+    x0 = x1;
+    y0 = y1;
+  }
+  return count;
+};
+
+const takeTraced = count => {
+  const entries = new Int32Array(count * 2);
+  for (let at = 0; at < count; at++) {
+    const index = touched[at];
+    entries[2 * at] = index;
+    entries[2 * at + 1] = traced[index];
+    traced[index] = 0;
+  }
+  return entries;
+};
+
+/** Traces the lines or rings of features, for strokes up to `width` pixels wide (at most 60). */
+export const traceLines = (features, frame, width, isButt = false) => {
+  let count = 0;
+  segment[REACH] = width / 2 + 0.5;
+  for (const { coords, ends } of features) {
+    for (let part = 0, start = 0; part < ends.length; start = ends[part++] * 2) {
+      count = tracePart(coords, start, ends[part] * 2, frame, isButt, count);
+    }
+  }
+  return { width, entries: takeTraced(count) };
+};
+
 const dashTables = new Map();
 
-// How much ink a pixel gets at each place in one period of a dash pattern.
+// How much ink, up to `ALONG_STEPS`, a pixel gets at each place in one period of a dash pattern.
 const dashTable = dash => {
   const key = dash.join();
   if (!dashTables.has(key)) {
-    const steps = dash.flatMap((px, at) => Array(Math.round(px * DASH_STEPS_PER_PX)).fill(at % 2 === 0 ? 1 : 0));
-    const twice = [...steps, ...steps];
-    const inkAt = at => twice.slice(at, at + DASH_STEPS_PER_PX).reduce((sum, step) => sum + step) / DASH_STEPS_PER_PX;
-    dashTables.set(key, Float32Array.from(steps.keys(), inkAt));
+    const steps = dash.flatMap((px, at) => Array(Math.round(px * ALONG_STEPS)).fill(1 - (at % 2)));
+    const inkAt = at =>
+      Array.from({ length: ALONG_STEPS }, (_, step) => steps[(at + step) % steps.length]).reduce(
+        (sum, ink) => sum + ink
+      );
+    dashTables.set(key, Uint8Array.from(steps.keys(), inkAt));
   }
   return dashTables.get(key);
 };
 
-// The stroke in hand. Numbers passed in a typed array are not boxed on each call.
-const pen = new Float64Array(9);
-const [X0, Y0, X1, Y1, REACH, PEAK, DONE, FIRST, LAST] = pen.keys();
+const alphaByNearness = new Int32Array(512);
 
-const coverSegment = dashes => {
-  const x0 = pen[X0];
-  const y0 = pen[Y0];
-  const dx = pen[X1] - x0;
-  const dy = pen[Y1] - y0;
-  const reach = pen[REACH];
-  const peak = pen[PEAK];
-  const first = pen[FIRST];
-  const last = pen[LAST];
-  const length = Math.sqrt(dx * dx + dy * dy);
-  const ux = length > 0 ? dx / length : 1;
-  const uy = length > 0 ? dy / length : 0;
-  const period = dashes === null ? 1 : dashes.length;
-  const phase = pen[DONE] * DASH_STEPS_PER_PX + period * 8;
-  const minX = Math.max(0, (dx < 0 ? x0 + dx : x0) - reach + 0.5);
-  const maxX = Math.min(SIZE - 1, (dx < 0 ? x0 : x0 + dx) + reach - 0.5);
-  const maxY = Math.min(SIZE - 1, (dy < 0 ? y0 : y0 + dy) + reach - 0.5);
-  const isLevel = uy < 1e-4 && uy > -1e-4;
-  const slant = isLevel ? 0 : ux / uy;
-  const halfRun = isLevel ? 1e9 : Math.abs(reach / uy);
-  for (let y = Math.max(0, (dy < 0 ? y0 + dy : y0) - reach + 0.5) | 0; y <= maxY; y++) {
-    const ry = y + 0.5 - y0;
-    const middle = x0 + ry * slant;
-    const from = middle - halfRun + 0.5 > minX ? middle - halfRun + 0.5 : minX;
-    const to = middle + halfRun - 0.5 < maxX ? middle + halfRun - 0.5 : maxX;
-    for (let x = from | 0; x <= to; x++) {
-      const rx = x + 0.5 - x0;
-      const along = rx * ux + ry * uy;
-      const across = rx * uy - ry * ux;
-      let amount;
-      if (along >= 0 && along <= length) amount = reach - Math.abs(across);
-      else {
-        if (along < first || along > last) continue;
-        const beyond = along < 0 ? along : along - length;
-        amount = reach - Math.sqrt(beyond * beyond + across * across);
-      }
-      if (amount > peak) amount = peak;
-      if (dashes !== null) amount *= dashes[((phase + along * DASH_STEPS_PER_PX) | 0) % period];
-      cover(y * SIZE + x, (amount * 255) | 0);
-    }
+const paintSolid = (entries, rgb) => {
+  for (let at = 0; at < entries.length; at += 2) {
+    const index = entries[at];
+    pixels[index] = blend(pixels[index], rgb, alphaByNearness[entries[at + 1] >> ALONG_BITS]);
   }
 };
 
-const isNearTile = (x0, y0, x1, y1, reach) =>
-  (x0 > -reach || x1 > -reach) &&
-  (y0 > -reach || y1 > -reach) &&
-  (x0 < SIZE + reach || x1 < SIZE + reach) &&
-  (y0 < SIZE + reach || y1 < SIZE + reach);
-
-/** Adds the lines or rings of features to the mask. Sizes are in pixels. */
-export const coverLines = (features, { scale, left, top }, { width, dash, cap }) => {
-  const dashes = dash ? dashTable(dash) : null;
-  const reach = width / 2 + 0.5;
-  const isButt = cap === "butt";
-  pen[REACH] = reach;
-  pen[PEAK] = Math.min(1, width);
-  for (const { coords, ends } of features) {
-    for (let part = 0, start = 0; part < ends.length; start = ends[part++] * 2) {
-      const end = ends[part] * 2;
-      let x0 = coords[start] * scale - left;
-      let y0 = coords[start + 1] * scale - top;
-      let done = 0;
-      for (let at = start + 2; at < end; at += 2) {
-        const x1 = coords[at] * scale - left;
-        const y1 = coords[at + 1] * scale - top;
-        const length = dashes !== null || isButt ? Math.sqrt((x1 - x0) ** 2 + (y1 - y0) ** 2) : 0;
-        if (isNearTile(x0, y0, x1, y1, reach)) {
-          pen[X0] = x0;
-          pen[Y0] = y0;
-          pen[X1] = x1;
-          pen[Y1] = y1;
-          pen[DONE] = done;
-          pen[FIRST] = isButt ? -done : -reach;
-          pen[LAST] = isButt && at + 2 === end ? length : Infinity;
-          coverSegment(dashes);
-        }
-        done += length;
-        x0 = x1;
-        y0 = y1;
-      }
-    }
+const paintDashed = (entries, rgb, dashes) => {
+  const period = dashes.length;
+  for (let at = 0; at < entries.length; at += 2) {
+    const index = entries[at];
+    const value = entries[at + 1];
+    const alpha = Math.imul(alphaByNearness[value >> ALONG_BITS], dashes[(value & ALONG_WRAP) % period]) >> 3;
+    pixels[index] = blend(pixels[index], rgb, alpha);
   }
 };
 
-/** Adds one short stroke with round ends to the mask; its width may change along the way. Without length it is a dot. */
-export const coverStroke = (x0, y0, x1, y1, width, endWidth = width) => {
-  const reach = Math.max(width, endWidth) / 2 + 0.5;
-  const dx = x1 - x0;
-  const dy = y1 - y0;
-  const perLength = 1 / (dx * dx + dy * dy + 1e-9);
-  const minX = Math.max(0, Math.min(x0, x1) - reach + 0.5) | 0;
-  const maxX = Math.min(SIZE - 1, Math.max(x0, x1) + reach - 0.5);
-  const maxY = Math.min(SIZE - 1, Math.max(y0, y1) + reach - 0.5);
-  for (let y = Math.max(0, Math.min(y0, y1) - reach + 0.5) | 0; y <= maxY; y++) {
-    const ry = y + 0.5 - y0;
-    for (let x = minX; x <= maxX; x++) {
-      const rx = x + 0.5 - x0;
-      let share = (rx * dx + ry * dy) * perLength;
-      share = share < 0 ? 0 : share > 1 ? 1 : share;
-      const squared = (rx - share * dx) ** 2 + (ry - share * dy) ** 2;
-      if (squared >= reach * reach) continue;
-      const here = width + (endWidth - width) * share;
-      const amount = here / 2 + 0.5 - Math.sqrt(squared);
-      const peak = here < 1 ? here : 1;
-      cover(y * SIZE + x, ((amount < peak ? amount : peak) * 255) | 0);
-    }
+/** Paints a stroke along traced lines. Sizes are in pixels. */
+export const paintTrace = (trace, { color, width, dash }) => {
+  const { rgb, alpha } = inkOf(color);
+  for (let nearness = 0; nearness <= (trace.width / 2 + 1) * NEARNESS_STEPS; nearness++) {
+    const ink = nearness / NEARNESS_STEPS - (trace.width - width) / 2;
+    alphaByNearness[nearness] = Math.max(0, Math.min(1, width, ink)) * alpha;
   }
-};
-
-/** Adds small figures at even distances along lines; a line too short for that gets one in its middle. */
-export const coverMarks = (features, { scale, left, top }, { every, strokes }) => {
-  const reach = Math.max(...strokes.flat().map(Math.abs)) * 2;
-  for (const { coords, ends } of features) {
-    for (let part = 0, start = 0; part < ends.length; start = ends[part++] * 2) {
-      const end = ends[part] * 2;
-      const lengthAt = at =>
-        Math.sqrt((coords[at] - coords[at - 2]) ** 2 + (coords[at + 1] - coords[at - 1]) ** 2) * scale;
-      let opening = 0;
-      for (let at = start + 2; at < end && opening < every; at += 2) opening += lengthAt(at);
-      let next = Math.min(every, opening) / 2;
-      for (let at = start + 2; at < end; at += 2) {
-        const length = lengthAt(at);
-        for (; next < length; next += every) {
-          const ux = ((coords[at] - coords[at - 2]) * scale) / length;
-          const uy = ((coords[at + 1] - coords[at - 1]) * scale) / length;
-          const x = coords[at - 2] * scale - left + ux * next;
-          const y = coords[at - 1] * scale - top + uy * next;
-          if (!isNearTile(x, y, x, y, reach)) continue;
-          for (const [a0, b0, a1, b1, width, endWidth] of strokes) {
-            coverStroke(
-              x + a0 * ux - b0 * uy,
-              y + a0 * uy + b0 * ux,
-              x + a1 * ux - b1 * uy,
-              y + a1 * uy + b1 * ux,
-              width,
-              endWidth
-            );
-          }
-        }
-        next -= length;
-      }
-    }
-  }
+  if (dash) paintDashed(trace.entries, rgb, dashTable(dash));
+  else paintSolid(trace.entries, rgb);
 };

@@ -1,4 +1,5 @@
 // The picture being drawn. A tile is drawn in one synchronous run, so each thread needs just one.
+// Modules with pixel loops copy these imports into constants of their own, which V8 can then inline.
 import { TILE_PX } from "#core/tiles/grid.js";
 
 export const SIZE = TILE_PX;

@@ -44,22 +44,37 @@ const loadFont = name => {
 const fonts = {};
 const fontOf = name => (fonts[name] ??= loadFont(name));
 
-/** Text set in one line: its width, and the middle of each character. `size` is in pixels, `spacing` in ems. */
-export const shapeText = (text, { font, size, spacing = 0 }) => {
+const setLine = (text, font, spacing) => {
   const { widths } = fontOf(font);
   const characters = [...text];
   let pen = 0;
   const middles = characters.map((character, at) => {
     const advance = widths.memo(character);
     const next = characters[at + 1];
-    const middle = ((pen + advance / 2) * size) / EM;
+    const middle = (pen + advance / 2) / EM;
     // Kerning is what a pair lacks of its two widths; a ligature's saving is not wanted.
     const isKerned = next !== undefined && character !== "f";
     pen += isKerned ? widths.memo(character + next) - widths.memo(next) : advance;
     if (next !== undefined) pen += spacing * EM;
     return middle;
   });
-  return { font, size, characters, middles, width: (pen * size) / EM };
+  return { characters, middles, width: pen / EM };
+};
+
+const setLines = new LRUCache({ max: 4000 });
+
+/** Text set in one line: its width, and the middle of each character. `size` is in pixels, `spacing` in ems. */
+export const shapeText = (text, { font, size, spacing = 0 }) => {
+  const key = `${font} ${spacing} ${text}`;
+  let line = setLines.get(key);
+  if (!line) setLines.set(key, (line = setLine(text, font, spacing)));
+  return {
+    font,
+    size,
+    characters: line.characters,
+    middles: line.middles.map(middle => middle * size),
+    width: line.width * size,
+  };
 };
 
 /** Shaped text on a straight line through its centre, as a run for `paintText`. */

@@ -1,14 +1,14 @@
 // Numbers stay wholly inside their tile, so no neighbour needs to know of them.
 import { noiseAt } from "../frame.js";
-import { boxesOfRun } from "../labels/boxes.js";
+import { boxesOfRun, grown } from "../labels/boxes.js";
 import { GROUND, ground, PX_PER_POINT, SIZE } from "../raster/surface.js";
 import { shapeText, straightRun } from "../raster/text.js";
 import { CONTOUR_OFFSET_M } from "./contours.js";
 import { gradientAt, valueAt } from "./mesh.js";
 
 const SEEDS_PER_SIDE = 10;
-const EDGE_PX = 6;
-const APART_PX = 130;
+const EDGE_PX = 10;
+const APART_PX = 150;
 const SAME_HEIGHT_APART_PX = 330;
 const MAX_BEND_PX = 3.6;
 const NEWTON_STEPS = 4;
@@ -75,7 +75,8 @@ export const placeContourNumbers = (mesh, frame, { numbers, colors }, { indexM }
     const material = ground[(spot.y | 0) * SIZE + (spot.x | 0)];
     const color = material === GROUND.soil ? numbers.soil : material === GROUND.ice ? numbers.ice : colors.rock;
     const run = straightRun(shaped, color, spot.x, spot.y, spot.cos, spot.sin);
-    if (!boxesOfRun(run).every(box => isInsideTile(box) && clutter.within(box) === 0)) continue;
+    const boxes = boxesOfRun(run).map(box => grown(box, -font.size * 0.2));
+    if (!boxes.every(box => isInsideTile(box) && clutter.within(box) === 0)) continue;
     clearGroundUnder(spot, shaped.width / 2 + 3, font.size * 0.42);
     placed.push(spot);
     runs.push(run);

@@ -1,52 +1,73 @@
-// Contours are never traced: a pixel's distance from one is its difference in height over the gradient.
+// Contours are never traced. Each cell of the mesh is scanned across its contours, by rows or by columns, and the
+// two or three pixels around each crossing are inked.
 import * as surface from "../raster/surface.js";
 
 const { blend, GROUND, ground, inkOf, pixels, PX_PER_POINT, SIZE } = surface;
 
-// Whole-metre terrain has level patches exactly at a contour's height; the line goes round them.
+/** Whole-metre terrain has level patches exactly at a contour's height; the line goes round them. */
 export const CONTOUR_OFFSET_M = 0.25;
 // Between these spacings in pixels the minor contours fade, before they would run together.
 const CROWDED_PX = 2.2;
 const ROOMY_PX = 4.6;
 // Keeps heights below sea level positive, so that truncating rounds down.
 const LIFT_INDEXES = 10;
+const MAX_LEVEL = 1023;
 
 const MATERIALS = Object.keys(GROUND).length;
 const colorByGround = new Int32Array(MATERIALS);
-const minorAlphas = new Int32Array(MATERIALS);
-const indexAlphas = new Int32Array(MATERIALS);
+// For minor contours, then for index contours.
+const alphaByGround = new Int32Array(2 * MATERIALS);
+const isIndexLevel = new Uint8Array(MAX_LEVEL + 1);
 
-const paintCellRow = ({ heights, side, step, margin }, row, pen) => {
-  const { perStepM, lift, indexEvery, minorReach, indexReach } = pen;
+const paintCellRow = ({ heights, side, step, margin }, row, { perStepM, lift, minorReach, indexReach }) => {
   const perPixel = 1 / step;
-  for (let x = 0, at = (row + margin) * side + margin; x < SIZE; x += step, at++) {
-    const a = heights[at] * perStepM + lift;
-    const b = heights[at + 1] * perStepM + lift;
-    const c = heights[at + side] * perStepM + lift;
-    const d = heights[at + side + 1] * perStepM + lift;
-    const east = (b - a + d - c) * 0.5 * perPixel;
-    const south = (c - a + d - b) * 0.5 * perPixel;
-    const gradient = Math.sqrt(east * east + south * south);
-    const middle = (a + b + c + d) * 0.25;
-    const spread = (Math.abs(east) + Math.abs(south)) * (step - 1) * 0.5;
-    const nearest = (middle + 0.5) | 0;
-    if (!(Math.abs(middle - nearest) < spread + gradient * indexReach)) continue;
-    const spacing = 1 / gradient;
+  let at = (row + margin) * side + margin - 1;
+  let b = heights[at] * perStepM + lift;
+  let d = heights[at + side] * perStepM + lift;
+  for (let left = -step; left <= SIZE; left += step) {
+    const a = b;
+    const c = d;
+    at++;
+    b = heights[at] * perStepM + lift;
+    d = heights[at + side] * perStepM + lift;
+    if (((a ^ b) | (a ^ c) | (a ^ d)) === 0) continue;
+    const east = Math.abs(b - a + d - c);
+    const south = Math.abs(c - a + d - b);
+    const perRise = 1 / Math.sqrt(east * east + south * south);
+    if (!(perRise < Infinity)) continue;
+    const spacing = 2 * step * perRise;
     const room = spacing >= ROOMY_PX ? 1 : spacing <= CROWDED_PX ? 0 : (spacing - CROWDED_PX) / (ROOMY_PX - CROWDED_PX);
-    const nearestIndex = ((middle / indexEvery + 0.5) | 0) * indexEvery;
-    for (let dy = 0; dy < step; dy++) {
-      const down = (dy + 0.5) * perPixel;
-      const west = a + (c - a) * down;
-      const change = (b + (d - b) * down - west) * perPixel;
-      let height = west + change * 0.5;
-      for (let index = (row * step + dy) * SIZE + x, end = index + step; index < end; index++, height += change) {
-        const level = (height + 0.5) | 0;
-        const isIndex = level === nearestIndex;
-        const amount = (isIndex ? indexReach : minorReach) - Math.abs(height - level) * spacing;
-        if (amount <= 0) continue;
-        const material = ground[index];
-        const alpha = isIndex ? indexAlphas[material] : minorAlphas[material] * room;
-        pixels[index] = blend(pixels[index], colorByGround[material], ((amount < 1 ? amount : 1) * alpha) | 0);
+
+    const byRows = east >= south;
+    const squareness = (byRows ? east : south) * perRise;
+    const runPerReach = 1 / squareness;
+    const firstLine = byRows ? row * step : left;
+    if (firstLine < 0 || firstLine >= SIZE) continue;
+    const origin = (byRows ? left : row * step) - 0.5;
+    const lineStride = byRows ? SIZE : 1;
+    const stride = byRows ? 1 : SIZE;
+    const nearChange = ((byRows ? c : b) - a) * perPixel;
+    const farChange = (d - (byRows ? b : c)) * perPixel;
+    let near = a + nearChange * 0.5;
+    let far = (byRows ? b : c) + farChange * 0.5;
+    for (let line = firstLine; line < firstLine + step; line++, near += nearChange, far += farChange) {
+      const nearLevel = near | 0;
+      const farLevel = far | 0;
+      const lastLevel = nearLevel > farLevel ? nearLevel : farLevel;
+      for (let level = nearLevel + farLevel - lastLevel + 1; level <= lastLevel; level++) {
+        const isIndex = isIndexLevel[level & MAX_LEVEL];
+        const reach = isIndex ? indexReach : minorReach;
+        const strength = isIndex ? 1 : room;
+        const crossing = origin + (step * (level - near)) / (far - near);
+        const first = ((crossing - reach * runPerReach + SIZE) | 0) - SIZE + 1;
+        const last = ((crossing + reach * runPerReach + SIZE) | 0) - SIZE;
+        for (let place = first < 0 ? 0 : first; place <= last && place < SIZE; place++) {
+          const ink = reach - Math.abs(place - crossing) * squareness;
+          const index = (Math.imul(line, lineStride) + Math.imul(place, stride)) & (SIZE * SIZE - 1);
+          const material = ground[index];
+          const alpha = (ink + 1 - Math.abs(ink - 1)) * 0.5 * strength * alphaByGround[isIndex * MATERIALS + material];
+          pixels[index] = blend(pixels[index], colorByGround[material], alpha | 0);
+        }
       }
     }
   }
@@ -58,15 +79,16 @@ export const paintContours = (mesh, { colors, minor, index }, { stepM, indexM, o
     const alphaOf = line =>
       name === "clear" ? 0 : (name === "rock" ? line.rockOpacity : line.opacity) * opacity * 256;
     colorByGround[material] = inkOf(colors[name] ?? colors.rock).rgb;
-    minorAlphas[material] = alphaOf(minor);
-    indexAlphas[material] = alphaOf(index);
+    alphaByGround[material] = alphaOf(minor);
+    alphaByGround[MATERIALS + material] = alphaOf(index);
   }
+  isIndexLevel.fill(0);
+  for (let level = 0; level <= MAX_LEVEL; level += indexM / stepM) isIndexLevel[level] = 1;
   const pen = {
     perStepM: 1 / stepM,
     lift: (LIFT_INDEXES * indexM - CONTOUR_OFFSET_M) / stepM,
-    indexEvery: indexM / stepM,
     minorReach: (minor.width * PX_PER_POINT) / 2 + 0.5,
     indexReach: (index.width * PX_PER_POINT) / 2 + 0.5,
   };
-  for (let row = 0; row < SIZE / mesh.step; row++) paintCellRow(mesh, row, pen);
+  for (let row = -1; row <= SIZE / mesh.step; row++) paintCellRow(mesh, row, pen);
 };

@@ -2,7 +2,7 @@
 // Each mark belongs to a cell of a world-wide lattice, so the two tiles that share it draw the same.
 import { noiseAt } from "../frame.js";
 import * as mask from "../raster/mask.js";
-import { coverStroke } from "../raster/stroke.js";
+import { coverStroke } from "../raster/marks.js";
 import * as surface from "../raster/surface.js";
 import { gradientAt, valueAt } from "./mesh.js";
 import { FLAT_TONE } from "./relief.js";
@@ -22,19 +22,24 @@ const isNear = (material, x, y) =>
   ground[clamp(y + 6) * SIZE + clamp(x - 6)] === material ||
   ground[clamp(y + 6) * SIZE + clamp(x + 6)] === material;
 
-const rockMark = ({ x, y, downX, downY, steepness, darkness, column, row }) => {
-  if (noiseAt(column, row, 2) > 0.58 + darkness * 0.45) return;
-  const length = 3 + (2 + 5 * steepness) * noiseAt(column, row, 3) + 2 * steepness;
-  const width = 0.7 + darkness * 1.15 + noiseAt(column, row, 4) * 0.45;
-  const kink = (noiseAt(column, row, 5) - 0.5) * 3.5;
-  const midX = x - downY * kink;
-  const midY = y + downX * kink;
-  coverStroke(x - downX * length * 0.8, y - downY * length * 0.8, midX, midY, width * 0.8, width);
-  coverStroke(midX, midY, x + downX * length, y + downY * length, width, 0.35);
-  if (noiseAt(column, row, 6) > 0.3) return;
-  const topX = x - downX * length * 0.8;
-  const topY = y - downY * length * 0.8;
-  coverStroke(topX, topY, topX + downY * 4.5 + downX * kink, topY - downX * 4.5 + downY * kink, width * 0.8, 0.5);
+const rockMark = ({ x, y, downX: fallX, downY: fallY, steepness, darkness: shade, column, row }) => {
+  // Strokes group into facets, which lean left into the shade or right into the light, as the sides of ribs do.
+  const facet =
+    noiseAt((column + (row >> 2) + (noiseAt(column, row, 7) < 0.3)) >> 1, (row + (column >> 1)) >> 2, 8) - 0.5;
+  const darkness = Math.max(0, shade + facet * 0.75 + 0.1);
+  if (noiseAt(column, row, 2) > 0.3 + darkness * 1.3) return;
+  const downX = fallX - fallY * facet * 0.8;
+  const downY = fallY + fallX * facet * 0.8;
+  const length = 3 + (2 + 4 * steepness) * noiseAt(column, row, 3) + 2 * steepness;
+  const width = 0.8 + Math.min(darkness, 0.9) * 1.35;
+  const kink = (noiseAt(column, row, 5) - 0.5) * 2.5;
+  const topX = x - downX * length * 0.7 - downY * kink;
+  const topY = y - downY * length * 0.7 + downX * kink;
+  coverStroke(topX, topY, x + downX * length, y + downY * length, width, 0.45);
+  if (noiseAt(column, row, 6) > 0.45) return;
+  // A ledge from the stroke's top makes a step in the rock.
+  const side = facet < 0 ? 5 : -5;
+  coverStroke(topX, topY, topX + downY * side + downX * 2, topY - downX * side + downY * 2, width, 0.6);
 };
 
 const screeMark = ({ x, y, downX, downY, darkness, column, row }) => {
