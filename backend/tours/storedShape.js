@@ -1,17 +1,17 @@
 import { thinProfile } from "#core/tours/profile.js";
 
-const round = (value, decimals) => Math.round(value * 10 ** decimals) / 10 ** decimals;
+const round = (value, steps) => Math.round(value * steps) / steps;
 
 /** A position to a tenth of a metre, and without a height. */
-export const roundPosition = ([lon, lat]) => [round(lon, 6), round(lat, 6)];
+export const roundPosition = position => [round(position[0], 1e6), round(position[1], 1e6)];
 
 /** A profile as `[distanceM, lon, lat, altM, segment]` lists, in half the bytes. */
 export const packProfile = profile =>
   thinProfile(profile).map(({ distanceM, lon, lat, altM, segment }) => [
     Math.round(distanceM),
-    round(lon, 6),
-    round(lat, 6),
-    altM === null ? null : round(altM, 1),
+    round(lon, 1e6),
+    round(lat, 1e6),
+    altM === null ? null : round(altM, 10),
     segment,
   ]);
 

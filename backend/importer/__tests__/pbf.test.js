@@ -20,7 +20,7 @@ const elementsOf = block => [
       tags: { ...tagsAt.get(at) },
     }));
   }),
-  ...block.ways().map(way => ({ type: "way", ...way, tags: { ...way.tags } })),
+  ...Array.from(block.ways(), way => ({ type: "way", ...way, tags: { ...way.tags } })),
   ...block.relations().map(relation => ({ type: "relation", ...relation, tags: { ...relation.tags } })),
 ];
 

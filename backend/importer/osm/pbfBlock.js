@@ -69,7 +69,8 @@ export class PbfBlock {
     return strings.tagsOf(branch);
   }
 
-  #each(kind, read) {
+  /** Stops at each object of one kind, with the reader at its start and `end` behind it. */
+  *#objects(kind) {
     for (const group of this.#groups) {
       // A group holds objects of one kind only.
       if (group[0] >> 3 !== kind) continue;
@@ -77,7 +78,7 @@ export class PbfBlock {
       for (let field; (field = pbf.nextField());) {
         if (field !== kind) continue;
         const end = messageEnd(pbf);
-        read(pbf, end);
+        yield { pbf, end };
         pbf.pos = end;
       }
     }
@@ -117,7 +118,7 @@ export class PbfBlock {
   /** Runs of nodes as `{ ids, lons, lats, tagged: [{ index, tags }] }`, with positions in OSM's units. */
   nodes() {
     const runs = [];
-    this.#each(DENSE_NODES, (pbf, end) => {
+    for (const { pbf, end } of this.#objects(DENSE_NODES)) {
       const columns = { 1: [], 8: [], 9: [], 10: [] };
       for (let field; (field = pbf.nextField(end));) {
         if (field === 10) columns[field] = this.#denseTags(pbf);
@@ -125,9 +126,9 @@ export class PbfBlock {
       }
       if (columns[10].at(-1)?.index >= columns[1].length) throw new Error("tags belong to no node");
       runs.push(this.#nodeRun(columns[1], columns[9], columns[8], columns[10]));
-    });
+    }
     const [ids, lons, lats, tagged] = [[], [], [], []];
-    this.#each(NODE, (pbf, end) => {
+    for (const { pbf, end } of this.#objects(NODE)) {
       const [keys, values] = [[], []];
       for (let field; (field = pbf.nextField(end));) {
         if (field === 1) ids.push(pbf.readSVarint());
@@ -137,7 +138,7 @@ export class PbfBlock {
         else if (field === 9) lons.push(pbf.readSVarint());
       }
       if (keys.length > 0) tagged.push({ index: ids.length - 1, tags: this.#tags(keys, values) });
-    });
+    }
     if (ids.length > 0) runs.push(this.#nodeRun(...[ids, lons, lats].map(list => Float64Array.from(list)), tagged));
     return runs;
   }
@@ -145,16 +146,17 @@ export class PbfBlock {
   /** The ways' ids alone. */
   wayIds() {
     const ids = [];
-    this.#each(WAY, (pbf, end) => {
-      for (let field; (field = pbf.nextField(end));) if (field === 1) return ids.push(checkedId(pbf.readVarint(true)));
-    });
+    for (const { pbf, end } of this.#objects(WAY)) {
+      let field = pbf.nextField(end);
+      while (field > 1) field = pbf.nextField(end);
+      ids.push(checkedId(field === 1 ? pbf.readVarint(true) : NaN));
+    }
     return Float64Array.from(ids);
   }
 
-  /** `[{ id, tags, nodeIds }]` */
-  ways() {
-    const ways = [];
-    this.#each(WAY, (pbf, end) => {
+  /** Yields `{ id, tags, nodeIds }` one by one, so that they die young. */
+  *ways() {
+    for (const { pbf, end } of this.#objects(WAY)) {
       const keys = [];
       const values = [];
       let id = NaN;
@@ -165,15 +167,14 @@ export class PbfBlock {
         else if (field === 3) pbf.readPackedVarint(values);
         else if (field === 8) nodeIds = readDeltaList(pbf);
       }
-      ways.push({ id: checkedId(id), tags: this.#tags(keys, values), nodeIds });
-    });
-    return ways;
+      yield { id: checkedId(id), tags: this.#tags(keys, values), nodeIds };
+    }
   }
 
   /** `[{ id, tags, members: [{ type, ref, role }] }]` */
   relations() {
     const relations = [];
-    this.#each(RELATION, (pbf, end) => {
+    for (const { pbf, end } of this.#objects(RELATION)) {
       const lists = { 2: [], 3: [], 8: [], 10: [] };
       let id = NaN;
       let refs = [];
@@ -189,7 +190,7 @@ export class PbfBlock {
         role: this.#strings.at(roles[index]),
       }));
       relations.push({ id: checkedId(id), tags: this.#tags(keys, values), members });
-    });
+    }
     return relations;
   }
 }

@@ -13,13 +13,18 @@ const REWRITE = 'Rewrite it with "osmium cat FILE -o new.osm.pbf"';
 
 class UnsupportedError extends Error {}
 
-/** Runs `read`, and words any failure as a problem of the file. */
+/** A failure to read, worded as a problem of the file. */
+export const fileError = (path, error) => {
+  const problem = error instanceof UnsupportedError ? error.message : `is damaged (${error.message})`;
+  return new Error(`${path} ${problem}`, { cause: error });
+};
+
+/** Runs `read`, and throws any failure as a `fileError`. */
 export const blamingFile = (path, read) => {
   try {
     return read();
   } catch (error) {
-    const problem = error instanceof UnsupportedError ? error.message : `is damaged (${error.message})`;
-    throw new Error(`${path} ${problem}`, { cause: error });
+    throw fileError(path, error);
   }
 };
 

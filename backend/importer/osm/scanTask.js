@@ -1,6 +1,6 @@
 import { UNITS_PER_DEGREE } from "../../region/format.js";
 import { describeArea } from "../features/featureWriter.js";
-import { classifyNode } from "../map-rules/classify.js";
+import { classifyNode, isDrawnRoute } from "../map-rules/classify.js";
 import { memo } from "../memo.js";
 import { toPages } from "../scratch/idTable.js";
 import { writeSpillAll } from "../scratch/spill.js";
@@ -13,8 +13,6 @@ import { NODE, WAY, packRelation } from "./tables.js";
 import { UNUSED_KEYS } from "./tags.js";
 
 const AREA_TYPES = new Set(["multipolygon", "boundary"]);
-
-const isDrawnRoute = ({ type }) => type === "route" || type === "boundary";
 
 const widen = (extent, { lons, lats }) => {
   for (let index = 0; index < lons.length; index++) {

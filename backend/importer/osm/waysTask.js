@@ -9,7 +9,7 @@ import { readSpill, writeSpillAll } from "../scratch/spill.js";
 import { isTourWay } from "../tours/select.js";
 import { addTrail, trailTraitsOf } from "../trails.js";
 import { PbfBlock } from "./pbfBlock.js";
-import { blamingFile, readBlockBytes } from "./pbfFile.js";
+import { fileError, readBlockBytes } from "./pbfFile.js";
 
 import { LINK, WAY, WAY_PADDING, fromSpillWord, locateNodes, packWay, toSpillWord } from "./tables.js";
 import { UNUSED_KEYS, asTags } from "./tags.js";
@@ -38,6 +38,14 @@ const routeReader = (spill, links) => {
   };
 };
 
+function* readWays(file, slice) {
+  try {
+    yield* new PbfBlock(readBlockBytes(file, slice), UNUSED_KEYS).ways();
+  } catch (error) {
+    throw fileError(file.path, error);
+  }
+}
+
 /** Second pass, over one block of ways: draws them, files the trails, and keeps the ways that relations need. */
 export default ({ file, slice, tables, job }) => {
   const nodes = new IdTable(tables.nodes);
@@ -50,7 +58,7 @@ export default ({ file, slice, tables, job }) => {
   const usesOf = memo(describeWay);
   const jsonOf = memo(tags => Buffer.from(JSON.stringify(tags)));
 
-  for (const way of blamingFile(file.path, () => new PbfBlock(readBlockBytes(file, slice), UNUSED_KEYS).ways())) {
+  for (const way of readWays(file, slice)) {
     if (!ways.seek(way.id) || ways.rank !== file.rank) continue;
     const { tags, nodeIds } = way;
     const uses = usesOf(tags);

@@ -77,7 +77,7 @@ const groundSport = (allTags, crossesGlacier) => {
  */
 export const gradeRoute = (draft, crossesGlacier) => {
   const taggedSport = draft.sport;
-  const allTags = tagsWithin(draft);
+  const allTags = [...new Set(tagsWithin(draft))];
   const sport = taggedSport === "hike" ? groundSport(allTags, crossesGlacier) : taggedSport;
   const scales = SCALES_BY_SPORT[taggedSport];
   const graded = scales.map(scale => [scale, hardestOn(scale, allTags)]).filter(([, level]) => level !== null);

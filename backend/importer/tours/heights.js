@@ -1,9 +1,10 @@
 import { distanceM } from "#core/geo/distance.js";
 import { spotOf } from "./sections.js";
 
-const MIN_SPAN_M = 50;
+/** Shorter bridges and tunnels follow the terrain. */
+export const MIN_SPAN_M = 50;
 
-const isOffTheGround = ({ tags }) => (tags.tunnel ?? tags.bridge ?? "no") !== "no";
+const isOffTheGround = ({ tags, lengthM }) => lengthM >= MIN_SPAN_M && (tags.tunnel ?? tags.bridge ?? "no") !== "no";
 
 /** `[fromM, toM]` of each run of a line's legs between the given spots. */
 const spansOn = (line, spots) => {
@@ -20,24 +21,23 @@ const spansOn = (line, spots) => {
   return spans;
 };
 
-/** The `heightsAt` of `measureLines`: the terrain, but an even slope along the `{ coordinates, lengthM }` of `crossings`. */
-export const heightsAcross = (crossings, altitudeAt) => {
-  const long = crossings.filter(({ lengthM }) => lengthM >= MIN_SPAN_M);
-  const spots = new Set(long.flatMap(({ coordinates }) => coordinates.map(spotOf)));
-  return (samples, line) => {
-    const heights = samples.map(({ lon, lat }) => altitudeAt(lon, lat));
-    for (const [fromM, toM] of spots.size > 0 ? spansOn(line, spots) : []) {
-      const first = samples.findLastIndex(sample => sample.distanceM <= fromM);
-      const last = Math.min(samples.findLastIndex(sample => sample.distanceM < toM) + 1, samples.length - 1);
-      if (heights[first] === null || heights[last] === null) continue;
-      const slope = (heights[last] - heights[first]) / (samples[last].distanceM - samples[first].distanceM);
-      for (let index = first + 1; index < last; index++) {
-        heights[index] = heights[first] + slope * (samples[index].distanceM - samples[first].distanceM);
-      }
+/** The terrain's height at each sample of a line, but an even slope over each `[fromM, toM]` of `spans`. */
+export const heightsOverSpans = (samples, spans, altitudeAt) => {
+  const heights = samples.map(({ lon, lat }) => altitudeAt(lon, lat));
+  for (const [fromM, toM] of spans) {
+    const first = samples.findLastIndex(sample => sample.distanceM <= fromM);
+    const last = Math.min(samples.findLastIndex(sample => sample.distanceM < toM) + 1, samples.length - 1);
+    if (heights[first] === null || heights[last] === null) continue;
+    const slope = (heights[last] - heights[first]) / (samples[last].distanceM - samples[first].distanceM);
+    for (let index = first + 1; index < last; index++) {
+      heights[index] = heights[first] + slope * (samples[index].distanceM - samples[first].distanceM);
     }
-    return heights;
-  };
+  }
+  return heights;
 };
 
-/** The `heightsAt` of `measureLines` for a route's sections, which knows its tunnels and bridges. */
-export const heightsOnRoute = (sections, altitudeAt) => heightsAcross(sections.filter(isOffTheGround), altitudeAt);
+/** The `heightsAt` of `measureLines` for a route's sections: the terrain, but an even slope in tunnels and on bridges. */
+export const heightsOnRoute = (sections, altitudeAt) => {
+  const spots = new Set(sections.filter(isOffTheGround).flatMap(section => section.coordinates.map(spotOf)));
+  return (samples, line) => heightsOverSpans(samples, spots.size > 0 ? spansOn(line, spots) : [], altitudeAt);
+};

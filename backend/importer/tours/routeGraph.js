@@ -12,11 +12,11 @@ export class RouteGraph {
     const seen = new Set();
     const junctions = new Set();
     for (const { nodeIds } of distinct) for (const id of nodeIds) (seen.has(id) ? junctions : seen).add(id);
-    for (const { nodeIds, coordinates: whole } of distinct) {
+    for (const { nodeIds, coordinates: whole, lengthM: wholeM } of distinct) {
       for (let first = 0, index = 1; index < whole.length; index++) {
         if (index < whole.length - 1 && !junctions.has(nodeIds[index])) continue;
         const coordinates = whole.slice(first, index + 1);
-        const lengthM = lineLengthM(coordinates);
+        const lengthM = coordinates.length === whole.length ? wholeM : lineLengthM(coordinates);
         if (lengthM > 0) this.add({ from: spotOf(whole[first]), to: spotOf(whole[index]), coordinates, lengthM });
         first = index;
       }

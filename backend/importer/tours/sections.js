@@ -1,7 +1,11 @@
 import { lineLengthM } from "#core/geo/distance.js";
 
+// Centimetres, repeating only every 500 km, so that both coordinates fit one exact number.
+const SPOT_RANGE = 2 ** 26;
+const wrapped = degrees => Math.round(degrees * 1e7) & (SPOT_RANGE - 1);
+
 /** Equal for positions on the same spot, whichever nodes they come from. */
-export const spotOf = ([lon, lat]) => `${lon},${lat}`;
+export const spotOf = position => wrapped(position[0]) * SPOT_RANGE + wrapped(position[1]);
 
 /**
  * The stretches of some ways that lie in the region, as `{ tags, nodeIds, coordinates, lengthM }`.

@@ -43,8 +43,8 @@ const joinSurveys = stages => {
     const goesOn = lines.length > 0 && spotOf(lines.at(-1).at(-1)) === spotOf(stage.lines[0][0]);
     const [opening, ...rest] = stage.lines;
     const line = goesOn ? lines.pop().concat(opening.slice(1)) : opening;
-    for (const sample of goesOn ? stage.profile.slice(1) : stage.profile) {
-      profile.push({ ...sample, distanceM: passedM + sample.distanceM, segment: lines.length + sample.segment });
+    for (const { distanceM, lon, lat, altM, segment } of goesOn ? stage.profile.slice(1) : stage.profile) {
+      profile.push({ distanceM: passedM + distanceM, lon, lat, altM, segment: lines.length + segment });
     }
     lines.push(line, ...rest);
     passedM += stage.figures.lengthM;

@@ -6,7 +6,7 @@ import { spotOf, totalLengthM } from "./sections.js";
 const STUB_M = 60;
 const STUB_SHARE = 0.05;
 
-const joinLines = lines => lines.flatMap((line, index) => (index === 0 ? line : line.slice(1)));
+const joinLines = lines => [].concat(...lines.map((line, index) => (index === 0 ? line : line.slice(1))));
 
 const lineOf = walk =>
   joinLines(walk.map(({ edge, from }) => (edge.from === from ? edge.coordinates : edge.coordinates.toReversed())));
