@@ -56,9 +56,11 @@ describeInBrowser("offline areas in the browser", () => {
     await page.goto("/offline");
     await page.evaluate(() => navigator.serviceWorker.ready);
     await server.stop();
+    await (await context.newCDPSession(page)).send("Network.clearBrowserCache");
     await openMapAt(SAMPLE_SPOTS.village, 14);
     await seeText("fallback-missing", "Not downloaded");
     await seeLayer("placeholder");
+    await page.waitForFunction(() => [...document.fonts].some(icons => icons.status === "loaded"));
     await screenshot(page, "acceptance-1");
     await server.start();
   });

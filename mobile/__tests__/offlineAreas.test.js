@@ -19,6 +19,9 @@ jest.mock("expo-keep-awake", () => {
   };
 });
 
+// The first launch also compiles the whole app.
+jest.setTimeout(300_000);
+
 const FORMAT = Platform.OS === "ios" ? "jpg" : "webp";
 const VILLAGE = [11.399, 47.0725];
 const GLACIER = [11.338, 47.023];
@@ -45,6 +48,9 @@ const fileAt = (style, position) => {
   const { z, x, y } = tileAt(...position, 15);
   return path.join(disk.documents, `offline/tiles/${style}/${z}/${x}/${y}.${FORMAT}`);
 };
+
+const importWideRegion = () =>
+  execFileSync(process.execPath, [path.join(__dirname, "../../scripts/importWideRegion.js"), backend.dataDir]);
 
 const launch = async () => {
   app = await coldStart();
@@ -257,7 +263,7 @@ test("killed while a ski tour downloads, the app goes on by itself, with the win
 
 test("the sample's areas leave the phone once the server has a real region", async () => {
   await app.navigate("Tabs", { screen: "Offline" }, { pop: true });
-  execFileSync(process.execPath, [path.join(__dirname, "../../scripts/importWideRegion.js"), backend.dataDir]);
+  importWideRegion();
   await eventually(async () => {
     await require("../services/connection").checkConnection();
     expect(app.screen.getByText(/the invented sample areas were removed/)).toBeVisible();
@@ -277,4 +283,33 @@ test("too little free storage has its own message", async () => {
   disk.setFreeBytes(200e6);
   for (let step = 0; step < 5; step++) await app.press("map-zoom-in");
   await expectText("picker-problem", /Not enough free storage: 200\sMB must stay free/);
+});
+
+test("a disk that fills up during a download says so, and the retry finishes it", async () => {
+  disk.setFreeBytes(1e9);
+  await (await app.showMap(PICKER_SIZE)).move({ center: VILLAGE, zoom: 16 });
+  const batches = watchBatches(() => disk.setFreeBytes(0));
+  await app.press("picker-download");
+  await expectText("area-state", /^Failed/);
+  expect(app.screen.getByText(/^Not enough free storage/)).toBeVisible();
+
+  batches.stop();
+  disk.setFreeBytes(1e9);
+  await app.press("area-retry");
+  await expectText("area-state", "Ready");
+});
+
+test("a new import offers an update, which rewrites no tile that is drawn the same", async () => {
+  const writtenAt = () => tileFiles().map(file => statSync(file).mtimeMs);
+  const before = writtenAt();
+  importWideRegion();
+  await eventually(async () => {
+    await require("../services/connection").checkConnection();
+    expect(app.screen.getByText("Ready, update available")).toBeVisible();
+  });
+  const batches = watchBatches();
+  await app.press("area-update");
+  await expectText("area-state", "Ready");
+  expect(new Set(batches.asked.map(({ z, x, y }) => `${z}/${x}/${y}`)).size).toBe(before.length);
+  expect(writtenAt()).toEqual(before);
 });

@@ -1,7 +1,8 @@
+// Android allows five calls to one host, and the health check must not have to wait.
 const LANES = 4;
 const MIN_BATCH_TILES = 3;
-// About 1 MB, which a phone unpacks and checks without a visible pause.
-const LARGEST_BATCH_TILES = 24;
+// About 700 kB, which Hermes unpacks and checks in a tenth of a second.
+const LARGEST_BATCH_TILES = 16;
 const QUICK_REPLY_MS = 5000;
 const SLOW_REPLY_MS = 20_000;
 // A tile that failed travels in ever smaller company, so that one bad tile cannot take others with it.

@@ -12,7 +12,7 @@ const state = (globalThis.fileSystemStandIn ??= { root: null });
 
 const erase = () => {
   if (state.root) fs.rmSync(state.root, { recursive: true, force: true });
-  Object.assign(state, { root: null, freeBytes: PLENTY_BYTES, stepsLeft: Infinity, steps: 0, listings: 0, life: 0 });
+  Object.assign(state, { root: null, freeBytes: PLENTY_BYTES, stepsLeft: Infinity, listings: 0, life: 0 });
 };
 if (state.life === undefined) erase();
 
@@ -33,7 +33,6 @@ const assertAlive = () => {
 
 const step = halfDone => {
   assertAlive();
-  state.steps++;
   if (state.stepsLeft-- > 0) return;
   halfDone?.();
   disk.killApp();
@@ -46,9 +45,9 @@ export const disk = {
   get documents() {
     return nodePath.join(root(), "Documents");
   },
-  /** How many changes to the disk, and how many folder listings, there have been. */
-  get counts() {
-    return { steps: state.steps, listings: state.listings };
+  /** How often a folder has been listed. */
+  get listings() {
+    return state.listings;
   },
   /** Deletes everything, as on a fresh install. */
   erase() {

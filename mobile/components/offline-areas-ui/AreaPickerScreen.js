@@ -3,6 +3,7 @@ import { useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAreaChoice } from "../../hooks/useAreaChoice";
 import { useAreaOutlines } from "../../hooks/useAreaOutlines";
+import { useConnection } from "../../hooks/useConnection";
 import { useMapStyle } from "../../hooks/useMapStyle";
 import { useMemberAction } from "../../hooks/useMemberAction";
 import { useWideWindow } from "../../hooks/useWideWindow";
@@ -36,6 +37,7 @@ const AreaPickerScreen = ({ navigation }) => {
   const outlines = useAreaOutlines(mapStyle);
   const asMember = useMemberAction();
   const isWide = useWideWindow();
+  const isOffline = useConnection().status === "offline";
 
   // A screen that is covered, as by sign-in, measures nothing.
   const measure = ({ nativeEvent: { layout } }) => {
@@ -52,7 +54,7 @@ const AreaPickerScreen = ({ navigation }) => {
     <View style={[styles.screen, isWide && styles.sideBySide]}>
       <View testID="picker-map" style={styles.screen} onLayout={measure}>
         <TopoMap ref={map} mapStyle={mapStyle} initialView={initialView} lines={outlines} onViewChange={setView}>
-          {selection && (
+          {selection && !isOffline && (
             <SelectionFrame
               selection={selection}
               size={size}
@@ -68,7 +70,8 @@ const AreaPickerScreen = ({ navigation }) => {
       </View>
       <ChoicePanel
         choice={choice}
-        canDownload={bbox !== null}
+        isOffline={isOffline}
+        canDownload={bbox !== null && !isOffline}
         style={isWide ? styles.beside : styles.beneath}
         onDownload={() => asMember(download)}
       />

@@ -24,11 +24,12 @@ const sizeText = (t, plan) => {
 };
 
 /** The name, size and season of the area being chosen; `choice` is from useAreaChoice. */
-const ChoicePanel = ({ choice, canDownload, onDownload, style }) => {
+const ChoicePanel = ({ choice, isOffline, canDownload, onDownload, style }) => {
   const { t } = useTranslation("offline");
   const { bottom } = useSafeAreaInsets();
   const [isNaming, setNaming] = useState(false);
-  const { name, plan, error } = choice;
+  const { name, plan } = choice;
+  const error = isOffline ? { isUnreachable: true } : choice.error;
   const problem = error ? describeOfflineError(error) : plan?.refusal && describeRefusal(plan.refusal);
 
   const saveName = typed => {
