@@ -16,14 +16,14 @@ const PENALTIES = { via_ferrata: { ferrata: 0, alpine: HOURS_PER_AVOIDED_M }, hi
 export const penaltiesFor = sport => PENALTIES[sport] ?? ON_FOOT;
 
 /** The walking time along an edge of the trail graph and against it; Infinity where that is forbidden. */
-export const hoursOn = ({ lengthM, ascentM, descentM, isOneWay }) => {
+export const hoursOn = ({ lengthM, ascentM, descentM, ground: { isOneWay, isOneWayBack } }) => {
   const hours = (upM, downM) =>
     upM === null ? UNKNOWN_GROUND_FACTOR * walkingHours(lengthM, 0, 0) : walkingHours(lengthM, upM, downM);
-  return [hours(ascentM, descentM), isOneWay ? Infinity : hours(descentM, ascentM)];
+  return [isOneWayBack ? Infinity : hours(ascentM, descentM), isOneWay ? Infinity : hours(descentM, ascentM)];
 };
 
 /** An edge's metres of ferrata and of T5 or T6 ground, weighted by their grade. */
-export const hardGroundOn = ({ lengthM, grade, isFerrata, ferrataLevel }) => ({
+export const hardGroundOn = ({ lengthM, ground: { grade, isFerrata, ferrataLevel } }) => ({
   ferrata: isFerrata ? lengthM * (ferrataLevel ?? UNGRADED_FERRATA_LEVEL) : 0,
   alpine: !isFerrata && grade >= FIRST_ALPINE_GRADE ? lengthM * (grade - 2) : 0,
 });

@@ -1,5 +1,5 @@
 import { measureLines } from "#core/tours/profile.js";
-import { heightsAcross } from "../importer/tours/heights.js";
+import { heightsOverSpans, MIN_SPAN_M } from "../importer/tours/heights.js";
 import { gradeSections } from "./grades.js";
 
 const degrees = value => Math.round(value * 1e7) / 1e7;
@@ -16,22 +16,24 @@ const lineOf = (sections, start) => {
   return line.length > 1 ? line : [start.position, start.position];
 };
 
-/** Bridges and tunnels, each whole, however many sections the graph cuts it into. */
-const crossingsOf = sections => {
-  const crossings = [];
-  sections.forEach(({ ground, coordinates, lengthM }, index) => {
-    if (!ground.isOffGround) return;
-    if (!sections[index - 1]?.ground.isOffGround) crossings.push({ coordinates: [], lengthM: 0 });
-    crossings.at(-1).coordinates.push(...coordinates);
-    crossings.at(-1).lengthM += lengthM;
-  });
-  return crossings;
+/** `[fromM, toM]` of each bridge and tunnel, however many sections the graph cuts it into. */
+const spansOffGround = sections => {
+  const spans = [];
+  let passedM = 0;
+  for (const { ground, lengthM } of sections) {
+    if (ground.isOffGround && spans.at(-1)?.[1] === passedM) spans.at(-1)[1] += lengthM;
+    else if (ground.isOffGround) spans.push([passedM, passedM + lengthM]);
+    passedM += lengthM;
+  }
+  return spans.filter(([fromM, toM]) => toM - fromM >= MIN_SPAN_M);
 };
 
 /** The reply of `POST /api/route` for the sections between some snapped waypoints. */
 export const describeRoute = (sections, spots, altitudeAt) => {
   const line = lineOf(sections, spots[0]);
-  const { profile, ...figures } = measureLines([line], heightsAcross(crossingsOf(sections), altitudeAt));
+  const { profile, ...figures } = measureLines([line], samples =>
+    heightsOverSpans(samples, spansOffGround(sections), altitudeAt)
+  );
   return {
     geometry: { type: "LineString", coordinates: line.map(position => [degrees(position[0]), degrees(position[1])]) },
     ...figures,

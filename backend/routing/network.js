@@ -17,7 +17,6 @@ export class Network {
   #nodesById = new Map();
   #edgesByCell = new Map();
   #edgesAcrossCells = new Map();
-  #grounds = new Map();
 
   constructor(atlas) {
     this.atlas = atlas;
@@ -30,7 +29,7 @@ export class Network {
   /** The edges that touch a cell. */
   edgesIn(cell) {
     if (!this.#edgesByCell.has(cell)) {
-      const open = this.atlas.trails.edgesIn(cell).filter(edge => !edge.isClosed);
+      const open = this.atlas.trails.edgesIn(cell).filter(edge => !edge.ground.isClosed);
       this.#edgesByCell.set(
         cell,
         open.map(edge => this.#edgeFor(edge))
@@ -76,7 +75,7 @@ export class Network {
     edges.firstVertex.push(vertices.lon.length);
     edges.ferrata.push(ferrata);
     edges.alpine.push(alpine);
-    edges.ground.push(this.#groundOf(edge));
+    edges.ground.push(edge.ground);
     return edges.lengthM.push(edge.lengthM) - 1;
   }
 
@@ -98,12 +97,5 @@ export class Network {
       this.#nodesById.set(id, node);
     }
     return node;
-  }
-
-  /** Edges of one kind share one object. */
-  #groundOf({ highway, grade, isFerrata, ferrataLevel, isOffGround }) {
-    const key = `${highway} ${grade} ${isFerrata} ${ferrataLevel} ${isOffGround}`;
-    if (!this.#grounds.has(key)) this.#grounds.set(key, { highway, grade, isFerrata, ferrataLevel, isOffGround });
-    return this.#grounds.get(key);
   }
 }

@@ -1,5 +1,5 @@
 import { sampleLine } from "../elevation/sampleLine.js";
-import { distanceM, lineLengthM } from "../geo/distance.js";
+import { distanceM } from "../geo/distance.js";
 import { estimateDurationMin, measureHeights } from "./measure.js";
 
 export const MAX_PROFILE_SAMPLES = 1000;
@@ -14,10 +14,10 @@ export const measureLines = (lines, heightsAt) => {
   const heightsByLine = lines.map((line, segment) => {
     const samples = sampleLine(line);
     const heights = heightsAt(samples, line);
-    samples.forEach((sample, index) =>
-      profile.push({ ...sample, distanceM: passedM + sample.distanceM, altM: heights[index], segment })
+    samples.forEach(({ distanceM: alongM, lon, lat }, index) =>
+      profile.push({ distanceM: passedM + alongM, lon, lat, altM: heights[index], segment })
     );
-    passedM += lineLengthM(line);
+    passedM += samples[samples.length - 1]?.distanceM ?? 0;
     return heights;
   });
   const figures = { lengthM: Math.round(passedM), ...measureHeights(heightsByLine) };

@@ -1,0 +1,214 @@
+import { routeSchema } from "#core/routing/schemas.js";
+import { makeDataDir } from "../../__tests__/support/sampleData.js";
+import { startTestServer } from "../../__tests__/support/testServer.js";
+import { createRouter } from "../router.js";
+import { at, importTrails } from "./support/trailRegion.js";
+
+const PATH = { highway: "path" };
+const graded = sac_scale => ({ ...PATH, sac_scale });
+const T2 = graded("mountain_hiking");
+const FERRATA = { highway: "via_ferrata", via_ferrata_scale: "3+" };
+
+/** From `east, north` to 1 km further east: straight on `direct`, or over 3 km of T2 to the north. */
+const choice = (east, north, direct) => [
+  [direct, [east, north], [east + 500, north], [east + 1000, north]],
+  [T2, [east, north], [east, north + 1000], [east + 1000, north + 1000], [east + 1000, north]],
+];
+
+const CHOICES = {
+  ferrata: FERRATA,
+  ungradedFerrata: { highway: "via_ferrata" },
+  t4: graded("alpine_hiking"),
+  t5: graded("demanding_alpine_hiking"),
+  private: { ...PATH, access: "private" },
+  noWalkers: { highway: "track", foot: "no" },
+  walkersOnly: { highway: "track", access: "no", foot: "yes" },
+  motorway: { highway: "motorway" },
+  oneWay: { ...PATH, "oneway:foot": "yes" },
+  oneWayBack: { ...PATH, "oneway:foot": "-1" },
+  oneWayFerrata: { ...FERRATA, oneway: "yes" },
+  oneWayStreet: { highway: "residential", oneway: "yes" },
+};
+const cornerOf = name => {
+  const index = Object.keys(CHOICES).indexOf(name);
+  return [500 + 2000 * (index % 4), 500 + 2000 * Math.floor(index / 4)];
+};
+
+// A ridge of 400 m lies across the direct way of the choices at north 7,000.
+const ridge = (east, north) => (Math.abs(north - 7000) < 300 ? Math.max(0, 400 - Math.abs((east % 2000) - 1000)) : 0);
+const BORDER_TRAIL = [T2, [8500, 9000], [9900, 9000], [10_100, 9050], [14_000, 9050]];
+const WEST = {
+  name: "west",
+  box: [0, 0, 10_000, 12_000],
+  heightAt: (east, north) => 1000 + ridge(east, north),
+  ways: [
+    BORDER_TRAIL,
+    ...Object.entries(CHOICES).flatMap(([name, tags]) => choice(...cornerOf(name), tags)),
+    ...choice(500, 7000, PATH),
+    ...choice(2500, 7000, { ...PATH, tunnel: "yes" }),
+    [T2, [500, 9500], [1500, 9500]],
+    [FERRATA, [1500, 9500], [1500, 9800]],
+    [{ highway: "via_ferrata", via_ferrata_scale: "1" }, [1500, 9800], [1500, 9900]],
+    [PATH, [500, 9500], [500, 9900]],
+    [PATH, [4000, 9500], [5000, 9500]],
+    [{ highway: "footway" }, [600, 9520], [640, 9520]],
+    [{ highway: "footway" }, [900, 9800], [940, 9800]],
+  ],
+};
+const EAST = { name: "east", box: [10_000, 0, 15_000, 12_000], ways: [BORDER_TRAIL] };
+
+let server;
+
+beforeAll(async () => {
+  const dataDir = makeDataDir("empty");
+  await importTrails(dataDir, WEST);
+  await importTrails(dataDir, EAST);
+  server = await startTestServer({ dataDir });
+}, 120_000);
+afterAll(() => server.stop());
+
+const post = payload => server.app.inject({ method: "POST", url: "/api/route", payload });
+const ask = (points, sport) => post({ waypoints: points.map(point => at(...point)), sport });
+const route = async (points, sport) => routeSchema.parse((await ask(points, sport)).json());
+const refusalOf = reply => [reply.statusCode, reply.json().error.code];
+const across = (name, sport, order = points => points) => {
+  const [east, north] = cornerOf(name);
+  const ends = [0, 1000].map(passedM => [east + passedM, north]);
+  return route(order(ends), sport);
+};
+const kilometres = ({ lengthM }) => Math.round(lengthM / 1000);
+const near = metres => expect.closeTo(metres, -1);
+
+test("of 1 km of ferrata and 3 km of T2, a hike takes the T2 and a via ferrata tour the ferrata", async () => {
+  expect(await across("ferrata", "hike")).toMatchObject({
+    lengthM: near(3000),
+    durationMin: 45,
+    hardest: { difficulty: 2, grade: "T2", isFerrata: false, lengthM: near(3000) },
+    ferrataM: 0,
+  });
+  expect(await across("ferrata", "via_ferrata")).toMatchObject({
+    lengthM: near(1000),
+    hardest: { difficulty: 4, grade: "C/D", isFerrata: true, lengthM: near(1000) },
+    ferrataM: near(1000),
+  });
+});
+
+test.each([
+  ["ungradedFerrata", "hike", 3],
+  ["ferrata", "ski_tour", 3],
+  ["t4", "hike", 1],
+  ["t5", "hike", 3],
+  ["t5", "via_ferrata", 3],
+  ["t5", "high_alpine", 1],
+  ["private", "hike", 3],
+  ["noWalkers", "hike", 3],
+  ["walkersOnly", "hike", 1],
+  ["motorway", "hike", 3],
+])("the short way is %s: a %s walks %i km", async (name, sport, expected) => {
+  expect(kilometres(await across(name, sport))).toBe(expected);
+});
+
+test.each([
+  ["oneWay", [1, 3]],
+  ["oneWayBack", [3, 1]],
+  ["oneWayFerrata", [1, 3]],
+  ["oneWayStreet", [1, 1]],
+])("%s is walked there and back in %j km", async (name, expected) => {
+  const back = await across(name, "via_ferrata", points => points.toReversed());
+  expect([await across(name, "via_ferrata"), back].map(kilometres)).toEqual(expected);
+});
+
+test("a ferrata without a grade is named as one, and never as easy", async () => {
+  expect(await across("ungradedFerrata", "via_ferrata")).toMatchObject({
+    hardest: { difficulty: null, grade: null, isFerrata: true },
+    ungradedM: near(1000),
+  });
+});
+
+test("a hike takes a ferrata where nothing else leads, and the reply names its hardest part", async () => {
+  const { hardest, ferrataM, ungradedM } = await route([
+    [500, 9900],
+    [1500, 9900],
+  ]);
+  expect(hardest).toMatchObject({ grade: "C/D", lengthM: near(300) });
+  expect([ferrataM, ungradedM]).toEqual([near(400), near(400)]);
+});
+
+test("the quickest way goes round a ridge, or level through its tunnel", async () => {
+  const pass = east => route([0, 1000].map(passedM => [east + passedM, 7000]));
+  expect(await pass(500)).toMatchObject({ lengthM: near(3000), ascentM: 0 });
+  expect(await pass(2500)).toMatchObject({ lengthM: near(1000), ascentM: 0, maxAltM: 1000 });
+});
+
+test("waypoints snap to the nearest point of a trail, and are passed in their order", async () => {
+  const { lengthM, snapped, geometry, profile } = await route([
+    [4200, 9600],
+    [4800, 9470],
+    [4700, 9500],
+  ]);
+  expect(lengthM).toEqual(near(700));
+  expect(snapped.map(({ distanceM }) => Math.round(distanceM))).toEqual([100, 30, 0]);
+  expect(geometry.coordinates).toEqual(snapped.map(({ lon, lat }) => [lon, lat]));
+  expect(profile.slice(0, 3).map(({ distanceM, altM }) => [distanceM, altM])).toEqual([0, 25, 50].map(m => [m, 1000]));
+});
+
+test("two waypoints on one spot make a route of no length", async () => {
+  const spot = [4500, 9500];
+  expect(await route([spot, spot])).toMatchObject({ lengthM: 0, durationMin: 0, hardest: null });
+});
+
+test("a scrap of path that joins nothing gives way to a trail beside it, but not to a distant one", async () => {
+  const end = [1400, 9500];
+  expect((await route([[620, 9520], end])).snapped[0].distanceM).toBeCloseTo(20, 0);
+  expect(refusalOf(await ask([[920, 9800], end]))).toEqual([422, "no_route"]);
+});
+
+test("a route crosses from one region into the next", async () => {
+  const { lengthM, profile } = await route([
+    [8500, 9000],
+    [14_000, 9050],
+  ]);
+  expect(lengthM).toBeCloseTo(5500, -2);
+  expect(profile.every(({ altM }) => altM === 1000)).toBe(true);
+});
+
+test("without a trail or a connection there is a clear refusal, and no straight line", async () => {
+  const start = [500, 9500];
+  const apart = await ask([[1500, 9500], start, [4500, 9500]]);
+  expect(apart.json().error).toEqual({ code: "no_route", message: "No open trail joins waypoints 2 and 3." });
+  expect(refusalOf(await ask([start, [7000, 11_500]]))).toEqual([422, "off_trail"]);
+  expect(refusalOf(await ask([start, [-20_000, 9500]]))).toEqual([422, "off_trail"]);
+  expect(refusalOf(await post({ waypoints: Array(2).fill({ lat: 90, lon: 180 }) }))).toEqual([422, "off_trail"]);
+});
+
+test.each([
+  ["one waypoint", { waypoints: [at(0, 0)] }, 400, "invalid_request"],
+  ["latitude 100", { waypoints: [at(0, 0), { lat: 100, lon: 11 }] }, 400, "invalid_request"],
+  ["an unknown sport", { waypoints: [at(0, 0), at(1, 1)], sport: "golf" }, 400, "invalid_request"],
+  ["201 waypoints", { waypoints: Array(201).fill(at(0, 0)) }, 400, "invalid_request"],
+  ["10,000 waypoints", { waypoints: Array(10_000).fill(at(0, 0)) }, 413, "too_large"],
+  ["a leg of 51 km", { waypoints: [at(0, 0), at(0, 51_000)] }, 400, "too_long"],
+  ["320 km", { waypoints: Array.from({ length: 9 }, (_, index) => at(0, index * 40_000)) }, 400, "too_long"],
+])("%s is refused", async (_, payload, ...expected) => {
+  expect(refusalOf(await post(payload))).toEqual(expected);
+});
+
+test("a long route is found in the other thread", async () => {
+  const laps = Array.from({ length: 31 }, (_, index) => [4000 + 1000 * (index % 2), 9500]);
+  expect(kilometres(await route(laps))).toBe(30);
+});
+
+test("a search ends at its deadline, and the next one works", () => {
+  const router = createRouter(server.app.regions.atlas);
+  const request = { waypoints: [at(500, 500), at(1500, 500)], sport: "hike" };
+  expect(() => router(request, Date.now() - 1)).toThrow(expect.objectContaining({ code: "search_limit" }));
+  expect(kilometres(router(request))).toBe(3);
+});
+
+test("routes follow a region that is imported anew", async () => {
+  const ends = [[8500, 9000], BORDER_TRAIL.at(-1)];
+  const changed = new Promise(resolve => server.app.regions.onChange(resolve));
+  await importTrails(server.dataDir, { ...EAST, heightAt: () => 1500 });
+  await changed;
+  expect((await route(ends)).maxAltM).toBe(1500);
+}, 60_000);
