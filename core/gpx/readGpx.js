@@ -1,9 +1,12 @@
-import { gpx } from "@tmcw/togeojson";
 import { DOMParser } from "@xmldom/xmldom";
 import { lineLengthM } from "../geo/distance.js";
 
+/** The namespace of this app's own elements within `<extensions>`. */
+export const OWN_NAMESPACE = "urn:alpine-tours:gpx:1";
+
 const HEIGHT_RANGE_M = [-500, 9000];
 const DECIMAL = /^[+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?$/i;
+const TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d+)?)(Z|[+-]\d\d:?\d\d)?$/i;
 
 const parseXml = text => {
   let problem;
@@ -21,59 +24,96 @@ const parseXml = text => {
   }
 };
 
-// togeojson reads a number up to its first odd character, which would turn "47,25" into 47.
-const mendNumbers = document => {
-  const mend = text => {
-    const number = (text ?? "").trim().replace(",", ".");
-    return DECIMAL.test(number) ? number : "";
-  };
-  for (const point of ["trkpt", "rtept"].flatMap(name => Array.from(document.getElementsByTagName(name)))) {
-    for (const name of ["lat", "lon"]) point.setAttribute(name, mend(point.getAttribute(name)));
+const childrenOf = (element, name) => {
+  const children = [];
+  for (let child = element?.firstChild; child; child = child.nextSibling) {
+    if (child.nodeType === child.ELEMENT_NODE && (!name || child.localName === name)) children.push(child);
   }
-  for (const height of Array.from(document.getElementsByTagName("ele"))) height.textContent = mend(height.textContent);
+  return children;
+};
+
+const textIn = (element, name) => childrenOf(element, name)[0]?.textContent.trim() || null;
+
+const ownValuesIn = element =>
+  Object.fromEntries(
+    childrenOf(childrenOf(element, "extensions")[0])
+      .filter(child => child.namespaceURI === OWN_NAMESPACE)
+      .map(child => [child.localName, child.textContent])
+  );
+
+const numberIn = text => {
+  const number = (text ?? "").trim().replace(",", ".");
+  return DECIMAL.test(number) ? Number(number) : NaN;
+};
+
+// GPX times are UTC, also when they do not say so.
+const timeIn = text => {
+  const [, day, clock, zone = "Z"] = TIME.exec(text ?? "") ?? [];
+  const time = new Date(`${day}T${clock}${zone.toUpperCase().replace(/(\d\d):?(\d\d)/, "$1:$2")}`);
+  return Number.isNaN(time.getTime()) ? null : time.toISOString();
+};
+
+const readPoint = element => {
+  const altM = numberIn(textIn(element, "ele"));
+  return {
+    lon: numberIn(element.getAttribute("lon")),
+    lat: numberIn(element.getAttribute("lat")),
+    altM: altM >= HEIGHT_RANGE_M[0] && altM <= HEIGHT_RANGE_M[1] ? altM : null,
+    t: timeIn(textIn(element, "time")),
+    own: ownValuesIn(element),
+  };
 };
 
 // Some recorders mark a pause with latitude 100 or 200, and a lost fix with 0, 0.
-const isPlace = ([lon, lat]) => Math.abs(lon) <= 180 && Math.abs(lat) <= 90 && (lon !== 0 || lat !== 0);
+const isPlace = ({ lon, lat }) => Math.abs(lon) <= 180 && Math.abs(lat) <= 90 && (lon !== 0 || lat !== 0);
 
-const withHeight = ([lon, lat, altM]) => [
-  lon,
-  lat,
-  altM >= HEIGHT_RANGE_M[0] && altM <= HEIGHT_RANGE_M[1] ? altM : null,
-];
+const lineOf = points => points.map(({ lon, lat, altM }) => [lon, lat, altM]);
+const hasLength = points => lineLengthM(lineOf(points)) > 0;
 
-const linesIn = ({ geometry }) =>
-  (geometry.type === "LineString" ? [geometry.coordinates] : geometry.coordinates)
-    .map(line => line.filter(isPlace).map(withHeight))
-    .filter(line => lineLengthM(line) > 0);
+const readPart = (element, holders, pointName) => ({
+  name: textIn(element, "name"),
+  description: textIn(element, "desc"),
+  type: textIn(element, "type"),
+  own: ownValuesIn(element),
+  segments: holders.map(holder => childrenOf(holder, pointName).map(readPoint).filter(isPlace)),
+});
+
+const joinParts = allParts => {
+  const parts = allParts.filter(part => part.segments.some(hasLength));
+  if (parts.length === 0) return null;
+  const first = key => parts.map(part => part[key]).find(Boolean) ?? null;
+  const segments = parts.flatMap(part => part.segments).filter(points => points.length > 0);
+  // Planners without terrain write 0 for every height.
+  const hasHeights = segments.some(points => points.some(({ altM }) => altM));
+  return {
+    name: first("name"),
+    description: first("description"),
+    type: first("type"),
+    own: parts[0].own,
+    segments: hasHeights ? segments : segments.map(points => points.map(point => ({ ...point, altM: null }))),
+  };
+};
+
+/**
+ * A GPX text's tracks joined as `track`, and its routes as `route`; one of them may be null.
+ * Each is `{ name, description, type, own, segments }`, with a list of `{ lon, lat, altM, t, own }` for each segment.
+ * `own` holds the texts of this app's extensions. Throws an error whose message goes on from the file's name.
+ */
+export const readGpxParts = text => {
+  const root = parseXml(text).documentElement;
+  if (root.localName !== "gpx") throw new Error("is not a GPX file");
+  const track = joinParts(childrenOf(root, "trk").map(trk => readPart(trk, childrenOf(trk, "trkseg"), "trkpt")));
+  const route = joinParts(childrenOf(root, "rte").map(rte => readPart(rte, [rte], "rtept")));
+  if (!track && !route) throw new Error("has no track or route with two different points");
+  return { track, route };
+};
 
 /**
  * The tour in a GPX text: its tracks, or its routes if it has no track.
  * `lines` holds `[lon, lat, altM]` points, a list for each segment; `altM`, `name`, `description` and `type` may be null.
- * Throws an error whose message goes on from the file's name.
  */
 export const readGpx = text => {
-  const document = parseXml(text);
-  if (document.documentElement.localName !== "gpx") throw new Error("is not a GPX file");
-  mendNumbers(document);
-  const { features } = gpx(document);
-  const [tracks, routes] = ["trk", "rte"].map(kind =>
-    features
-      .filter(feature => feature.properties._gpxType === kind)
-      .map(feature => ({ ...feature.properties, lines: linesIn(feature) }))
-      .filter(part => part.lines.length > 0)
-  );
-  const parts = tracks.length > 0 ? tracks : routes;
-  if (parts.length === 0) throw new Error("has no track or route with two different points");
-
-  const first = key => parts.map(part => part[key]?.trim()).find(Boolean) ?? null;
-  const lines = parts.flatMap(part => part.lines);
-  // Planners without terrain write 0 for every height.
-  const hasHeights = lines.some(line => line.some(([, , altM]) => altM));
-  return {
-    name: first("name"),
-    description: first("desc"),
-    type: first("type"),
-    lines: hasHeights ? lines : lines.map(line => line.map(([lon, lat]) => [lon, lat, null])),
-  };
+  const { track, route } = readGpxParts(text);
+  const { name, description, type, segments } = track ?? route;
+  return { name, description, type, lines: segments.filter(hasLength).map(lineOf) };
 };

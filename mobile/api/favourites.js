@@ -6,7 +6,7 @@ export const getFavourites = async cursor =>
   favouritePageSchema.parse((await http.get("/favourites", { params: { cursor, limit: MAX_PAGE_SIZE } })).data);
 
 /** Makes a tour a favourite. Repeating it changes nothing. */
-export const putFavourite = tourId => http.put(`/favourites/${tourId}`, {});
+export const putFavourite = (tourId, asUser) => http.put(`/favourites/${tourId}`, {}, { asUser });
 
 /** Ends a favourite. Repeating it changes nothing. */
-export const deleteFavourite = tourId => http.delete(`/favourites/${tourId}`);
+export const deleteFavourite = (tourId, asUser) => http.delete(`/favourites/${tourId}`, { asUser });

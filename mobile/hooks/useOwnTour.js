@@ -4,13 +4,13 @@ import { loadOwnTour } from "../services/myTours/ownTours";
 import { useOwnTours } from "./useOwnTours";
 
 /**
- * One of the member's tours, from the device: `{ tour, record, isLoading, error }`. `tour` is what `loadOwnTour` gives,
+ * One of the member's tours, from the device: `{ tour, record, isLoading, error, retry }`. `tour` is what `loadOwnTour` gives,
  * or null. It follows changes from other devices, so an editor keeps the first one that it gets, with its `version`.
  */
 export const useOwnTour = id => {
   const { userId, records, isRestored } = useOwnTours();
   const record = records.find(other => other.id === id && !other.isDeleted) ?? null;
-  const { data, error, isPending } = useQuery({
+  const { data, error, isPending, refetch } = useQuery({
     queryKey: ["ownTour", userId, id, record?.copy.file, record && shownPhotos(record).map(photo => photo.id)],
     queryFn: () => loadOwnTour(id),
     enabled: record !== null,
@@ -19,5 +19,11 @@ export const useOwnTour = id => {
     staleTime: Infinity,
     gcTime: 0,
   });
-  return { tour: (record && data) ?? null, record, isLoading: !isRestored || (record !== null && isPending), error };
+  return {
+    tour: (record && data) ?? null,
+    record,
+    isLoading: !isRestored || (record !== null && isPending),
+    error,
+    retry: () => refetch(),
+  };
 };

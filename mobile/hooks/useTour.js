@@ -3,6 +3,7 @@ import { getTour } from "../api/tours";
 import { readKeptTour } from "../services/catalogue/tourDetails";
 import { useCatalogue, useCatalogueRow } from "./useCatalogue";
 import { useConnection } from "./useConnection";
+import { useOwnTour } from "./useOwnTour";
 
 const stateOf = ({ error, isOffline, isLooking }) => {
   if (isLooking) return "loading";
@@ -15,25 +16,41 @@ const stateOf = ({ error, isOffline, isLooking }) => {
  * What is known of a tour, the phone's own data first so that a weak signal delays nothing.
  * `facts` is at least its catalogue row, or null. `detail` is the tour in full, or null; `state` then says why:
  * "loading", "offline", "missing" or "error". `isWithdrawn` marks a kept tour that has left the catalogue.
+ * `ownRecord` is the device's record of the member's own tour, which is never fetched here; else null.
  */
 export const useTour = id => {
   const { isRestored } = useCatalogue();
   const isOffline = useConnection().status === "offline";
   const row = useCatalogueRow(id);
+  const own = useOwnTour(id);
 
   const kept = useQuery({ queryKey: ["keptTour", id], queryFn: () => readKeptTour(id), gcTime: 0 });
   const fetched = useQuery({
     queryKey: ["tour", id],
     queryFn: ({ signal }) => getTour(id, signal),
-    enabled: !isOffline,
+    enabled: !isOffline && !own.record && !own.isLoading,
   });
+
+  if (own.record) {
+    const detail = own.tour?.detail ?? null;
+    const state = detail ? "ready" : stateOf({ error: own.error });
+    return {
+      facts: detail ?? own.record.copy.row,
+      detail,
+      state,
+      ownRecord: own.record,
+      error: own.error,
+      retry: own.retry,
+    };
+  }
 
   const detail = fetched.data ?? kept.data ?? null;
   const error = fetched.isFetching ? null : fetched.error;
   return {
     facts: detail ?? row,
     detail,
-    state: detail ? "ready" : stateOf({ error, isOffline, isLooking: kept.isPending || !isRestored }),
+    state: detail ? "ready" : stateOf({ error, isOffline, isLooking: kept.isPending || !isRestored || own.isLoading }),
+    ownRecord: null,
     isWithdrawn: Boolean(detail) && error?.status === 404,
     error,
     retry: () => fetched.refetch(),

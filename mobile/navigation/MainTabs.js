@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon from "../components/common/Icon";
 import TopoMapScreen from "../components/map-ui/TopoMapScreen";
+import MyToursScreen from "../components/my-tours-ui/MyToursScreen";
 import OfflineAreasScreen from "../components/offline-areas-ui/OfflineAreasScreen";
 import TourListScreen from "../components/tour-list-ui/TourListScreen";
 import { colors } from "../styles/theme";
@@ -14,6 +15,7 @@ const BAR_HEIGHT = 58;
 const TABS = [
   { name: "Map", component: TopoMapScreen, icon: "map-outline", activeIcon: "map" },
   { name: "Tours", component: TourListScreen, icon: "sign-direction", activeIcon: "sign-direction" },
+  { name: "MyTours", component: MyToursScreen, icon: "notebook-outline", activeIcon: "notebook" },
   { name: "Offline", component: OfflineAreasScreen, icon: "download-circle-outline", activeIcon: "download-circle" },
 ];
 

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
 import SignInScreen from "../components/account-ui/SignInScreen";
+import ConflictScreen from "../components/my-tours-ui/ConflictScreen";
 import AreaPickerScreen from "../components/offline-areas-ui/AreaPickerScreen";
 import SettingsScreen from "../components/settings-ui/SettingsScreen";
 import TourDetailScreen from "../components/tour-detail-ui/TourDetailScreen";
@@ -13,6 +14,7 @@ const Stack = createNativeStackNavigator();
 
 const PAGES = {
   TourDetail: TourDetailScreen,
+  TourConflict: ConflictScreen,
   AreaPicker: AreaPickerScreen,
   Settings: SettingsScreen,
   SignIn: SignInScreen,

@@ -9,10 +9,12 @@ export const linking = {
         screens: {
           Map: { path: "", parse: { lon: Number, lat: Number, zoom: Number } },
           Tours: "tours",
+          MyTours: "my-tours",
           Offline: "offline",
         },
       },
       TourDetail: "tours/:id",
+      TourConflict: "tours/:id/conflict",
       AreaPicker: "offline/new",
       Settings: "settings",
       SignIn: "sign-in",

@@ -1,9 +1,25 @@
 import { File, Paths } from "expo-file-system";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
-/** The bytes of a picture that the image manipulator saved. */
-export const savePicture = async (image, options) => {
-  const { uri } = await image.saveAsync(options);
-  return { uri, bytes: await new File(uri).bytes() };
+/** `{ uri, bytes }` of a picture encoded afresh as a JPEG, with no side longer than `maxSidePx`. */
+export const shrinkPicture = async (source, maxSidePx, quality) => {
+  const context = ImageManipulator.manipulate(source);
+  let image;
+  try {
+    // Measured once decoded, because pickers report a turned photo's sides either way round.
+    image = await context.renderAsync();
+    const side = image.width >= image.height ? "width" : "height";
+    if (image[side] > maxSidePx) {
+      const whole = image;
+      image = await context.resize({ [side]: maxSidePx }).renderAsync();
+      whole.release();
+    }
+    const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+    return { uri, bytes: await new File(uri).bytes() };
+  } finally {
+    image?.release();
+    context.release();
+  }
 };
 
 /** An address that an Image can show a stored photo from. */

@@ -1,17 +1,28 @@
 import { readBytes } from "./files";
 
-/** The bytes of a picture that the image manipulator saved. */
-export const savePicture = async (image, options) => {
-  const { uri, base64 } = await image.saveAsync({ ...options, base64: true });
-  return { uri, bytes: Uint8Array.from(atob(base64), letter => letter.charCodeAt(0)) };
-};
+const JPEG = "image/jpeg";
 
-/** An address that an Image can show a stored photo from. Unlike an object URL, it needs no release. */
-export const storedPhotoUri = async path => {
-  const blob = new Blob([await readBytes(path)], { type: "image/jpeg" });
-  return new Promise(resolve => {
+// Unlike an object URL, it needs no release.
+const dataUrlOf = blob =>
+  new Promise(resolve => {
     const reader = new FileReader();
     reader.onloadend = () => resolve(reader.result);
     reader.readAsDataURL(blob);
   });
+
+/** As on the phones. The image manipulator's web version would first encode each step as a full-size PNG. */
+export const shrinkPicture = async (source, maxSidePx, quality) => {
+  const image = Object.assign(new Image(), { src: source });
+  await image.decode();
+  const scale = Math.min(1, maxSidePx / Math.max(image.width, image.height));
+  const [width, height] = [image.width, image.height].map(side => Math.ceil(side * scale - 1e-6));
+  const canvas = Object.assign(document.createElement("canvas"), { width, height });
+  const context = Object.assign(canvas.getContext("2d"), { fillStyle: "white", imageSmoothingQuality: "high" });
+  context.fillRect(0, 0, width, height);
+  context.drawImage(image, 0, 0, width, height);
+  const blob = await new Promise(resolve => canvas.toBlob(resolve, JPEG, quality));
+  return { uri: await dataUrlOf(blob), bytes: new Uint8Array(await blob.arrayBuffer()) };
 };
+
+/** An address that an Image can show a stored photo from. */
+export const storedPhotoUri = async path => dataUrlOf(new Blob([await readBytes(path)], { type: JPEG }));

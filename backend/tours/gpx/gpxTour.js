@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
 import { lineLengthM } from "#core/geo/distance.js";
+import { shorten, sportOfType } from "#core/gpx/labels.js";
 import { heightsFromPoints, measureLines } from "#core/tours/profile.js";
 import { hasGap } from "../../importer/tours/chain.js";
 import { namesOf, placeAt, placesAlong } from "../../importer/tours/places.js";
@@ -10,18 +11,6 @@ const MAX_LENGTH_KM = 5000;
 const MAX_PAUSE_M = 100;
 const MAX_TITLE_LENGTH = 200;
 const MAX_DESCRIPTION_LENGTH = 20_000;
-
-// A track's type, as recording apps and tour portals write it.
-const SPORTS_BY_TYPE = [
-  [/ski.?tour|backcountry.?ski/i, "ski_tour"],
-  [/freeride/i, "freeride"],
-  [/ferrata|klettersteig/i, "via_ferrata"],
-  [/alpine.?tour|high.?alpine|hochtour|mountaineer/i, "high_alpine"],
-  [/climb|klettern/i, "climbing"],
-  [/hik(e|ing)|walk|wander|trekking/i, "hike"],
-];
-
-const shorten = (text, length) => (text.length > length ? `${text.slice(0, length - 1).toWellFormed()}…` : text);
 
 /** The file's own heights when it has them throughout. They can lie far from the terrain's, so the two are never mixed. */
 const measure = (lines, altitudeAt) => {
@@ -43,7 +32,7 @@ export const gpxTour = ({ name, description, type, lines }, { fileTitle, sport, 
     id: `g${hash.digest("hex").slice(0, 12)}`,
     origin: "gpx",
     title: shorten((name ?? fileTitle).normalize().replace(/\s+/g, " "), MAX_TITLE_LENGTH),
-    sport: sport ?? SPORTS_BY_TYPE.find(([pattern]) => pattern.test(type ?? ""))?.[1] ?? "other",
+    sport: sport ?? sportOfType(type),
     difficulty: null,
     grade: null,
     hasUngradedSections: true,

@@ -1,12 +1,10 @@
 import { readdir, readFile, stat } from "node:fs/promises";
 import path from "node:path";
+import { decodeGpx, MAX_GPX_BYTES } from "#core/gpx/decodeGpx.js";
 import { readGpx } from "#core/gpx/readGpx.js";
 import { createNearFinder } from "../../importer/tours/places.js";
 import { saveCatalogueTours } from "../saveCatalogueTours.js";
 import { gpxTour } from "./gpxTour.js";
-
-// Parsing takes about 75 times a file's size in memory.
-const MAX_FILE_MB = 20;
 
 const gpxFilesIn = async folder => {
   if (!(await stat(folder).catch(() => null))?.isDirectory()) throw new Error(`${folder} is not a folder.`);
@@ -18,14 +16,8 @@ const gpxFilesIn = async folder => {
 };
 
 const readXmlText = async file => {
-  if ((await stat(file)).size > MAX_FILE_MB * 2 ** 20) throw new Error(`is larger than ${MAX_FILE_MB} MB`);
-  const bytes = await readFile(file);
-  const [, encoding = "UTF-8"] = /^<\?xml[^>]*encoding=["']([\w-]+)/.exec(bytes.toString("latin1", 0, 200)) ?? [];
-  try {
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
-  } catch (error) {
-    throw new Error(`is not ${encoding} text; save it as UTF-8`, { cause: error });
-  }
+  if ((await stat(file)).size > MAX_GPX_BYTES) throw new Error(`is larger than ${MAX_GPX_BYTES / 2 ** 20} MB`);
+  return decodeGpx(await readFile(file));
 };
 
 // The sample's invented heights and names must not end up in real tours.

@@ -129,10 +129,16 @@ export const createLibrary = (shelf, { userId, newId }) => {
       return { ...record, updatedAt: record.theirs.copy.row.updatedAt, state: "pending", theirs: null };
     });
 
-  /** Ends a conflict by keeping "mine", "theirs" or "both". Resolves to the id of the device's version, if kept. */
-  const resolve = async (id, choice) => {
+  /**
+   * Ends a conflict by keeping "mine", "theirs" or "both". `seenVersion` is the `updatedAt` of the other side as the
+   * member saw it, null if deleted. Resolves to the id of the device's version, if that is kept.
+   */
+  const resolve = async (id, choice, seenVersion) => {
     const record = await shelf.read(id, stored => stored);
     if (!record?.theirs) return id;
+    if ((record.theirs.copy?.row.updatedAt ?? null) !== seenVersion) {
+      throw failure("changed_again", "The tour has changed again.");
+    }
     // A deleted id never comes back, so keeping a tour that was deleted elsewhere makes a new one.
     const needsNewId = choice === "both" || (choice === "mine" && !record.theirs.copy);
     const copyId = needsNewId && !record.isDeleted ? await duplicate(id, {}) : null;

@@ -12,15 +12,16 @@ const TourDetailScreen = ({ route, navigation }) => {
   const { id } = route.params;
   const tour = useTour(id);
   const title = tour.facts?.title;
+  const isPublic = Boolean(title) && tour.facts.visibility !== "private";
 
   useLayoutEffect(() => {
     navigation.setOptions({
       // The page has the title in full; this one names the browser's tab and bookmark.
       title: title ?? t("screens.TourDetail"),
       headerTitle: t("screens.TourDetail"),
-      headerRight: () => (title ? <TourActions id={id} title={title} /> : null),
+      headerRight: () => (isPublic ? <TourActions id={id} title={title} /> : null),
     });
-  }, [navigation, id, title, t]);
+  }, [navigation, id, title, isPublic, t]);
 
   const open = useCallback(other => navigation.push("TourDetail", { id: other }), [navigation]);
 

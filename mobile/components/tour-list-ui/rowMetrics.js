@@ -16,8 +16,9 @@ const ROW_PADDING = 24;
 const WRAP_BELOW = { marks: 340, figures: 315, title: 280 };
 
 /** Rows all have one height, so that the list can jump to any of them exactly. It follows the text size. */
-export const useRowMetrics = () => {
-  const { width, fontScale } = useWindowDimensions();
+export const useRowMetrics = (besideWidth = 0) => {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = windowWidth - besideWidth;
   return useMemo(() => {
     const scale = Math.min(Math.max(1, fontScale), MAX_FONT_SCALE);
     const extra = part => (width / scale < WRAP_BELOW[part] ? 1 : 0);

@@ -8,8 +8,8 @@ import { connectionStore } from "../connection";
 
 const NONE = new Set();
 
-/** `ids` is the signed-in member's favourite tours, with the changes that the server has yet to hear of. */
-export const favouritesStore = createStore(() => ({ ids: NONE }));
+/** `ids` is the signed-in member's favourite tours, with the changes that the server has yet to hear of: `unsentIds`. */
+export const favouritesStore = createStore(() => ({ ids: NONE, unsentIds: NONE }));
 
 // The member's `{ userId, state }`. The state, as stored, is `{ confirmed: [id], pending: [[id, isFavourite]] }`.
 let opening = Promise.resolve(null);
@@ -24,7 +24,9 @@ const withChanges = (ids, changes) => {
 };
 
 const show = member => {
-  if (isSignedIn(member)) favouritesStore.setState({ ids: withChanges(member.state.confirmed, member.state.pending) });
+  const { confirmed, pending } = member.state;
+  const unsentIds = new Set(pending.map(([id]) => id));
+  if (isSignedIn(member)) favouritesStore.setState({ ids: withChanges(confirmed, pending), unsentIds });
 };
 
 // Changes are stored one after another, and count only once they are.
@@ -39,8 +41,8 @@ const change = (member, edit) => {
   return (member.lastChange = member.lastChange.then(store, store));
 };
 
-const send = ([id, isFavourite]) =>
-  (isFavourite ? putFavourite(id) : deleteFavourite(id)).catch(error => {
+const send = ([id, isFavourite], userId) =>
+  (isFavourite ? putFavourite : deleteFavourite)(id, userId).catch(error => {
     if (error.code !== "not_found") throw error;
   });
 
@@ -59,7 +61,7 @@ const sync = inTurn(async () => {
   if (!member || connectionStore.getState().status !== "online") return;
   while (member.state.pending.length > 0 && isSignedIn(member)) {
     const [sent] = member.state.pending;
-    await send(sent);
+    await send(sent, member.userId);
     await change(member, ({ confirmed, pending }) => ({
       confirmed: [...withChanges(confirmed, [sent])],
       pending: pending.filter(other => other !== sent),
@@ -93,7 +95,7 @@ const open = async userId => {
 };
 
 const switchTo = user => {
-  favouritesStore.setState({ ids: NONE });
+  favouritesStore.setState({ ids: NONE, unsentIds: NONE });
   opening = user ? open(user.id) : Promise.resolve(null);
   syncFavourites();
 };

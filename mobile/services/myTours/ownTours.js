@@ -1,4 +1,5 @@
 import { askToKeepFiles } from "../../platform/files";
+import { connectionStore } from "../connection";
 import { syncOwnTours } from "../sync/sync";
 import { toursOf } from "./member";
 
@@ -32,7 +33,8 @@ export const setVisibility = thenSync(async (tours, id, visibility) =>
 );
 
 /** Stores a private copy under another title, and resolves to its id. Offline, it gets the photos that are at hand. */
-export const duplicateOwnTour = thenSync(async (tours, id, title, isOnline) => {
+export const duplicateOwnTour = thenSync(async (tours, id, title) => {
+  const isOnline = connectionStore.getState().status === "online";
   if (isOnline) for (const photo of (await tours.load(id)).photos) await tours.fetchPhoto(id, photo.id);
   return tours.duplicate(id, { title, visibility: "private" });
 });
@@ -41,7 +43,7 @@ export const duplicateOwnTour = thenSync(async (tours, id, title, isOnline) => {
 export const loadConflict = async id => toursOf().loadConflict(id);
 
 /** Ends a conflict by keeping "mine", "theirs" or "both". Resolves to the id that the tour goes on under. */
-export const resolveConflict = thenSync((tours, id, choice) => tours.resolve(id, choice));
+export const resolveConflict = thenSync((tours, id, choice, seenVersion) => tours.resolve(id, choice, seenVersion));
 
 /** Queues a refused tour and its failed photos again. */
 export const retryOwnTour = thenSync((tours, id) => tours.retry(id));

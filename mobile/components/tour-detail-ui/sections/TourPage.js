@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWideWindow } from "../../../hooks/useWideWindow";
 import { radii, readingColumn, sizes, spacing } from "../../../styles/theme";
 import Notice from "../../common/Notice";
+import OwnTourPanel from "../../my-tours-ui/sections/OwnTourPanel";
 import ElevationProfile from "./ElevationProfile";
 import LargeMap from "./LargeMap";
 import MissingDetail from "./MissingDetail";
@@ -20,7 +21,7 @@ const NO_GAPS = [];
 const TourPage = ({ tour, onOpen }) => {
   const { t } = useTranslation("tours");
   const { bottom } = useSafeAreaInsets();
-  const { facts, detail, isWithdrawn } = tour;
+  const { facts, detail, isWithdrawn, ownRecord } = tour;
   const isBeside = useWideWindow() && detail !== null;
   const [spot, setSpot] = useState(null);
   const [gaps, setGaps] = useState(NO_GAPS);
@@ -40,10 +41,12 @@ const TourPage = ({ tour, onOpen }) => {
           {isWithdrawn && <Notice testID="tour-withdrawn" tone="warning" text={t("detail.withdrawn")} />}
           <TourFacts tour={facts} />
           <TourCaveats tour={facts} />
+          {facts.ownerId && !ownRecord && <Notice testID="tour-by-member" text={t("myTours:visibility.byMember")} />}
           {!detail && <MissingDetail {...tour} style={styles.preview} />}
           {detail && !isBeside && <TourMap {...shown} style={styles.preview} onEnlarge={() => setEnlarged(true)} />}
           {detail && <ElevationProfile profile={detail.profile} spot={spot} onSpot={setSpot} />}
         </View>
+        {ownRecord && <OwnTourPanel record={ownRecord} />}
         <TourNotes facts={facts} detail={detail} onGaps={setGaps} onOpen={onOpen} />
       </ScrollView>
       {isBeside && <TourMap {...shown} style={styles.map} />}

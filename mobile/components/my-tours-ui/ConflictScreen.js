@@ -1,0 +1,65 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, Text, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useConflict } from "../../hooks/useConflict";
+import { showOwnTourError } from "../../hooks/useOwnTourActions";
+import { confirm } from "../../services/confirm";
+import { readingColumn, sizes, spacing, type } from "../../styles/theme";
+import { describeOwnTourError } from "../../utils/describeOwnTourError";
+import ActionButton from "../common/ActionButton";
+import StateMessage from "../common/StateMessage";
+import ConflictSide from "./sections/ConflictSide";
+
+/** Both versions of the tour named by the route's `id`, to keep one or both. */
+const ConflictScreen = ({ route, navigation }) => {
+  const { t } = useTranslation("myTours");
+  const { bottom } = useSafeAreaInsets();
+  const { conflict, isLoading, error, resolve } = useConflict(route.params.id);
+  const [isResolving, setResolving] = useState(false);
+  const showTours = tab => navigation.popTo("Tabs", { screen: "MyTours", params: { tab } });
+
+  const choose = async choice => {
+    const givenUp = conflict[{ mine: "theirs", theirs: "mine" }[choice]];
+    const question = { title: t("conflict.question"), message: t("conflict.warning"), destructive: true };
+    const confirmLabel = t(conflict[choice] ? "conflict.keep" : "conflict.delete");
+    if (givenUp && !(await confirm({ ...question, confirmLabel }))) return;
+    setResolving(true);
+    await resolve(choice).then(() => showTours((conflict.mine ?? conflict.theirs).source), showOwnTourError);
+    setResolving(false);
+  };
+
+  if (isLoading || isResolving) return <StateMessage state="loading" />;
+  if (error) return <StateMessage state="error" text={describeOwnTourError(error)} />;
+  if (!conflict) {
+    const action = { label: t("screens.MyTours"), onPress: () => showTours() };
+    return (
+      <StateMessage
+        state="empty"
+        icon="check"
+        title={t("conflict.none")}
+        text={t("conflict.noneText")}
+        action={action}
+      />
+    );
+  }
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={[styles.page, { paddingBottom: bottom + spacing.xl }]}>
+      <Text style={type.body}>{t("conflict.text")}</Text>
+      {conflict.mine && conflict.theirs && (
+        <ActionButton testID="conflict-keep-both" label={t("conflict.both")} onPress={() => choose("both")} />
+      )}
+      <View style={styles.sides}>
+        <ConflictSide side="mine" tour={conflict.mine} onChoose={choose} />
+        <ConflictSide side="theirs" tour={conflict.theirs} onChoose={choose} />
+      </View>
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  page: { ...readingColumn, maxWidth: sizes.wideWindow, gap: spacing.md, padding: spacing.lg },
+  sides: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+});
+
+export default ConflictScreen;

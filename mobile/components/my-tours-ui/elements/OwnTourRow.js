@@ -1,0 +1,44 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import RoundButton from "../../common/RoundButton";
+import BadgedTour from "./BadgedTour";
+import RemovableRow from "./RemovableRow";
+import { badgeOf } from "./SyncBadge";
+import SyncTrouble from "./SyncTrouble";
+
+/** One of the member's tours in My Tours. `actions` are `useOwnTourActions`'. */
+const OwnTourRow = ({ record, metrics, actions, onOpen }) => {
+  const { t } = useTranslation("myTours");
+  const tour = record.copy.row;
+  const removal = {
+    icon: "trash-can-outline",
+    text: t("delete"),
+    label: t("actions.deleteTour", { title: tour.title }),
+    onPress: () => actions.remove(tour),
+  };
+  const edit = !record.isDeleted && (
+    <RoundButton
+      flat
+      testID="row-edit"
+      icon="pencil-outline"
+      label={t("actions.editTour", { title: tour.title })}
+      onPress={() => actions.edit(tour)}
+    />
+  );
+  return (
+    <RemovableRow removal={removal} button={edit}>
+      <BadgedTour
+        testID="own-tour-row"
+        tour={tour}
+        metrics={metrics}
+        badge={badgeOf(record)}
+        visibility={tour.visibility}
+        onOpen={record.isDeleted ? () => actions.compare(tour) : onOpen}
+      >
+        <SyncTrouble record={record} actions={actions} />
+      </BadgedTour>
+    </RemovableRow>
+  );
+};
+
+export default memo(OwnTourRow);

@@ -1,0 +1,59 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text, View } from "react-native";
+import { colors, radii, spacing, type } from "../../../styles/theme";
+import { formatAge } from "../../../utils/format";
+import ActionButton from "../../common/ActionButton";
+import TourFacts from "../../tour-detail-ui/sections/TourFacts";
+import TourMap from "../../tour-detail-ui/sections/TourMap";
+
+const NO_GAPS = [];
+
+/** One version of a tour in conflict, "mine" or "theirs" by `side`; `tour` is null where it was deleted. */
+const ConflictSide = ({ side, tour, onChoose }) => {
+  const { t } = useTranslation("myTours");
+  return (
+    <View testID={`conflict-${side}`} style={styles.card}>
+      <Text role="heading" style={styles.side}>
+        {t(`conflict.${side}`)}
+      </Text>
+      <Text style={type.title}>{tour?.title ?? t("conflict.deleted")}</Text>
+      {tour && (
+        <>
+          <Text style={type.subtitle}>
+            {[t(`sports.${tour.sport}`), t(`visibility.${tour.visibility}`), formatAge(new Date(tour.updatedAt))].join(
+              " · "
+            )}
+          </Text>
+          <TourFacts tour={tour} />
+          <TourMap tour={tour} gaps={NO_GAPS} style={styles.map} />
+          {tour.description && <Text style={type.body}>{tour.description}</Text>}
+        </>
+      )}
+      <ActionButton
+        testID={`conflict-keep-${side}`}
+        variant="outline"
+        label={t(tour ? "conflict.keep" : "conflict.delete")}
+        style={styles.choose}
+        onPress={() => onChoose(side)}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 340,
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
+  side: { ...type.label, color: colors.accent },
+  map: { height: 220, overflow: "hidden", borderRadius: radii.tile },
+  choose: { marginTop: "auto" },
+});
+
+export default ConflictSide;
