@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
 import SignInScreen from "../components/account-ui/SignInScreen";
 import ConflictScreen from "../components/my-tours-ui/ConflictScreen";
+import NavigateScreen from "../components/navigate-ui/NavigateScreen";
 import AreaPickerScreen from "../components/offline-areas-ui/AreaPickerScreen";
 import SettingsScreen from "../components/settings-ui/SettingsScreen";
 import TourDetailScreen from "../components/tour-detail-ui/TourDetailScreen";
@@ -15,6 +16,7 @@ const Stack = createNativeStackNavigator();
 const PAGES = {
   TourDetail: TourDetailScreen,
   TourConflict: ConflictScreen,
+  Navigate: NavigateScreen,
   AreaPicker: AreaPickerScreen,
   Settings: SettingsScreen,
   SignIn: SignInScreen,

@@ -15,6 +15,7 @@ export const linking = {
       },
       TourDetail: "tours/:id",
       TourConflict: "tours/:id/conflict",
+      Navigate: "tours/:id/navigate",
       AreaPicker: "offline/new",
       Settings: "settings",
       SignIn: "sign-in",

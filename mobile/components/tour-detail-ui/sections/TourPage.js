@@ -6,6 +6,7 @@ import { useWideWindow } from "../../../hooks/useWideWindow";
 import { radii, readingColumn, sizes, spacing } from "../../../styles/theme";
 import Notice from "../../common/Notice";
 import OwnTourPanel from "../../my-tours-ui/sections/OwnTourPanel";
+import NavigateButton from "../../navigate-ui/elements/NavigateButton";
 import ElevationProfile from "./ElevationProfile";
 import LargeMap from "./LargeMap";
 import MissingDetail from "./MissingDetail";
@@ -42,6 +43,7 @@ const TourPage = ({ tour, onOpen }) => {
           <TourFacts tour={facts} />
           <TourCaveats tour={facts} />
           {facts.ownerId && !ownRecord && <Notice testID="tour-by-member" text={t("myTours:visibility.byMember")} />}
+          {detail && <NavigateButton id={detail.id} />}
           {!detail && <MissingDetail {...tour} style={styles.preview} />}
           {detail && !isBeside && <TourMap {...shown} style={styles.preview} onEnlarge={() => setEnlarged(true)} />}
           {detail && <ElevationProfile profile={detail.profile} spot={spot} onSpot={setSpot} />}

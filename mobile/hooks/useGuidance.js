@@ -1,0 +1,23 @@
+import { remainingOf } from "@alpine-tours/core/navigate/remaining.js";
+import { useEffect, useMemo, useState } from "react";
+import { useStore } from "zustand";
+import { createGuide, lastWalkStore } from "../services/guidance";
+
+/** Whether `useGuidance` can know of a walk that was under way. */
+export const useIsGuidanceReady = () => useStore(lastWalkStore, ({ isRestored }) => isRestored);
+
+/**
+ * Guides along the tour that it first gets, so that no sync moves the line under a walker. Gives that `tour`, its
+ * `course`, `alongM`, what is `left`, the `situation` (null without a current position), `reverse()` and `forget()`.
+ */
+export const useGuidance = latestTour => {
+  const [tour] = useState(latestTour);
+  const [{ store, start, reverse, forget }] = useState(() => createGuide(tour));
+  useEffect(start, [start]);
+
+  const { course, progress, situation } = useStore(store);
+  const { alongM } = progress;
+  const leftAt = useMemo(() => remainingOf(tour, course), [tour, course]);
+  const left = useMemo(() => leftAt(alongM), [leftAt, alongM]);
+  return { tour, course, alongM, left, situation, reverse, forget };
+};
