@@ -50,7 +50,7 @@ export const areaStyles = (c, isWinter) => ({
       pattern: { size: 8, paths: [stroked("m-3.5 -1.75h4m-0.5 4h3.5", c.waterInk, 0.5)] },
     },
     { kind: "scree", fill: c.scree, ground: "scree" },
-    { kind: "rock", fill: c.rock, ground: "rock", edge: { fromZoom: 14, color: `${c.rockInk}80`, width: 0.4 } },
+    { kind: "rock", fill: c.rock, ground: "rock" },
     { id: "glacier", kind: "glacier", fill: c.glacier, ground: "ice", edge: { color: c.contourIce, width: 0.6 } },
   ],
   water: [{ id: "lake", kind: "water", fill: c.water, edge: { fromZoom: 10, color: c.waterInk, width: 0.55 } }],

@@ -97,7 +97,9 @@ export const legendFor = styleName => {
     (...ids) =>
       ids.flatMap(id => symbols.filter(symbol => symbol.id === id).map(symbol => ({ id, symbol: toSymbol(symbol) })));
   const lines = pick(
-    style.layers.filter(({ id }) => id !== "tunnels" && id !== "bridges").flatMap(layer => layer.lines ?? []),
+    style.layers
+      .filter(({ id }) => !["overviewWays", "tunnels", "bridges"].includes(id))
+      .flatMap(layer => layer.lines ?? []),
     lineSymbol
   );
   const areas = pick(Object.values(style.areas).flat(), areaSymbol);

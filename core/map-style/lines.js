@@ -126,7 +126,7 @@ const closedWays = c => {
     closed(null, "footway", { width: 0.7 }),
     closed(null, "track", { width: 1 }),
     closed(null, "lane", { width: 1.6 }),
-    closed(null, "street", { width: 2.2 }),
+    ...["street", "minorRoad", "linkRoad", "mainRoad"].map(kind => closed(null, kind, { width: 2.2 })),
   ];
 };
 

@@ -5,7 +5,7 @@ export const terrainStyle = (colors, isWinter) => ({
   relief: {
     shade: colors.reliefShade,
     light: colors.reliefLight,
-    shadeOpacity: isWinter ? 0.27 : 0.52,
+    shadeOpacity: isWinter ? 0.29 : 0.48,
     lightOpacity: isWinter ? 0 : 0.3,
     // Without slope classes on top, winter relief may be as strong as summer's.
     overviewShadeOpacity: 0.62,

@@ -21,10 +21,7 @@ const ROADS = new Map([
   ["service", ["lane", 14]],
 ]);
 const PATHS = new Set(["path", "footway", "steps", "bridleway", "cycleway"]);
-const NETWORK_ZOOMS = new Map([
-  ["iwn", 11],
-  ["nwn", 11],
-]);
+const LONG_DISTANCE = new Set(["iwn", "nwn"]);
 const PAVED = /^(paved|asphalt|concrete|paving_stones|sett)/;
 const MAX_REF_LENGTH = 5;
 
@@ -43,8 +40,9 @@ const way = tags => {
   if (ROADS.has(tags.highway)) {
     const [kind, minZoom] = ROADS.get(tags.highway);
     const isDriveway = /^(driveway|parking_aisle|drive-through)$/.test(tags.service);
-    const isSmall = kind === "street" || kind === "lane";
-    return feature(kind, isDriveway ? 16 : minZoom, { ...level, isClosed: isSmall && isClosed });
+    // A through road that only bars walkers is still a road.
+    const isShut = isClosed && (kind === "street" || kind === "lane" || isClosedToWalkers({ access: tags.access }));
+    return feature(kind, isDriveway ? 16 : minZoom, { ...level, isClosed: isShut });
   }
   if (tags.highway === "track" && !(grade > 1)) {
     const isRough = !/^grade[123]$/.test(tags.tracktype) && !PAVED.test(tags.surface);
@@ -55,8 +53,8 @@ const way = tags => {
   if (!grade && (tags.highway === "cycleway" || PAVED.test(tags.surface))) {
     return feature("footway", tags.highway === "cycleway" ? 14 : 15, { ...level, isClosed });
   }
-  const isFaint = /^(bad|horrible|no)$/.test(tags.trail_visibility);
-  const minZoom = grade ? 12 : tags.highway === "path" ? 13 : 15;
+  const isFaint = /^(bad|horrible|no)$/.test(tags.trail_visibility) || isSet(tags.abandoned) || isSet(tags.disused);
+  const minZoom = grade ? 12 : tags.highway === "path" ? 13 : 14;
   return feature("trail", minZoom, { ...level, isClosed, isFaint, grade });
 };
 
@@ -77,8 +75,8 @@ export const classifyHighway = (tags, routes) => {
   const hikingRoutes = routes.filter(route => /\b(hiking|foot)\b/.test(route.route));
   const ref = trailNumbers(tags, hikingRoutes);
   if ((hikingRoutes.length === 0 && !ref) || isClosedToWalkers(tags)) return features;
-  const minZoom = Math.min(12, ...hikingRoutes.map(route => NETWORK_ZOOMS.get(route.network) ?? 12));
-  // A route never shows without the way beneath it, which tells how hard it is.
+  const minZoom = hikingRoutes.some(route => LONG_DISTANCE.has(route.network)) ? 11 : 12;
+  // The way beneath a route tells how hard it is, so it shows as early.
   if (drawn) drawn.minZoom = Math.min(drawn.minZoom, minZoom);
-  return [...features, feature("hikingRoute", minZoom, { ref })];
+  return [...features, feature("hikingRoute", 13, { ref })];
 };

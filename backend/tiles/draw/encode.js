@@ -6,9 +6,9 @@ sharp.cache(false);
 sharp.concurrency(1);
 
 const ENCODERS = {
-  webp: image => image.webp({ quality: 80, effort: 2 }),
-  // Halved colour resolution turns thin contours grey.
-  jpg: image => image.jpeg({ quality: 80, chromaSubsampling: "4:4:4" }),
+  webp: image => image.webp({ quality: 75, effort: 2 }),
+  // Halved colour resolution turns thin contours grey. Optimised tables would double the time to save 3 %.
+  jpg: image => image.jpeg({ quality: 80, chromaSubsampling: "4:4:4", optimiseCoding: false }),
 };
 
 /** A drawn tile as a `webp` or `jpg` file. */

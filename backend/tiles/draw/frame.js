@@ -3,6 +3,8 @@ import { WORLD } from "../../region/world.js";
 import { overlaps } from "./labels/boxes.js";
 import { SIZE } from "./raster/surface.js";
 
+const { imul } = Math;
+
 /**
  * A tile-sized window on a zoom's map. `left` and `top` are in pixels from the world's corner; a feature's
  * coordinate times `scale`, less those, is its pixel in the window.
@@ -53,8 +55,8 @@ export const groupByKind = features => {
 
 /** A number from 0 to 1 that looks random, and is the same for the same whole numbers. */
 export const noiseAt = (a, b, c = 0) => {
-  let hash = Math.imul(a, 0x27d4eb2d) ^ Math.imul(b, 0x165667b1) ^ Math.imul(c + 1, 0x9e3779b1);
-  hash = Math.imul(hash ^ (hash >>> 15), 0x85ebca6b);
-  hash = Math.imul(hash ^ (hash >>> 13), 0xc2b2ae35);
+  let hash = imul(a, 0x27d4eb2d) ^ imul(b, 0x165667b1) ^ imul(c + 1, 0x9e3779b1);
+  hash = imul(hash ^ (hash >>> 15), 0x85ebca6b);
+  hash = imul(hash ^ (hash >>> 13), 0xc2b2ae35);
   return ((hash ^ (hash >>> 16)) >>> 8) / 2 ** 24;
 };

@@ -70,7 +70,7 @@ const drawLines = (layer, byKind, frame) => {
 
 /** Draws a style's layers above the ground, from the bottom up. */
 export const drawLayers = (layers, byKind, frame) => {
-  for (const layer of layers) {
+  for (const layer of layers.filter(each => showsAt(each, frame.zoom))) {
     if (layer.areas) drawAreas(layer.areas, byKind, frame);
     else drawLines(layer, byKind, frame);
   }

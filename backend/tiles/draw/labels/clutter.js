@@ -1,3 +1,5 @@
+const { abs, ceil, floor, max, min } = Math;
+
 const CELL_PX = 8;
 
 /** How much it matters when text covers each kind of feature. */
@@ -21,7 +23,7 @@ const addOutline = (cells, columns, rows, { coords, ends }, weight, { zoom, orig
         (x < columns || nextX < columns) &&
         (y < rows || nextY < rows)
       ) {
-        const stride = 1 / (Math.abs(nextX - x) + Math.abs(nextY - y) + 0.01);
+        const stride = 1 / (abs(nextX - x) + abs(nextY - y) + 0.01);
         for (let share = 0; share < 1; share += stride) {
           const column = x + (nextX - x) * share;
           const row = y + (nextY - y) * share;
@@ -41,8 +43,8 @@ const addOutline = (cells, columns, rows, { coords, ends }, weight, { zoom, orig
  * All boxes are in the frame's pixels.
  */
 export const mapClutter = (features, frame, [left, top, right, bottom]) => {
-  const columns = Math.ceil((right - left) / CELL_PX);
-  const rows = Math.ceil((bottom - top) / CELL_PX);
+  const columns = ceil((right - left) / CELL_PX);
+  const rows = ceil((bottom - top) / CELL_PX);
   const cells = new Uint8Array(columns * rows);
   const view = {
     zoom: frame.scale / CELL_PX,
@@ -54,15 +56,15 @@ export const mapClutter = (features, frame, [left, top, right, bottom]) => {
     if (weight) addOutline(cells, columns, rows, feature, weight, view);
   }
 
-  // Raises the cells of a box to `floor`, and sums them.
-  const visit = (box, floor) => {
-    const fromColumn = Math.max(0, Math.floor((box[0] - left) / CELL_PX));
-    const toColumn = Math.min(columns, Math.ceil((box[2] - left) / CELL_PX));
-    const toRow = Math.min(rows, Math.ceil((box[3] - top) / CELL_PX));
+  // Raises the cells of a box to `weight`, and sums them.
+  const visit = (box, weight) => {
+    const fromColumn = max(0, floor((box[0] - left) / CELL_PX));
+    const toColumn = min(columns, ceil((box[2] - left) / CELL_PX));
+    const toRow = min(rows, ceil((box[3] - top) / CELL_PX));
     let sum = 0;
-    for (let row = Math.max(0, Math.floor((box[1] - top) / CELL_PX)); row < toRow; row++) {
+    for (let row = max(0, floor((box[1] - top) / CELL_PX)); row < toRow; row++) {
       for (let cell = row * columns + fromColumn; cell < row * columns + toColumn; cell++) {
-        if (cells[cell] < floor) cells[cell] = floor;
+        if (cells[cell] < weight) cells[cell] = weight;
         sum += cells[cell];
       }
     }

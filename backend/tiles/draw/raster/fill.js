@@ -3,6 +3,7 @@
 import * as surface from "./surface.js";
 
 const { blend, ground, inkOf, pixels, SIZE } = surface;
+const { clz32, imul } = Math;
 
 const WORDS_PER_ROW = SIZE / 32 + 1;
 const STRIDE = WORDS_PER_ROW * 32;
@@ -39,7 +40,7 @@ const addEdge = sign => {
     const nextY = row + 1 < bottom ? row + 1 : bottom;
     const nextX = x0 + (nextY - y0) * slant;
     const nextLevel = (nextY * ONE) | 0;
-    const height = Math.imul(nextLevel - level, sign);
+    const height = imul(nextLevel - level, sign);
     const left = slant > 0 ? x : nextX;
     const right = slant > 0 ? nextX : x;
     x = nextX;
@@ -86,7 +87,7 @@ const addRings = ({ coords, ends }, { scale, left, top }) => {
   }
 };
 
-const lowestBit = bits => 31 - Math.clz32(bits & -bits);
+const lowestBit = bits => 31 - clz32(bits & -bits);
 
 // Each used cell starts a span. It is written at once, and kept only if it has any coverage.
 const sweepRow = (row, start) => {

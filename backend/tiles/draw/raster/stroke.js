@@ -3,13 +3,14 @@
 import * as surface from "./surface.js";
 
 const { blend, inkOf, pixels, SIZE } = surface;
+const { abs, ceil, floor, imul, max, min, sqrt } = Math;
 
 // A traced pixel is its nearness to the line in 16ths of a pixel, above 22 bits of distance along it in 8ths.
 const NEARNESS_STEPS = 16;
 const ALONG_STEPS = 8;
 const ALONG_BITS = 22;
 const ALONG_WRAP = (1 << ALONG_BITS) - 1;
-// A vertex closer than this to the last one adds nothing that can be seen.
+// A vertex this close to its neighbours adds nothing that can be seen.
 const SHORTEST_SEGMENT_PX = 2;
 
 const traced = new Int32Array(SIZE * SIZE);
@@ -32,30 +33,30 @@ const traceSegment = touchedBefore => {
   const last = length + segment[AFTER];
   const done = segment[DONE];
   const middle = (first + last) * 0.5;
-  const halfHeight = Math.abs(uy) * (last - middle) + Math.abs(ux) * reach;
+  const halfHeight = abs(uy) * (last - middle) + abs(ux) * reach;
   const top = y0 + uy * middle - halfHeight;
   const bottom = y0 + uy * middle + halfHeight;
   // A row meets the rectangle where it lies between both its sides and between both its ends.
   const sideSlant = ux / uy;
-  const sideRun = Math.abs(reach / uy);
+  const sideRun = abs(reach / uy);
   const endSlant = -uy / ux;
   const endMiddle = middle / ux;
-  const endRun = Math.abs((last - middle) / ux);
-  const lastRow = bottom < SIZE - 1 ? Math.floor(bottom) | 0 : SIZE - 1;
-  for (let y = top > 0 ? Math.ceil(top) | 0 : 0; y <= lastRow; y++) {
+  const endRun = abs((last - middle) / ux);
+  const lastRow = bottom < SIZE - 1 ? floor(bottom) | 0 : SIZE - 1;
+  for (let y = top > 0 ? ceil(top) | 0 : 0; y <= lastRow; y++) {
     const ry = y - y0;
     const sideX = x0 + ry * sideSlant;
     const endX = x0 + endMiddle + ry * endSlant;
     const from = sideX - sideRun > endX - endRun ? sideX - sideRun : endX - endRun;
     const to = sideX + sideRun < endX + endRun ? sideX + sideRun : endX + endRun;
-    const firstColumn = from > 0 ? Math.ceil(from) | 0 : 0;
-    const lastIndex = y * SIZE + (to < SIZE - 1 ? Math.floor(to) | 0 : SIZE - 1);
+    const firstColumn = from > 0 ? ceil(from) | 0 : 0;
+    const lastIndex = y * SIZE + (to < SIZE - 1 ? floor(to) | 0 : SIZE - 1);
     let along = (firstColumn - x0) * ux + ry * uy;
     let across = (firstColumn - x0) * uy - ry * ux;
     for (let index = y * SIZE + firstColumn; index <= lastIndex; index++, along += ux, across += uy) {
-      const beyond = (Math.abs(along) + Math.abs(along - length) - length) * 0.5;
-      const nearness = ((reach - Math.sqrt(beyond * beyond + across * across)) * NEARNESS_STEPS + 0.5) | 0;
-      const value = (nearness << ALONG_BITS) | ((Math.abs(done + along) * ALONG_STEPS) & ALONG_WRAP);
+      const beyond = (abs(along) + abs(along - length) - length) * 0.5;
+      const nearness = ((reach - sqrt(beyond * beyond + across * across)) * NEARNESS_STEPS + 0.5) | 0;
+      const value = (nearness << ALONG_BITS) | ((abs(done + along) * ALONG_STEPS) & ALONG_WRAP);
       const before = traced[index];
       const gain = (value - before) | 0;
       const after = (before + (gain & ~(gain >> 31))) | 0;
@@ -79,9 +80,10 @@ const tracePart = (coords, start, end, { scale, left, top }, isButt, touchedBefo
   for (let at = start + 2; at < end; at += 2) {
     const x1 = coords[at] * scale - left;
     const y1 = coords[at + 1] * scale - top;
-    const length = Math.sqrt((x1 - x0) * (x1 - x0) + (y1 - y0) * (y1 - y0));
+    const length = sqrt((x1 - x0) * (x1 - x0) + (y1 - y0) * (y1 - y0));
     const isLast = at + 2 === end;
-    if (length < SHORTEST_SEGMENT_PX && !isLast) continue;
+    const onward = isLast ? 0 : (abs(coords[at + 2] - coords[at]) + abs(coords[at + 3] - coords[at + 1])) * scale;
+    if (length < SHORTEST_SEGMENT_PX && onward < 2 * SHORTEST_SEGMENT_PX && !isLast) continue;
     // The nudge keeps level and upright segments from dividing by zero.
     const nextUx = length > 0 ? (x1 - x0) / length + 1e-7 : 1;
     const nextUy = (length > 0 ? (y1 - y0) / length : 0) + 1e-7;
@@ -92,7 +94,7 @@ const tracePart = (coords, start, end, { scale, left, top }, isButt, touchedBefo
       (y0 < SIZE + reach || y1 < SIZE + reach)
     ) {
       // A join needs only the wedge that the turn opens.
-      const wedge = ux * nextUx + uy * nextUy > 0 ? Math.abs(ux * nextUy - uy * nextUx) * reach + 0.01 : reach;
+      const wedge = ux * nextUx + uy * nextUy > 0 ? abs(ux * nextUy - uy * nextUx) * reach + 0.01 : reach;
       segment[X] = x0;
       segment[Y] = y0;
       segment[UX] = nextUx;
@@ -165,7 +167,7 @@ const paintDashed = (entries, rgb, dashes) => {
   for (let at = 0; at < entries.length; at += 2) {
     const index = entries[at];
     const value = entries[at + 1];
-    const alpha = Math.imul(alphaByNearness[value >> ALONG_BITS], dashes[(value & ALONG_WRAP) % period]) >> 3;
+    const alpha = imul(alphaByNearness[value >> ALONG_BITS], dashes[(value & ALONG_WRAP) % period]) >> 3;
     pixels[index] = blend(pixels[index], rgb, alpha);
   }
 };
@@ -175,7 +177,7 @@ export const paintTrace = (trace, { color, width, dash }) => {
   const { rgb, alpha } = inkOf(color);
   for (let nearness = 0; nearness <= (trace.width / 2 + 1) * NEARNESS_STEPS; nearness++) {
     const ink = nearness / NEARNESS_STEPS - (trace.width - width) / 2;
-    alphaByNearness[nearness] = Math.max(0, Math.min(1, width, ink)) * alpha;
+    alphaByNearness[nearness] = max(0, min(1, width, ink)) * alpha;
   }
   if (dash) paintDashed(trace.entries, rgb, dashTable(dash));
   else paintSolid(trace.entries, rgb);

@@ -2,6 +2,8 @@
 // Modules with pixel loops copy these imports into constants of their own, which V8 can then inline.
 import { TILE_PX } from "#core/tiles/grid.js";
 
+const { imul } = Math;
+
 export const SIZE = TILE_PX;
 export const PX_PER_POINT = TILE_PX / 256;
 
@@ -26,8 +28,8 @@ export const inkOf = color => {
 /** `over` laid on `under` with an alpha from 0 to 256. Red and blue share one multiplication. */
 export const blend = (under, over, alpha) => {
   const rest = 256 - alpha;
-  const redBlue = (Math.imul(under & 0xff00ff, rest) + Math.imul(over & 0xff00ff, alpha) + 0x800080) >>> 8;
-  const green = (Math.imul(under & 0xff00, rest) + Math.imul(over & 0xff00, alpha) + 0x8000) >>> 8;
+  const redBlue = (imul(under & 0xff00ff, rest) + imul(over & 0xff00ff, alpha) + 0x800080) >>> 8;
+  const green = (imul(under & 0xff00, rest) + imul(over & 0xff00, alpha) + 0x8000) >>> 8;
   return (redBlue & 0xff00ff) | (green & 0xff00);
 };
 

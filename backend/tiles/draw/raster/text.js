@@ -8,6 +8,7 @@ import * as surface from "./surface.js";
 
 const { cover, paintMask } = mask;
 const { SIZE } = surface;
+const { abs, max, min } = Math;
 
 const FONT_FILES = { regular: "500Medium", italic: "500Medium_Italic", semibold: "600SemiBold", bold: "700Bold" };
 const EM = 48;
@@ -93,7 +94,7 @@ const coverGlyph = (glyph, size, x, y, cos, sin, spread) => {
   // The field's position of the glyph's middle, and the part of the field that can get ink.
   const originU = glyph.glyphAdvance / 2 - glyph.glyphLeft + BUFFER - 0.5;
   const originV = glyph.glyphTop + BUFFER - MIDDLE * EM - 0.5;
-  const inset = Math.max(0, BUFFER - (spread + 1) / zoom);
+  const inset = max(0, BUFFER - (spread + 1) / zoom);
   const maxU = width - 1 - inset;
   const maxV = height - 1 - inset;
   const offsetU = ((width - 1) / 2 - originU) * zoom;
@@ -102,16 +103,16 @@ const coverGlyph = (glyph, size, x, y, cos, sin, spread) => {
   const halfV = ((maxV - inset) / 2) * zoom;
   const centreX = x + offsetU * cos - offsetV * sin;
   const centreY = y + offsetU * sin + offsetV * cos;
-  const reachX = halfU * Math.abs(cos) + halfV * Math.abs(sin);
-  const reachY = halfU * Math.abs(sin) + halfV * Math.abs(cos);
-  const minX = Math.max(0, centreX - reachX) | 0;
-  const maxX = Math.min(SIZE - 1, centreX + reachX);
-  const maxY = Math.min(SIZE - 1, centreY + reachY);
+  const reachX = halfU * abs(cos) + halfV * abs(sin);
+  const reachY = halfU * abs(sin) + halfV * abs(cos);
+  const minX = max(0, centreX - reachX) | 0;
+  const maxX = min(SIZE - 1, centreX + reachX);
+  const maxY = min(SIZE - 1, centreY + reachY);
   const gain = RADIUS * zoom;
   const bias = (0.5 + spread) * 255 - EDGE_VALUE * gain;
   const stepU = cos / zoom;
   const stepV = sin / zoom;
-  for (let row = Math.max(0, centreY - reachY) | 0; row <= maxY; row++) {
+  for (let row = max(0, centreY - reachY) | 0; row <= maxY; row++) {
     for (let column = minX; column <= maxX; column++) {
       const u = originU + (column + 0.5 - x) * stepU + (row + 0.5 - y) * stepV;
       const v = originV - (column + 0.5 - x) * stepV + (row + 0.5 - y) * stepU;

@@ -3,6 +3,7 @@
 import * as surface from "../raster/surface.js";
 
 const { blend, GROUND, ground, inkOf, pixels, PX_PER_POINT, SIZE } = surface;
+const { abs, imul, sqrt } = Math;
 
 /** Whole-metre terrain has level patches exactly at a contour's height; the line goes round them. */
 export const CONTOUR_OFFSET_M = 0.25;
@@ -31,10 +32,10 @@ const paintCellRow = ({ heights, side, step, margin }, row, { perStepM, lift, mi
     b = heights[at] * perStepM + lift;
     d = heights[at + side] * perStepM + lift;
     if (((a ^ b) | (a ^ c) | (a ^ d)) === 0) continue;
-    const east = Math.abs(b - a + d - c);
-    const south = Math.abs(c - a + d - b);
-    const perRise = 1 / Math.sqrt(east * east + south * south);
-    if (!(perRise < Infinity)) continue;
+    const east = abs(b - a + d - c);
+    const south = abs(c - a + d - b);
+    const perRise = 1 / sqrt(east * east + south * south);
+    if (!(east + south > 0)) continue;
     const spacing = 2 * step * perRise;
     const room = spacing >= ROOMY_PX ? 1 : spacing <= CROWDED_PX ? 0 : (spacing - CROWDED_PX) / (ROOMY_PX - CROWDED_PX);
 
@@ -62,10 +63,10 @@ const paintCellRow = ({ heights, side, step, margin }, row, { perStepM, lift, mi
         const first = ((crossing - reach * runPerReach + SIZE) | 0) - SIZE + 1;
         const last = ((crossing + reach * runPerReach + SIZE) | 0) - SIZE;
         for (let place = first < 0 ? 0 : first; place <= last && place < SIZE; place++) {
-          const ink = reach - Math.abs(place - crossing) * squareness;
-          const index = (Math.imul(line, lineStride) + Math.imul(place, stride)) & (SIZE * SIZE - 1);
+          const ink = reach - abs(place - crossing) * squareness;
+          const index = (imul(line, lineStride) + imul(place, stride)) & (SIZE * SIZE - 1);
           const material = ground[index];
-          const alpha = (ink + 1 - Math.abs(ink - 1)) * 0.5 * strength * alphaByGround[isIndex * MATERIALS + material];
+          const alpha = (ink + 1 - abs(ink - 1)) * 0.5 * strength * alphaByGround[isIndex * MATERIALS + material];
           pixels[index] = blend(pixels[index], colorByGround[material], alpha | 0);
         }
       }

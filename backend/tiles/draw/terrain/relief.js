@@ -2,6 +2,8 @@
 // and contrast that grows with height.
 import { scratch } from "./mesh.js";
 
+const { abs, sqrt } = Math;
+
 /** A tone runs from 0, deepest shade, to 255, fullest light. */
 export const FLAT_TONE = 196;
 
@@ -16,11 +18,11 @@ const toneRow = (heights, side, row, perRise, tones) => {
     const east = (heights[at + 1] - heights[at - 1]) * perRise;
     const south = (heights[at + side] - heights[at - side]) * perRise;
     const squared = east * east + south * south;
-    const cosine = 1 / Math.sqrt(1 + squared);
+    const cosine = 1 / sqrt(1 + squared);
     const facing = (east * 0.7071 + south * 0.7071) * cosine;
     // A second light from further west tells apart the flanks of ridges that run towards the first.
     const westward = (east * 0.9 + south * 0.436) * cosine;
-    const crisp = westward / (0.16 + Math.abs(westward));
+    const crisp = westward / (0.16 + abs(westward));
     // Level ground stays calm, although its heights are noisy.
     const presence = squared / (squared + 0.012);
     const share = (heights[at] - LOWLAND_M) * (1 / (HIGHLAND_M - LOWLAND_M));

@@ -9,6 +9,7 @@ import { FLAT_TONE } from "./relief.js";
 
 const { paintMask } = mask;
 const { GROUND, ground, SIZE } = surface;
+const { ceil, max, min, sqrt } = Math;
 
 const CELL_PX = 8;
 const REACH_PX = 12;
@@ -26,12 +27,12 @@ const rockMark = ({ x, y, downX: fallX, downY: fallY, steepness, darkness: shade
   // Strokes group into facets, which lean left into the shade or right into the light, as the sides of ribs do.
   const facet =
     noiseAt((column + (row >> 2) + (noiseAt(column, row, 7) < 0.3)) >> 1, (row + (column >> 1)) >> 2, 8) - 0.5;
-  const darkness = Math.max(0, shade + facet * 0.75 + 0.1);
+  const darkness = max(0, shade + facet * 0.75 + 0.1);
   if (noiseAt(column, row, 2) > 0.3 + darkness * 1.3) return;
-  const downX = fallX - fallY * facet * 0.8;
-  const downY = fallY + fallX * facet * 0.8;
+  const downX = fallX - fallY * facet * 0.55;
+  const downY = fallY + fallX * facet * 0.55;
   const length = 3 + (2 + 4 * steepness) * noiseAt(column, row, 3) + 2 * steepness;
-  const width = 0.8 + Math.min(darkness, 0.9) * 1.35;
+  const width = 0.8 + min(darkness, 0.9) * 1.35;
   const kink = (noiseAt(column, row, 5) - 0.5) * 2.5;
   const topX = x - downX * length * 0.7 - downY * kink;
   const topY = y - downY * length * 0.7 + downX * kink;
@@ -44,7 +45,7 @@ const rockMark = ({ x, y, downX: fallX, downY: fallY, steepness, darkness: shade
 
 const screeMark = ({ x, y, downX, downY, darkness, column, row }) => {
   if (noiseAt(column, row, 2) > 0.5 + darkness * 0.55) return;
-  const size = 1.5 + darkness * 0.6 + noiseAt(column, row, 3) ** 3 * 1.2;
+  const size = 1.4 + darkness * 0.6 + noiseAt(column, row, 3) ** 3 * 1.2;
   // The larger stones roll furthest.
   for (let stone = -1; stone <= 1; stone++) {
     if (stone < 0 && noiseAt(column, row, 4) > 0.35 + darkness) continue;
@@ -60,7 +61,7 @@ const MARKS = { rock: rockMark, scree: screeMark };
 export const paintRockTexture = (name, mesh, tones, frame, { ink, opacity }) => {
   const material = GROUND[name];
   const pixelM = frame.metresPerPxAt(SIZE / 2);
-  const beyond = Math.ceil(REACH_PX / CELL_PX);
+  const beyond = ceil(REACH_PX / CELL_PX);
   for (let down = -beyond; down < SIZE / CELL_PX + beyond; down++) {
     for (let across = -beyond; across < SIZE / CELL_PX + beyond; across++) {
       if (!isNear(material, (across + 0.5) * CELL_PX, (down + 0.5) * CELL_PX)) continue;
@@ -69,7 +70,7 @@ export const paintRockTexture = (name, mesh, tones, frame, { ink, opacity }) => 
       const x = (across + noiseAt(column, row, 0)) * CELL_PX;
       const y = (down + noiseAt(column, row, 1)) * CELL_PX;
       const { east, south } = gradientAt(mesh, x, y);
-      const rise = Math.sqrt(east * east + south * south);
+      const rise = sqrt(east * east + south * south);
       const isSloping = rise > 0;
       const tone = isSloping ? valueAt(mesh, tones, x, y) : FLAT_TONE;
       MARKS[name]({
@@ -77,7 +78,7 @@ export const paintRockTexture = (name, mesh, tones, frame, { ink, opacity }) => 
         y,
         downX: isSloping ? -east / rise : 0,
         downY: isSloping ? -south / rise : 1,
-        steepness: isSloping ? Math.min(1, rise / pixelM) : 0,
+        steepness: isSloping ? min(1, rise / pixelM) : 0,
         darkness: 1 - tone / 255,
         column,
         row,

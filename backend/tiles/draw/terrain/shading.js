@@ -3,9 +3,11 @@ import { FLAT_TONE } from "./relief.js";
 import * as surface from "../raster/surface.js";
 
 const { blend, inkOf, pixels, SIZE } = surface;
+const { imul, max } = Math;
 
-// Shading starts above the tone of level ground, so that lit slopes are modelled too.
+// Shade and light overlap around the tone of level ground, so that lit slopes are modelled too.
 const UNSHADED_TONE = 238;
+const UNLIT_TONE = 160;
 // Slopes are looked up in steps of a 512th of rise over run, up to 4.
 const SLOPE_LEVELS = 512;
 const SLOPE_WRAP = 4 * SLOPE_LEVELS - 1;
@@ -24,7 +26,7 @@ const tintOf = coats => {
     keep = (keep * (256 - alpha)) >> 8;
     tint = blend(tint, inkOf(color).rgb, alpha);
   }
-  const gone = Math.max(256 - keep, ...[0, 8, 16].map(shift => (tint >> shift) & 255));
+  const gone = max(256 - keep, ...[0, 8, 16].map(shift => (tint >> shift) & 255));
   return (gone << 24) | tint;
 };
 
@@ -34,8 +36,8 @@ const prepareTints = ({ relief, slope }, shadeOpacity) => {
   const classes = slope?.classes ?? [];
   for (let tone = 0; tone < 256; tone++) {
     const coats = [
-      [relief.shade, Math.max(0, 1 - tone / UNSHADED_TONE) ** 1.2 * shadeOpacity],
-      [relief.light, (Math.max(0, tone - FLAT_TONE) / (255 - FLAT_TONE)) * relief.lightOpacity],
+      [relief.shade, max(0, 1 - tone / UNSHADED_TONE) ** 1.2 * shadeOpacity],
+      [relief.light, (max(0, tone - UNLIT_TONE) / (255 - UNLIT_TONE)) * relief.lightOpacity],
     ];
     tints[tone] = tintOf(coats);
     classes.forEach(({ color }, at) => (tints[(at + 1) * 256 + tone] = tintOf([...coats, [color, slope.opacity]])));
@@ -69,13 +71,13 @@ const spreadRow = ({ side, step, margin }, values, row, gain, unknown, rows) => 
 
 const tinted = (pixel, tint) => {
   const keep = 256 - (tint >>> 24);
-  const kept = (Math.imul(pixel & 0xff00ff, keep) & 0xff00ff00) | (Math.imul(pixel & 0xff00, keep) & 0xff0000);
+  const kept = (imul(pixel & 0xff00ff, keep) & 0xff00ff00) | (imul(pixel & 0xff00, keep) & 0xff0000);
   return ((kept >>> 8) + tint) & 0xffffff;
 };
 
 const shadeRow = (start, eighths) => {
   for (let x = 0; x < SIZE; x++) {
-    const tone = (toneRows[x] + (Math.imul(toneRows[x + SIZE] - toneRows[x], eighths) >> 3)) >> 8;
+    const tone = (toneRows[x] + (imul(toneRows[x + SIZE] - toneRows[x], eighths) >> 3)) >> 8;
     const index = (start + x) & (SIZE * SIZE - 1);
     pixels[index] = tinted(pixels[index], tints[tone & 255]);
   }
@@ -83,8 +85,8 @@ const shadeRow = (start, eighths) => {
 
 const shadeRowWithSlope = (start, eighths, slopeEighths) => {
   for (let x = 0; x < SIZE; x++) {
-    const tone = (toneRows[x] + (Math.imul(toneRows[x + SIZE] - toneRows[x], eighths) >> 3)) >> 8;
-    const slope = (slopeRows[x] + (Math.imul(slopeRows[x + SIZE] - slopeRows[x], slopeEighths) >> 3)) >> 8;
+    const tone = (toneRows[x] + (imul(toneRows[x + SIZE] - toneRows[x], eighths) >> 3)) >> 8;
+    const slope = (slopeRows[x] + (imul(slopeRows[x + SIZE] - slopeRows[x], slopeEighths) >> 3)) >> 8;
     const index = (start + x) & (SIZE * SIZE - 1);
     pixels[index] = tinted(
       pixels[index],

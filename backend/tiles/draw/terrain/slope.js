@@ -2,6 +2,8 @@
 import { METRES_PER_DEGREE } from "../../../region/terrainFormat.js";
 import { alpinePixelM, KERNELS, meshLayout, resample, scratch } from "./mesh.js";
 
+const { max, min, sqrt } = Math;
+
 // The scale at which a slope can slide. Finer terrain would colour every boulder.
 const SLOPE_STEP_M = 10;
 const RADIANS = Math.PI / 180;
@@ -16,7 +18,7 @@ const gridSlopes = ({ heights, width, height, north, stepLon, stepLat }) => {
       const east = (heights[at + 1] - heights[at - 1]) * perEast;
       const south = (heights[at + width] - heights[at - width]) * perSouth;
       // A wall is capped, since the interpolation would dip beside it and hide steep ground at its foot.
-      slopes[at] = Math.min(Math.sqrt(east * east + south * south), 1.6);
+      slopes[at] = min(sqrt(east * east + south * south), 1.6);
     }
   }
   return slopes;
@@ -25,7 +27,7 @@ const gridSlopes = ({ heights, width, height, north, stepLon, stepLat }) => {
 /** The slope under a tile as rise over run, NaN where the terrain is unknown. */
 export const slopeMesh = (atlas, frame) => {
   const layout = meshLayout(frame.zoom <= FINE_MESH_TO_ZOOM ? 2 : 4, 0);
-  const grid = atlas.terrainGrid(frame.bbox(), Math.max(SLOPE_STEP_M, alpinePixelM(frame.zoom) * 1.5));
+  const grid = atlas.terrainGrid(frame.bbox(), max(SLOPE_STEP_M, alpinePixelM(frame.zoom) * 1.5));
   const slopes = resample(gridSlopes(grid), grid, frame, layout, KERNELS.exact, scratch("slopes", layout.side ** 2));
   return { ...layout, slopes };
 };
