@@ -4,13 +4,12 @@ import http from "./http";
 const TIMEOUT_MS = 180_000;
 
 /** The catalogue file of what a copy lacks (all, without a copy), or null if the copy is current. */
-export const getCatalogueChanges = async (copy, signal) => {
+export const getCatalogueChanges = async copy => {
   const { status, data } = await http.get("/catalogue", {
     params: { epoch: copy?.epoch, since: copy?.revision },
     responseType: "arraybuffer",
     timeout: TIMEOUT_MS,
     anonymous: true,
-    signal,
   });
   return status === 204 ? null : new Uint8Array(data);
 };

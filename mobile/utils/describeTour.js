@@ -2,7 +2,12 @@ import { PISTE_GRADES } from "@alpine-tours/core/tours/grades.js";
 import i18n from "../locales";
 import { formatHeight, formatLength } from "./format";
 
-const t = i18n.getFixedT(null, "tours");
+const translate = i18n.getFixedT(null, "tours");
+const fixedTexts = {};
+
+// A jump in the list describes a screenful of tours at once, and each look-up is slow on Hermes.
+const t = (key, values) =>
+  values ? translate(key, values) : (fixedTexts[`${i18n.language} ${key}`] ??= translate(key));
 
 /** A tour's hardest grade in its own scale ("T4", "C/D"), or "Not graded". */
 export const gradeName = ({ grade, difficulty }) => {

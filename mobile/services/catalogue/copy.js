@@ -1,4 +1,5 @@
 import { applyChanges } from "@alpine-tours/core/catalogue/applyChanges.js";
+import { inSlices } from "@alpine-tours/core/catalogue/inSlices.js";
 import { openCatalogue } from "@alpine-tours/core/catalogue/openCatalogue.js";
 import { createStore } from "zustand/vanilla";
 import { getCatalogueChanges } from "../../api/catalogue";
@@ -6,7 +7,6 @@ import { readBytes, writeAtomically } from "../../platform/files";
 import { inTurn } from "./inTurn";
 
 const FILE = "tours/catalogue.bin";
-const SLICE_MS = 12;
 
 /**
  * `catalogue` is the phone's copy, or null before the first one; `isRestored` says that the stored one has been
@@ -44,24 +44,15 @@ export const currentCatalogue = async () => {
   return catalogueStore.getState().catalogue;
 };
 
-const inSlices = async steps => {
-  for (;;) {
-    for (const end = Date.now() + SLICE_MS; Date.now() < end;) {
-      const { done, value } = steps.next();
-      if (done) return value;
-    }
-    await new Promise(resolve => setTimeout(resolve));
-  }
-};
-
 const updated = async copy => {
   const bytes = await getCatalogueChanges(copy);
   if (!bytes) return copy;
   const changes = openCatalogue(bytes);
   if (changes.since === 0) return changes;
   try {
-    return openCatalogue(await inSlices(applyChanges(copy.bytes, bytes)));
+    return openCatalogue(await inSlices(applyChanges(copy.bytes, bytes), setTimeout));
   } catch {
+    // The copy is damaged within, or not the one that the changes are for.
     return updated(null);
   }
 };

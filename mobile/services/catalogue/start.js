@@ -1,9 +1,11 @@
-import { connectionStore } from "../connection";
+import { checkConnection, connectionStore } from "../connection";
 import { catalogueStore, refreshCatalogue, restoreCatalogue } from "./copy";
 import { restoreKeptTours, updateKeptTours } from "./tourDetails";
 
 /** Refreshes the catalogue, and then starts on the kept tours. What fails is tried again at the next occasion. */
 export const catchUpWithCatalogue = async () => {
+  // On a dead signal the check gives up in seconds, where the download would hang for minutes.
+  if (connectionStore.getState().status === "offline" && !(await checkConnection())) return;
   await refreshCatalogue();
   if (!catalogueStore.getState().error) updateKeptTours().catch(() => {});
 };

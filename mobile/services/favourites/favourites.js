@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import { deleteFavourite, getFavourites, putFavourite } from "../../api/favourites";
+import { remove } from "../../platform/files";
 import { accountStore } from "../account";
 import { inTurn } from "../catalogue/inTurn";
 import { holdTours, updateKeptTours } from "../catalogue/tourDetails";
@@ -86,6 +87,9 @@ export const setFavourite = async (tourId, isFavourite) => {
   }));
   syncFavourites();
 };
+
+/** Removes a deleted account's favourites from this device. */
+export const forgetFavourites = userId => remove(fileOf(userId));
 
 const open = async userId => {
   const state = (await readVersioned(fileOf(userId))) ?? { confirmed: [], pending: [] };

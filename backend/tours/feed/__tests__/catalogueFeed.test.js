@@ -3,10 +3,12 @@ import { gunzipSync } from "node:zlib";
 import fc from "fast-check";
 import { anyCriteria, anyTours, finish, selectedIds, tourId } from "#core/catalogue/__tests__/support/tours.js";
 import { applyChanges } from "#core/catalogue/applyChanges.js";
+import { encodeChanges } from "#core/catalogue/encodeChanges.js";
 import { openCatalogue } from "#core/catalogue/openCatalogue.js";
 import { describeWithRealData, realData } from "../../../__tests__/support/realData.js";
 import { startTestServer } from "../../../__tests__/support/testServer.js";
 import { makeTour } from "../../__tests__/support/makeTour.js";
+import { catalogueChanges } from "../../catalogueChanges.js";
 import { removeCatalogueTours, saveCatalogueTours } from "../../saveCatalogueTours.js";
 
 let server;
@@ -80,7 +82,9 @@ describe("GET /api/catalogue", () => {
         await removeCatalogueTours(server.app.db, removedIds);
         const reply = await changesFor(copy);
         if (reply.statusCode === 200) copy = openCatalogue(finish(applyChanges(copy.bytes, reply.rawPayload)));
-        expect(Buffer.compare(copy.bytes, (await wholeCopy()).bytes)).toBe(0);
+        const fresh = encodeChanges({ ...(await catalogueChanges(server.app.db, 0)), since: 0 });
+        expect(Buffer.compare(copy.bytes, fresh)).toBe(0);
+        expect(Buffer.compare((await wholeCopy()).bytes, fresh)).toBe(0);
         for (const criteria of criteriaList) expect(selectedIds(copy, criteria)).toEqual(await serverIds(criteria));
       }),
       { seed: 5, numRuns: 25, endOnFailure: true }
