@@ -1,3 +1,5 @@
+import "./scripts/testEnvironment.cjs";
+
 const nodeProject = { testEnvironment: "node", transform: {}, modulePathIgnorePatterns: ["<rootDir>/bench/peers"] };
 
 export default {

@@ -12,6 +12,10 @@ const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(8080),
   HOST: z.string().default("127.0.0.1"),
   ALPINE_DATA_DIR: z.string().default("data"),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, "It must start with postgres://")
+    .optional(),
   TRUSTED_PROXIES: commaList.default([]),
   ALLOWED_ORIGINS: commaList.default([]),
   TILE_WORKERS: z.coerce.number().int().min(1).max(256).default(DEFAULT_TILE_WORKERS),
@@ -35,12 +39,13 @@ export const readSettings = (environment = process.env) => {
         message,
       },
     ] = error.issues;
-    throw new Error(`The setting ${name}=${given[name]} is not valid. ${message}`);
+    throw new Error(`The setting ${name} is not valid. ${message}`);
   }
   return {
     port: data.PORT,
     host: data.HOST,
     dataDir: path.resolve(data.ALPINE_DATA_DIR),
+    databaseUrl: data.DATABASE_URL,
     trustedProxies: data.TRUSTED_PROXIES,
     allowedOrigins: data.ALLOWED_ORIGINS,
     tileWorkers: data.TILE_WORKERS,

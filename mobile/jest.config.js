@@ -1,3 +1,5 @@
+require("../scripts/testEnvironment.cjs");
+
 const phoneProject = platform => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [packagesToSkip, ...otherPatterns] = preset.transformIgnorePatterns;
@@ -14,12 +16,14 @@ const phoneProject = platform => {
         { ...preset.transform["\\.[jt]sx?$"][1], configFile: require.resolve("./babel.config.js") },
       ],
     },
-    transformIgnorePatterns: [
-      packagesToSkip.replace("(?!(", "(?!(supercluster|kdbush|@shopify/flash-list|"),
-      ...otherPatterns,
-    ],
+    transformIgnorePatterns: [packagesToSkip.replace("(?!(", "(?!(@shopify/flash-list|"), ...otherPatterns],
     // There is no XMLHttpRequest here, so axios reaches the real backend through Node.
-    moduleNameMapper: { "^axios$": require.resolve("axios") },
+    moduleNameMapper: {
+      "^axios$": require.resolve("axios"),
+      // Metro takes this from its source, in which Babel finds the worklets.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts",
+    },
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/__tests__/support/nativeModules.js"],
   };

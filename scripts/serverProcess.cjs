@@ -11,17 +11,17 @@ const CLI = path.join(__dirname, "../backend/cli/main.js");
 const makeDataDir = (region = "sample") =>
   execFileSync(process.execPath, [path.join(__dirname, "testDataDir.js"), region], { encoding: "utf8" }).trim();
 
-const launch = (dataDir, port, webDir) =>
+const launch = (dataDir, port, webDir, environment) =>
   new Promise((resolve, reject) => {
     const child = spawn(process.execPath, [CLI, "serve", ...(webDir ? ["--web", webDir] : [])], {
-      env: { ...process.env, ALPINE_DATA_DIR: dataDir, HOST: "127.0.0.1", PORT: String(port) },
+      env: { ...process.env, ALPINE_DATA_DIR: dataDir, HOST: "127.0.0.1", PORT: String(port), ...environment },
       stdio: ["ignore", "pipe", "pipe"],
     });
     let output = "";
     const read = chunk => {
       output += chunk;
       const [, url] = /running at (\S+)\n/.exec(output) ?? [];
-      if (url) resolve({ child, url });
+      if (url) resolve({ child, url, output: () => output });
     };
     child.stdout.on("data", read);
     child.stderr.on("data", read);
@@ -32,21 +32,23 @@ const launch = (dataDir, port, webDir) =>
  * Starts `alpine-tours serve` on a free port. `stop` cuts it off as a lost network would, `start` brings it back at the
  * same address, `freeze` makes it hang until `thaw`, and `remove` stops it and deletes its data folder.
  */
-const startServerProcess = async ({ region, dataDir = makeDataDir(region), port = 0, webDir } = {}) => {
-  const first = await launch(dataDir, port, webDir);
+const startServerProcess = async ({ region, dataDir = makeDataDir(region), port = 0, webDir, environment } = {}) => {
+  const first = await launch(dataDir, port, webDir, environment);
   let { child } = first;
-  const stop = async () => {
-    if (child.kill("SIGKILL")) await once(child, "exit");
+  const stop = async (signal = "SIGKILL") => {
+    if (child.kill(signal)) await once(child, "exit");
+    return child.exitCode;
   };
   return {
     url: first.url,
+    output: first.output,
     dataDir,
     get pid() {
       return child.pid;
     },
     stop,
     start: async () => {
-      ({ child } = await launch(dataDir, new URL(first.url).port, webDir));
+      ({ child } = await launch(dataDir, new URL(first.url).port, webDir, environment));
     },
     freeze: () => child.kill("SIGSTOP"),
     thaw: () => child.kill("SIGCONT"),

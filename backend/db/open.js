@@ -1,15 +1,15 @@
 import { mkdirSync } from "node:fs";
 import path from "node:path";
-import Database from "better-sqlite3";
-import { CamelCasePlugin, Kysely, Migrator, SqliteDialect } from "kysely";
+import { CamelCasePlugin, Kysely, Migrator } from "kysely";
 import { importFolder } from "../importFolder.js";
+import { postgresDialect } from "./postgres.js";
+import { sqliteDialect } from "./sqlite.js";
 
-const BUSY_TIMEOUT_MS = 30_000;
-
-const migrate = async db => {
+const openMigrated = async dialect => {
+  const db = new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
   const migrations = Object.fromEntries(await importFolder(new URL("migrations/", import.meta.url)));
   const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
-  if (!error) return;
+  if (!error) return db;
   await db.destroy();
   if (/previously executed migration .* is missing/.test(error.message)) {
     throw new Error("The database was written by a newer alpine-tours. Upgrade to open it.", { cause: error });
@@ -17,15 +17,13 @@ const migrate = async db => {
   throw error;
 };
 
-/** Opens the data folder's database and brings it to the present format. Close it with `destroy()`. */
-export const openDatabase = async ({ dataDir }) => {
+/** Opens or creates an SQLite database and brings it to the present format. Close it with `destroy()`. */
+export const openDatabaseFile = file => openMigrated(sqliteDialect(file));
+
+/** Opens the server's database likewise: PostgreSQL if the settings name one, else the data folder's file. */
+export const openDatabase = async ({ dataDir, databaseUrl }) => {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const database = new Database(path.join(dataDir, "alpine.sqlite"), { timeout: BUSY_TIMEOUT_MS });
-  database.pragma("journal_mode = WAL");
-  database.pragma("synchronous = FULL");
-  const db = new Kysely({ dialect: new SqliteDialect({ database }), plugins: [new CamelCasePlugin()] });
-  // SQLite can roll back a change of schema, so a start that is killed leaves no half-made tables.
-  Object.defineProperty(db.getExecutor().adapter, "supportsTransactionalDdl", { value: true });
-  await migrate(db);
-  return db;
+  return databaseUrl
+    ? openMigrated(await postgresDialect(databaseUrl))
+    : openDatabaseFile(path.join(dataDir, "alpine.sqlite"));
 };

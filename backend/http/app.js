@@ -9,6 +9,7 @@ import { openDatabase } from "../db/open.js";
 import { importFolder } from "../importFolder.js";
 import { watchRegions } from "../region/watchRegions.js";
 import { replyWithError } from "./errorReplies.js";
+import { describeApi } from "./openApi.js";
 import { serveWebApp } from "./webApp.js";
 
 // A hut full of people shares one address.
@@ -36,6 +37,8 @@ export const buildApp = async (settings, { webDir } = {}) => {
     // Addresses of tiles and searches tell where a person is.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    // The first start on a large region stores all its tours.
+    pluginTimeout: 0,
     requestTimeout: 120_000,
     frameworkErrors: replyWithError,
   });
@@ -62,6 +65,7 @@ export const buildApp = async (settings, { webDir } = {}) => {
   await app.register(rateLimit, { max: REQUESTS_PER_MINUTE, timeWindow: "1 minute" });
   await app.register(compress, { globalDecompression: false });
 
+  await describeApi(app);
   for (const [, routes] of await importFolder(new URL("routes/", import.meta.url))) app.register(routes.default);
   await serveWebApp(app, webDir);
   return app;

@@ -1,3 +1,4 @@
+import { readSnapshot } from "../db/portable.js";
 import { ROW_COLUMNS, toRow } from "./tourRows.js";
 
 /** `revision` grows with every change of the catalogue. It means something only within one database's `epoch`. */
@@ -6,7 +7,7 @@ export const catalogueState = db =>
 
 /** What changed after a revision: rows with their `searchNames`, and removed ids. From 0, the whole catalogue. */
 export const catalogueChanges = (db, sinceRevision = 0) =>
-  db.transaction().execute(async snapshot => {
+  readSnapshot(db, async snapshot => {
     const state = await catalogueState(snapshot);
     const changedIn = table => snapshot.selectFrom(table).where("revision", ">", sinceRevision);
     const records = await changedIn("tours")

@@ -1,6 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import http from "../api/http";
-import { accountStore, register, restoreAccount, signOut } from "../services/account";
+import { accountStore, register, restoreAccount, signIn, signOut } from "../services/account";
+import { formatHeight, formatLength } from "../utils/format";
 import { newMember, startBackend } from "./support/backend";
 import { keychain } from "./support/expoSecureStore";
 import { press, registerOnScreen, renderApp } from "./support/renderApp";
@@ -56,6 +58,41 @@ test("a visitor registers, signs out, mistypes the password and signs in", async
   fireEvent.changeText(screen.getByTestId("field-password"), password);
   await press("account-submit");
   expect(await screen.findByText(email)).toBeOnTheScreen();
+});
+
+test("a member deletes the account with its password", async () => {
+  const member = newMember();
+  await register(member);
+  await (await renderApp()).navigate("Settings");
+  await press("account-delete");
+  fireEvent.changeText(screen.getByTestId("deletion-password"), "a guess");
+  await press("deletion-confirm");
+  expect(await screen.findByText("The password is wrong.")).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByTestId("deletion-password"), member.password);
+  await press("deletion-confirm");
+  expect(await screen.findByText("You are not signed in")).toBeOnTheScreen();
+  await expect(signIn(member)).rejects.toMatchObject({ code: "wrong_credentials" });
+});
+
+test("settings change the units, the language and the rescue number, and are stored", async () => {
+  await (await renderApp()).navigate("Settings");
+  await press("setting-units-imperial");
+  await waitFor(() => expect([formatLength(8046.72), formatHeight(1000)]).toEqual(["5.0\u00A0mi", "3,281\u00A0ft"]));
+
+  fireEvent.changeText(screen.getByTestId("setting-rescueNumber"), "1");
+  await press("setting-rescueNumber-save");
+  expect(await screen.findByText(/at least three digits/)).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByTestId("setting-rescueNumber"), "+43 (0)512 / 140");
+  await press("setting-rescueNumber-save");
+  await press("setting-language-de");
+  expect(await screen.findByText("Einheiten")).toBeOnTheScreen();
+  expect(JSON.parse(await AsyncStorage.getItem("settings.v1"))).toMatchObject({
+    units: "imperial",
+    language: "de",
+    rescueNumber: "+43512140",
+  });
+  await press("setting-language-en");
+  await screen.findByText("Units");
 });
 
 test("calls that meet a 401 together share one refresh", async () => {

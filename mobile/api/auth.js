@@ -15,3 +15,6 @@ export const postRefresh = ({ refreshToken, retryKey }) => postForSession("refre
 
 /** Ends a session on the server. */
 export const postLogout = ({ refreshToken }) => post("logout", { refreshToken });
+
+/** Deletes the signed-in account with all its data. */
+export const deleteMe = password => http.delete("/me", { data: { password } });

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { rmSync } from "node:fs";
 import { buildApp } from "../../http/app.js";
 import { readSettings } from "../../settings.js";
+import { dataSettings } from "./dataSettings.js";
 import { makeDataDir } from "./sampleData.js";
 
 /** The real app in this process, on a data folder of its own that `stop` removes. Call it with `app.inject`. */
@@ -11,7 +12,7 @@ export const startTestServer = async ({
   environment,
   webDir,
 } = {}) => {
-  const app = await buildApp(readSettings({ ALPINE_DATA_DIR: dataDir, LOG_LEVEL: "error", ...environment }), {
+  const app = await buildApp(readSettings({ ...(await dataSettings(dataDir)), LOG_LEVEL: "error", ...environment }), {
     webDir,
   });
   await app.ready();

@@ -1,7 +1,9 @@
-import { readFileSync, statSync } from "node:fs";
+import { statSync } from "node:fs";
 import path from "node:path";
 import { jest } from "@jest/globals";
 import { registerMember, startTestServer } from "../../__tests__/support/testServer.js";
+import { callsOf } from "../../own-tours/__tests__/support/api.js";
+import { recordedTour } from "../../own-tours/__tests__/support/tours.js";
 
 const RETRY_KEY = "a key that only the caller knows";
 
@@ -73,14 +75,32 @@ describe("registering and signing in", () => {
 
   test("the database holds no password or token, and only its owner reads the signing key", async () => {
     const { password, refreshToken } = await registerMember(server.app);
-    const stored = ["alpine.sqlite", "alpine.sqlite-wal"]
-      .map(name => readFileSync(path.join(server.dataDir, name), "latin1"))
-      .join();
+    const stored = JSON.stringify(
+      await Promise.all(["users", "sessions"].map(table => server.app.db.selectFrom(table).selectAll().execute()))
+    );
     expect(stored).toContain("scrypt$");
     expect(stored).not.toContain(password);
     expect(stored).not.toContain(refreshToken);
     expect(statSync(path.join(server.dataDir, "signing.key")).mode & 0o077).toBe(0);
   });
+});
+
+test("deleting an account needs its password, and takes its tours and sessions along", async () => {
+  const { headers, password, email } = await registerMember(server.app);
+  const { call, put } = callsOf(server.app, headers);
+  await put("public-tour", recordedTour({ visibility: "public" }));
+  await call("PUT", "/api/favourites/public-tour");
+  expect(refusalOf(await call("DELETE", "/api/me", { payload: { password: "a guess" } }))).toEqual([
+    401,
+    "wrong_credentials",
+  ]);
+  expect((await server.app.inject("/api/tours/public-tour")).statusCode).toBe(200);
+
+  expect((await call("DELETE", "/api/me", { payload: { password } })).statusCode).toBe(204);
+  expect((await server.app.inject("/api/tours/public-tour")).statusCode).toBe(404);
+  expect((await call("GET", "/api/me")).statusCode).toBe(401);
+  expect((await post("login", { email, password })).statusCode).toBe(401);
+  expect(await server.app.db.selectFrom("favourites").selectAll().execute()).toEqual([]);
 });
 
 describe("tokens", () => {

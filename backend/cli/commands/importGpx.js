@@ -1,6 +1,6 @@
 import { Option } from "commander";
 import { SPORTS } from "#core/tours/sports.js";
-import { readSettings } from "../../settings.js";
+import { withData } from "../withData.js";
 
 const describe = ({ title, sport, lengthM, ascentM }) =>
   `${JSON.stringify(title)} (${sport}, ${(lengthM / 1000).toFixed(1)} km, ${ascentM === null ? "no heights" : `${ascentM} m up`})`;
@@ -21,24 +21,14 @@ export default program =>
       new Option("--sport <sport>", "the tours' sport; by default the track's type, else other").choices(SPORTS)
     )
     .action(async (folder, { sport }) => {
-      const [{ openDatabase }, { openAtlas }, { importGpxFolder }] = await Promise.all([
-        import("../../db/open.js"),
-        import("../../region/atlas.js"),
-        import("../../tours/gpx/importGpxFolder.js"),
-      ]);
-      const settings = readSettings();
-      const db = await openDatabase(settings);
-      const atlas = openAtlas(settings.dataDir);
+      const { importGpxFolder } = await import("../../tours/gpx/importGpxFolder.js");
       const counts = { added: 0, updated: 0, known: 0, skipped: 0 };
-      try {
+      await withData(async ({ db, atlas }) => {
         for await (const result of importGpxFolder(db, atlas, folder, { sport })) {
           counts[result.outcome]++;
           REPORTS[result.outcome](result);
         }
-      } finally {
-        atlas.close();
-        await db.destroy();
-      }
+      });
       const { added, updated, known, skipped } = counts;
       if (added + updated + known === 0) throw new Error(`No file in ${folder} holds a tour.`);
       console.log(`${added} added, ${updated} changed, ${known} already there, ${skipped} skipped.`);

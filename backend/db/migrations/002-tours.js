@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { orderedText } from "../portable.js";
 
 const required = column => column.notNull();
 const key = column => column.notNull().primaryKey();
@@ -15,14 +16,14 @@ const ORDERS = {
 const createTours = async db => {
   await db.schema
     .createTable("tours")
-    .addColumn("id", "text", key)
+    .addColumn("id", orderedText(db), key)
     // Where the tour comes from: "osm", "gpx", or "member" with an owner.
     .addColumn("origin", "text", required)
     .addColumn("originId", "text")
     .addColumn("contentHash", "text", required)
     // The catalogue's revision at the tour's last change; null for a tour that is not in the catalogue.
     .addColumn("revision", "integer")
-    .addColumn("ownerId", "text", column => column.references("users.id"))
+    .addColumn("ownerId", orderedText(db), column => column.references("users.id"))
     .addColumn("source", "text", required)
     .addColumn("visibility", "text", required)
     .addColumn("updatedAt", "text", required)
@@ -45,7 +46,7 @@ const createTours = async db => {
     .addColumn("stageCount", "integer", required)
     .addColumn("parentTourId", "text")
     .addColumn("stageIndex", "integer")
-    .addColumn("sortKey", "text", required)
+    .addColumn("sortKey", orderedText(db), required)
     .addColumn("difficultyOrder", "integer", required)
     .addColumn("durationOrder", "integer", required)
     .addColumn("searchText", "text", required)
@@ -63,7 +64,7 @@ export const up = async db => {
   await createTours(db);
   await db.schema
     .createTable("tourContents")
-    .addColumn("tourId", "text", column => key(column).references("tours.id").onDelete("cascade"))
+    .addColumn("tourId", orderedText(db), column => key(column).references("tours.id").onDelete("cascade"))
     .addColumn("description", "text")
     .addColumn("credit", "text")
     .addColumn("hasBranches", "integer", required)
@@ -74,7 +75,7 @@ export const up = async db => {
 
   await db.schema
     .createTable("removedTours")
-    .addColumn("id", "text", key)
+    .addColumn("id", orderedText(db), key)
     .addColumn("revision", "integer", required)
     .execute();
   await db.schema.createIndex("removedToursByRevision").on("removedTours").column("revision").execute();
@@ -90,9 +91,9 @@ export const up = async db => {
   // No reference to tours: a favourite outlives an import that drops its tour, and is back when the tour is.
   await db.schema
     .createTable("favourites")
-    .addColumn("userId", "text", column => required(column).references("users.id").onDelete("cascade"))
-    .addColumn("tourId", "text", required)
-    .addColumn("createdAt", "text", required)
+    .addColumn("userId", orderedText(db), column => required(column).references("users.id").onDelete("cascade"))
+    .addColumn("tourId", orderedText(db), required)
+    .addColumn("createdAt", orderedText(db), required)
     .addPrimaryKeyConstraint("favouritesKey", ["userId", "tourId"])
     .execute();
 };

@@ -1,11 +1,13 @@
+import { orderedText } from "../portable.js";
+
 const required = column => column.notNull();
 
 export const up = async db => {
   // What only a tour's owner sees. The row outlives the tour, so that a deleted one is known as such on every device.
   await db.schema
     .createTable("ownTours")
-    .addColumn("id", "text", column => required(column).primaryKey())
-    .addColumn("ownerId", "text", column => required(column).references("users.id").onDelete("cascade"))
+    .addColumn("id", orderedText(db), column => required(column).primaryKey())
+    .addColumn("ownerId", orderedText(db), column => required(column).references("users.id").onDelete("cascade"))
     .addColumn("updatedAt", "text", required)
     // A hash of what the member sent; null once the tour is deleted, as are the columns after it.
     .addColumn("fingerprint", "text")
@@ -17,8 +19,8 @@ export const up = async db => {
   // In the database, a photo is deleted, backed up and restored together with its tour.
   await db.schema
     .createTable("photos")
-    .addColumn("tourId", "text", column => required(column).references("tours.id").onDelete("cascade"))
-    .addColumn("id", "text", required)
+    .addColumn("tourId", orderedText(db), column => required(column).references("tours.id").onDelete("cascade"))
+    .addColumn("id", orderedText(db), required)
     .addColumn("position", "integer", required)
     .addColumn("image", "bytea", required)
     .addPrimaryKeyConstraint("photosKey", ["tourId", "id"])

@@ -1,4 +1,5 @@
 import { loginSchema, refreshSchema, registrationSchema, sessionSchema } from "#core/accounts/schemas.js";
+import { deleteMember } from "../../accounts/deleteMember.js";
 import { createUser, findUserByPassword, getUser } from "../../accounts/users.js";
 import { ApiError } from "../apiError.js";
 
@@ -14,11 +15,12 @@ export default async app => {
     schema: { body, response: { 200: sessionSchema } },
   });
 
+  app.decorateRequest("guessedEmail", null);
   // Counted per account and address, so that a stranger's guesses cannot lock the owner out.
   const countGuess = app.createRateLimit({
     max: GUESSES_PER_MINUTE,
     timeWindow: "1 minute",
-    keyGenerator: request => `${request.ip} ${request.body.email}`,
+    keyGenerator: request => `${request.ip} ${request.guessedEmail}`,
   });
 
   app.addHook("onRequest", async (request, reply) => {
@@ -31,14 +33,20 @@ export default async app => {
     return { ...(await sessions.start(user.id)), user };
   });
 
-  app.post("/api/auth/login", options(loginSchema, PER_ADDRESS), async (request, reply) => {
+  const checkPassword = async (request, reply, credentials) => {
+    request.guessedEmail = credentials.email;
     const { isExceeded, ttlInSeconds } = await countGuess(request);
     if (isExceeded) {
       reply.header("retry-after", ttlInSeconds);
       throw new ApiError(429, "rate_limited", "Too many attempts. Wait a minute and try again.");
     }
-    const user = await findUserByPassword(db, request.body);
+    const user = await findUserByPassword(db, credentials);
     if (!user) throw new ApiError(401, "wrong_credentials", "The email address or password is wrong.");
+    return user;
+  };
+
+  app.post("/api/auth/login", options(loginSchema, PER_ADDRESS), async (request, reply) => {
+    const user = await checkPassword(request, reply, request.body);
     return { ...(await sessions.start(user.id)), user };
   });
 
@@ -54,4 +62,15 @@ export default async app => {
   });
 
   app.get("/api/me", { onRequest: app.requireMember }, request => getUser(db, request.userId));
+
+  app.delete(
+    "/api/me",
+    { onRequest: app.requireMember, bodyLimit: BODY_LIMIT, schema: { body: loginSchema.pick({ password: true }) } },
+    async (request, reply) => {
+      const { authId: email } = await getUser(db, request.userId);
+      await checkPassword(request, reply, { email, password: request.body.password });
+      await deleteMember(db, request.userId);
+      return reply.code(204).send();
+    }
+  );
 };

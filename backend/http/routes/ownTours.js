@@ -19,11 +19,12 @@ const sendConflict = (reply, tour) => {
 };
 
 export default async app => {
-  app.addHook("onRequest", app.requireMember);
+  const onRequest = app.requireMember;
 
   app.put(
     "/api/tours/:id",
     {
+      onRequest,
       bodyLimit: MAX_TOUR_BYTES,
       config: { rateLimit: { max: SAVES_PER_MINUTE } },
       schema: { params, body: tourUploadSchema },
@@ -34,7 +35,7 @@ export default async app => {
     }
   );
 
-  app.delete("/api/tours/:id", { schema: { params, querystring: base } }, async (request, reply) => {
+  app.delete("/api/tours/:id", { onRequest, schema: { params, querystring: base } }, async (request, reply) => {
     const { isConflict, tour } = await deleteOwnTour(
       app.db,
       request.userId,
@@ -47,6 +48,7 @@ export default async app => {
   app.get(
     "/api/me/tours",
     {
+      onRequest,
       schema: {
         querystring: z.object({ known: z.string().max(64).optional() }),
         response: { 200: tourVersionsSchema },

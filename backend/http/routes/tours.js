@@ -7,6 +7,7 @@ import {
   tourPageSchema,
   tourQuerySchema,
 } from "#core/tours/schemas.js";
+import { readSnapshot } from "../../db/portable.js";
 import { noSuchTour } from "../../own-tours/ownership.js";
 import { readTour } from "../../own-tours/readTour.js";
 import { listTours } from "../../tours/listing/listTours.js";
@@ -46,9 +47,7 @@ export default async app => {
     { schema: { params: z.object({ id: z.string() }), response: { 200: anyTourSchema } } },
     async request => {
       // One snapshot, so that a tour's points belong to the version that it names.
-      const tour = await app.db
-        .transaction()
-        .execute(snapshot => readTour(snapshot, request.params.id, request.userId));
+      const tour = await readSnapshot(app.db, snapshot => readTour(snapshot, request.params.id, request.userId));
       if (!tour) throw noSuchTour();
       return tour;
     }

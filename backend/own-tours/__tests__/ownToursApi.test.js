@@ -3,7 +3,7 @@ import sharp from "sharp";
 import { ownTourSchema } from "#core/own-tours/schemas.js";
 import { registerMember, startTestServer } from "../../__tests__/support/testServer.js";
 import { catalogueChanges, catalogueState } from "../../tours/catalogueChanges.js";
-import { removeMemberData } from "../removeMemberData.js";
+import { deleteMember } from "../../accounts/deleteMember.js";
 import { callsOf } from "./support/api.js";
 import { picture, plannedTour, recordedTour, trackPoints } from "./support/tours.js";
 
@@ -193,7 +193,7 @@ describe("who may do what", () => {
     ];
     await caller.postPhoto(ids[1], jpeg);
     const { revision } = await catalogueState(db);
-    await removeMemberData(server.app, member.user.id);
+    await deleteMember(server.app.db, member.user.id);
     expect((await catalogueChanges(db, revision)).deletedIds).toEqual([ids[0]]);
     for (const [table, key] of Object.entries({ tours: "id", ownTours: "id", photos: "tourId" })) {
       expect(await db.selectFrom(table).select(key).where(key, "in", ids).execute()).toEqual([]);

@@ -23,7 +23,7 @@ const folderWith = files => {
 };
 const runCommand = (...args) =>
   spawnSync(process.execPath, [CLI, "import-gpx", ...args], {
-    env: { ...process.env, ALPINE_DATA_DIR: dataDir },
+    env: { ...process.env, ALPINE_DATA_DIR: dataDir, DATABASE_URL: app.settings.databaseUrl },
     encoding: "utf8",
   });
 const importAll = async (folder, atlas = app.regions.atlas) => {

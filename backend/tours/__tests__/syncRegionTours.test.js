@@ -2,7 +2,9 @@ import { randomUUID } from "node:crypto";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { dataSettings } from "../../__tests__/support/dataSettings.js";
 import { openDatabase } from "../../db/open.js";
+import { readSettings } from "../../settings.js";
 import { catalogueChanges, catalogueState } from "../catalogueChanges.js";
 import { saveCatalogueTours } from "../saveCatalogueTours.js";
 import { syncRegionTours } from "../syncRegionTours.js";
@@ -11,7 +13,7 @@ import { makeTour } from "./support/makeTour.js";
 let dataDir, db;
 beforeEach(async () => {
   dataDir = mkdtempSync(path.join(tmpdir(), "alpine-sync-"));
-  db = await openDatabase({ dataDir });
+  db = await openDatabase(readSettings(await dataSettings(dataDir)));
 });
 afterEach(async () => {
   await db.destroy();

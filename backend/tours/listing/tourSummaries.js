@@ -1,3 +1,4 @@
+import { readSnapshot } from "../../db/portable.js";
 import { catalogueState } from "../catalogueChanges.js";
 import { privateTours } from "../tourRows.js";
 import { KEYS_BY_SORT } from "./sorts.js";
@@ -40,11 +41,12 @@ const catchUp = async (snapshot, { revision, tours }) => {
 
 /** What the catalogue's `tours` are sorted and filtered by, and their `starts` as unit vectors. Kept in memory. */
 export const tourSummaries = db =>
-  db.transaction().execute(async snapshot => {
-    const { revision } = await catalogueState(snapshot);
-    const known = summariesByDatabase.get(db) ?? { revision: -1, tours: [] };
+  readSnapshot(db, async snapshot => {
+    const { epoch, revision } = await catalogueState(snapshot);
+    const kept = summariesByDatabase.get(db);
+    const known = kept?.epoch === epoch ? kept : { revision: -1, tours: [] };
     if (known.revision === revision) return known;
-    const summaries = { revision, ...(await catchUp(snapshot, known)) };
+    const summaries = { epoch, revision, ...(await catchUp(snapshot, known)) };
     summariesByDatabase.set(db, summaries);
     return summaries;
   });

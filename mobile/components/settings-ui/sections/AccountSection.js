@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../../hooks/useAccount";
 import { confirm } from "../../../services/confirm";
@@ -6,12 +7,14 @@ import ActionButton from "../../common/ActionButton";
 import Notice from "../../common/Notice";
 import InfoRow from "../elements/InfoRow";
 import SettingGroup from "../elements/SettingGroup";
+import DeleteAccountDialog from "./DeleteAccountDialog";
 
 /** Who is signed in, with the ways in and out. */
 const AccountSection = () => {
   const { t } = useTranslation("account");
   const navigation = useNavigation();
   const { user, wasSignedOut, signOut } = useAccount();
+  const [isDeleting, setDeleting] = useState(false);
 
   const askToSignOut = async () => {
     if (await confirm({ title: t("signOut"), message: t("signOutKeeps"), confirmLabel: t("signOut") })) await signOut();
@@ -30,6 +33,13 @@ const AccountSection = () => {
             label={t("signOut")}
             onPress={askToSignOut}
           />
+          <ActionButton
+            testID="account-delete"
+            variant="plain"
+            label={t("deletion.title")}
+            onPress={() => setDeleting(true)}
+          />
+          {isDeleting && <DeleteAccountDialog onClose={() => setDeleting(false)} />}
         </>
       ) : (
         <>

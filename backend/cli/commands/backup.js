@@ -1,0 +1,34 @@
+import { existsSync } from "node:fs";
+import { readSettings } from "../../settings.js";
+import { createProgress } from "../progress.js";
+import { withData } from "../withData.js";
+
+const backup = async file => {
+  const { dataDir, databaseUrl } = readSettings();
+  // Run from another folder, this would otherwise back up a new, empty database and report success.
+  if (!databaseUrl && !existsSync(`${dataDir}/alpine.sqlite`)) {
+    throw new Error(`There is no database in ${dataDir}. Set ALPINE_DATA_DIR as the server has it.`);
+  }
+  const { writeBackup } = await import("../../db/backup.js");
+  const { openDatabase } = await import("../../db/open.js");
+  const db = await openDatabase({ dataDir, databaseUrl });
+  await writeBackup(db, file, createProgress()).finally(() => db.destroy());
+  console.log(`Accounts, tours and photos are saved in ${file}.`);
+};
+
+const restore = file =>
+  withData(async ({ db, atlas, dataDir }) => {
+    const { restoreBackup } = await import("../../db/backup.js");
+    const { syncRegionTours } = await import("../../tours/syncRegionTours.js");
+    const formerFile = await restoreBackup(db, file, { dataDir, onProgress: createProgress() });
+    if (atlas.regions.length > 0) await syncRegionTours(db, atlas);
+    console.log(`Restored. What the database held before is in ${formerFile}.`);
+  });
+
+export default program => {
+  program
+    .command("backup <file>")
+    .description("save accounts, tours and photos to a new file, also while the server runs")
+    .action(backup);
+  program.command("restore <file>").description("replace accounts, tours and photos with a backup's").action(restore);
+};
