@@ -2,7 +2,6 @@ import { memo } from "react";
 import { SPORT_ICONS } from "../../../constants/sportIcons";
 import { MapMarker } from "../../../platform/mapShapes";
 import { colors, sizes } from "../../../styles/theme";
-import ClusterBadge from "./ClusterBadge";
 import Dot from "./Dot";
 import Pin, { PIN_ANCHOR, PIN_SIZE } from "./Pin";
 
@@ -10,7 +9,7 @@ const BOX = { size: { width: sizes.target, height: sizes.target }, anchor: { x: 
 const PIN = { size: PIN_SIZE, anchor: PIN_ANCHOR };
 
 const KINDS = {
-  cluster: { ...BOX, zIndex: 1, draw: ({ count }) => <ClusterBadge count={count} /> },
+  cluster: { ...PIN, zIndex: 2, draw: ({ count }) => <Pin count={count} color={colors.accent} /> },
   tour: {
     ...PIN,
     zIndex: 2,

@@ -1,10 +1,13 @@
-import { StyleSheet, View } from "react-native";
+import { memo } from "react";
+import { StyleSheet, Text, View } from "react-native";
 import Svg, { Ellipse, Path } from "react-native-svg";
 import { colors, sizes } from "../../../styles/theme";
 import Icon from "../Icon";
 
 const HEIGHT = 56;
 const TIP_Y = 52;
+const RADIUS_BY_DIGITS = [15.5, 15.5, 17, 19];
+const LARGE_RADIUS = 20;
 export const PIN_SIZE = { width: sizes.target, height: HEIGHT };
 export const PIN_ANCHOR = { x: 0.5, y: TIP_Y / HEIGHT };
 
@@ -18,9 +21,12 @@ const outline = radius => {
   };
 };
 
-/** A map pin with an icon. Its shadow is drawn, since a phone's marker shows none of a view's own. */
-const Pin = ({ icon, color, isLarge = false }) => {
-  const radius = isLarge ? 20 : 15.5;
+/**
+ * A map pin with an `icon` or a `count`. It stands on its tip, so the hut or peak that it marks stays in sight.
+ * Its shadow is drawn, since a phone's marker shows none of a view's own.
+ */
+const Pin = ({ icon, count, color, isLarge = false }) => {
+  const radius = isLarge ? LARGE_RADIUS : (RADIUS_BY_DIGITS[String(count ?? 0).length - 1] ?? LARGE_RADIUS);
   const { headY, path } = outline(radius);
   return (
     <>
@@ -33,7 +39,13 @@ const Pin = ({ icon, color, isLarge = false }) => {
         </Svg>
       </View>
       <View style={[styles.head, { height: 2 * headY }]}>
-        <Icon name={icon} size={Math.round(radius * 1.2)} color={colors.onAccent} />
+        {icon ? (
+          <Icon name={icon} size={Math.round(radius * 1.2)} color={colors.onAccent} />
+        ) : (
+          <Text allowFontScaling={false} style={[styles.count, count > 999 && styles.longCount]}>
+            {count}
+          </Text>
+        )}
       </View>
     </>
   );
@@ -41,6 +53,8 @@ const Pin = ({ icon, color, isLarge = false }) => {
 
 const styles = StyleSheet.create({
   head: { position: "absolute", width: sizes.target, alignItems: "center", justifyContent: "center" },
+  count: { fontSize: 14, fontWeight: "700", color: colors.onAccent },
+  longCount: { fontSize: 12 },
 });
 
-export default Pin;
+export default memo(Pin);

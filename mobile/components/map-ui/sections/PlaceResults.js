@@ -7,8 +7,9 @@ import PlaceRow from "../elements/PlaceRow";
 /** The places that the search found, or why there are none. `search` comes from `usePlaceSearch`. */
 const PlaceResults = ({ search: { places, isLoading, isOfflineOnly, error }, near, onChoose }) => {
   const { t } = useTranslation("map");
+  const nothing = isOfflineOnly ? "search.noneOffline" : "search.none";
   const remarks = [
-    places.length === 0 && !error && t(isLoading ? "search.searching" : "search.none"),
+    places.length === 0 && !error && t(isLoading ? "search.searching" : nothing),
     error ? describeError(error) : isOfflineOnly && t("search.offlineOnly"),
   ].filter(Boolean);
   return (
