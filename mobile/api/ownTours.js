@@ -40,7 +40,7 @@ export const ownTourCalls = userId => {
     },
     getTour: async id => ownTourSchema.parse((await call("get", `/tours/${id}`)).data),
     getVersions: async known => {
-      const { status, data } = await call("get", "/me/tours", { params: { known } });
+      const { status, data } = await call("get", "/me/tours", { params: { known }, timeout: http.defaults.timeout });
       return status === 204 ? null : tourVersionsSchema.parse(data);
     },
     postPhoto: async (tourId, id, bytes) => {

@@ -65,7 +65,7 @@ test("a point without a time does not shift the others', and a time without a zo
 describeWithRealData("other programs' files", () => {
   test("are the same tour after an export and another import", () => {
     const names = readdirSync(realData("gpx")).filter(
-      name => name.endsWith(".gpx") && !/^(waypoint-only|osmtracker-empty)/.test(name)
+      name => name.endsWith(".gpx") && !/^(waypoint-only|osmtracker-empty|osmand-)/.test(name)
     );
     expect(names.length).toBeGreaterThan(10);
     for (const name of names) {

@@ -41,7 +41,7 @@ const changePhotos = async (record, folder, photos, seenIds) => {
 };
 
 /** What a member does with their tours on one device. None of it needs a network. */
-export const createLibrary = (shelf, { userId, newId }) => {
+export const createLibrary = (shelf, { userId, newId, now }) => {
   const edited = async (record, folder, { profile, version, photos, ...draft }) => {
     const former = record.copy && !record.isDeleted ? await folder.readTour(record.copy).catch(() => null) : null;
     const content = parseContent(draft, former);
@@ -50,7 +50,7 @@ export const createLibrary = (shelf, { userId, newId }) => {
       ...describeTour(content, measured(content, profile, former)),
       id: record.id,
       ownerId: userId,
-      updatedAt: new Date().toISOString(),
+      updatedAt: new Date(now()).toISOString(),
       stages: [],
       waypoints: content.waypoints,
       track: content.track,
@@ -84,8 +84,7 @@ export const createLibrary = (shelf, { userId, newId }) => {
     return isTaken ? save({ ...draft, version: undefined }) : id;
   };
 
-  /** A tour as `save` takes it, with its `version` and its `detail` for Tour Detail; null if there is none. */
-  const load = id =>
+  const read = id =>
     shelf.read(id, async (record, folder) => {
       if (!record || record.isDeleted) return null;
       const { waypoints, track, ...detail } = await folder.readTour(record.copy);
@@ -97,6 +96,15 @@ export const createLibrary = (shelf, { userId, newId }) => {
         version: { editId: record.editId, updatedAt: record.updatedAt, photoIds: photos.map(photo => photo.id) },
         detail: { ...detail, photos },
       };
+    });
+
+  /** A tour as `save` takes it, with its `version` and its `detail` for Tour Detail; null if there is none. */
+  const load = id =>
+    read(id).catch(async error => {
+      // Without a version, the next sync takes the server's copy in place of the damaged one.
+      const forgetVersion = record => (record?.state === "synced" ? { ...record, updatedAt: null } : record);
+      if (error.code === "damaged") await shelf.update(id, forgetVersion);
+      throw error;
     });
 
   /** Stores a tour again under a new id, with `changes` and those of its photos that are on the device. */

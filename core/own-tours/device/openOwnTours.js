@@ -70,7 +70,7 @@ export const openOwnTours = ({ now = Date.now, ...ports }) => {
   };
 
   return {
-    ...createLibrary(shelf, ports),
+    ...createLibrary(shelf, { userId, newId, now }),
     restore: shelf.load,
     erase: shelf.erase,
     fetchPhoto: (tourId, photoId) => fetchPhoto(context, tourId, photoId),

@@ -38,7 +38,8 @@ const fetchInto = async ({ shelf, server, newId }, id) => {
 export const pullTour = async (context, id, known, entry) => {
   const update = change => context.shelf.update(id, change);
   if (entry?.isDeleted) return known && known.theirs?.copy !== null && update(afterDeletion);
-  if (!known) return fetchInto(context, id);
+  // A tour that a newer app stored is not among the known ones, and is left alone.
+  if (!known) return context.shelf.isTaken(id) || fetchInto(context, id);
   if (known.state === "synced" && (!entry || entry.updatedAt < known.updatedAt)) {
     return update((record, folder) => sendAgain(record, folder, entry?.photoIds ?? []));
   }

@@ -12,7 +12,8 @@ export const newRecord = id => ({
 });
 
 /** Whether no request about the tour has ever left the device. */
-export const isUnknownToServer = record => record.updatedAt === null && record.sentEditIds.length === 0;
+export const isUnknownToServer = record =>
+  record.state !== "synced" && record.updatedAt === null && record.sentEditIds.length === 0;
 
 /** The photos that the member sees. */
 export const shownPhotos = record => record.photos.filter(({ state }) => state !== "removed");

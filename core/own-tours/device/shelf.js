@@ -92,6 +92,9 @@ export const openShelf = ({ userId, storage, files, exclusively, newId, onChange
     /** The records as last read. */
     records: () => [...records.values()],
 
+    /** Whether anything is stored under an id, readable or not. */
+    isTaken: id => texts.has(id),
+
     /** Reads all records again. */
     load: () =>
       inTurn(async () => {

@@ -3,8 +3,12 @@ import { tourFromGpx } from "@alpine-tours/core/gpx/tourFromGpx.js";
 import { writeGpx } from "@alpine-tours/core/gpx/writeGpx.js";
 import { failure } from "@alpine-tours/core/own-tours/device/shelf.js";
 import { getDocumentAsync } from "expo-document-picker";
+import { Platform } from "react-native";
 import { offerDocument, readPickedDocument } from "../../platform/documents";
 import { loadOwnTour, saveOwnTour } from "./ownTours";
+
+// A phone has less memory to parse with.
+const MAX_BYTES = Platform.OS === "web" ? MAX_GPX_BYTES : 8 * 2 ** 20;
 
 const failingAs = (code, step) => {
   try {
@@ -19,7 +23,7 @@ export const pickGpxFile = async () => (await getDocumentAsync({ base64: false }
 
 /** Stores a picked file as a private tour, and resolves to its `{ id, source }`. */
 export const importGpxFile = async file => {
-  if (file.size > MAX_GPX_BYTES) throw failure("gpx_too_large", "The file is too large.");
+  if (file.size > MAX_BYTES) throw failure("gpx_too_large", "The file is too large.");
   const bytes = await readPickedDocument(file);
   const text = failingAs("not_utf8", () => decodeGpx(bytes));
   const content = failingAs("not_gpx", () => tourFromGpx(text, file.name.replace(/(.)\.gpx$/i, "$1")));

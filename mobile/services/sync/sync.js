@@ -7,6 +7,7 @@ import { syncFavourites } from "../favourites/favourites";
 import { restoreOwnTours, toursOf } from "../myTours/member";
 
 const POLL_MS = 60_000;
+const AFTER_FAILURE_MS = 15_000;
 const SHORTEST_WAIT_MS = 2000;
 const IDLE = { isSyncing: false, syncedAt: null, error: null };
 
@@ -16,11 +17,11 @@ export const syncStore = createStore(() => IDLE);
 let isWatching = false;
 let timer = null;
 
-const schedule = tours => {
+const schedule = (tours, hasFailed) => {
   clearTimeout(timer);
   if (!isWatching || AppState.currentState === "background") return;
   const untilRetryMs = Math.max(SHORTEST_WAIT_MS, tours.nextRetryAt() - Date.now());
-  timer = setTimeout(syncAll, Math.min(POLL_MS, untilRetryMs));
+  timer = setTimeout(syncAll, hasFailed ? AFTER_FAILURE_MS : Math.min(POLL_MS, untilRetryMs));
 };
 
 /** Sends waiting tours and photos, and fetches other devices' changes. What fails stays queued. Never rejects. */
@@ -34,7 +35,7 @@ export const syncOwnTours = inTurn(async () => {
     error => ({ error })
   );
   syncStore.setState(accountStore.getState().user?.id === user.id ? { ...outcome, isSyncing: false } : IDLE);
-  schedule(tours);
+  schedule(tours, outcome.error !== null);
 });
 
 /** Syncs the member's tours and favourites. */

@@ -5,25 +5,16 @@ import Icon from "../../common/Icon";
 import RoundButton from "../../common/RoundButton";
 import Tappable from "../../common/Tappable";
 
-const SWIPES = Platform.OS !== "web";
+// A mouse or a keyboard does not swipe.
+const HAS_BUTTON = Platform.OS === "web";
 
-/** A list row with `button` at its right. `removal` (`{ icon, text, label, onPress }`) hides behind a swipe; on the web it is a button. */
+/** A list row with `button` at its right, and `removal` (`{ icon, text, label, onPress }`) behind a swipe. */
 const RemovableRow = ({ removal: { icon, text, label, onPress }, button, children }) => {
-  const row = (
-    <View style={styles.row}>
-      <View style={styles.content}>{children}</View>
-      <View>
-        {button}
-        {!SWIPES && <RoundButton flat testID="row-remove" icon={icon} label={label} onPress={onPress} />}
-      </View>
-    </View>
-  );
-  if (!SWIPES) return row;
-
   const renderRemoval = (progress, translation, { close }) => (
     <Tappable
-      testID="row-remove"
+      testID="row-swipe-remove"
       aria-label={label}
+      {...(HAS_BUTTON && { "aria-hidden": true, tabIndex: -1 })}
       style={styles.removal}
       onPress={() => {
         close();
@@ -35,8 +26,14 @@ const RemovableRow = ({ removal: { icon, text, label, onPress }, button, childre
     </Tappable>
   );
   return (
-    <Swipeable testID="row-swipe" overshootRight={false} renderRightActions={renderRemoval}>
-      {row}
+    <Swipeable overshootRight={false} renderRightActions={renderRemoval}>
+      <View style={styles.row}>
+        <View style={styles.content}>{children}</View>
+        <View>
+          {button}
+          {HAS_BUTTON && <RoundButton flat testID="row-remove" icon={icon} label={label} onPress={onPress} />}
+        </View>
+      </View>
     </Swipeable>
   );
 };

@@ -1,0 +1,136 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, screen, waitFor, within } from "@testing-library/react-native";
+import axios, { create } from "axios";
+import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { ownTourCalls } from "../api/ownTours";
+import { list } from "../platform/files";
+import { accountStore, register, signIn, signOut } from "../services/account";
+import { checkConnection } from "../services/connection";
+import { loadOwnTour, saveOwnTour } from "../services/myTours/ownTours";
+import { syncAll } from "../services/sync/sync";
+import { newMember, startBackend } from "./support/backend";
+import { press, renderApp } from "./support/renderApp";
+
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+const PHOTO = { id: "summit", bytes: new Uint8Array(readFileSync(path.join(__dirname, "../assets/favicon.png"))) };
+const PLANNED = { title: "To the alp", sport: "hike", waypoints: [47.07, 47.08].map(lat => ({ lat, lon: 11.4 })) };
+const GPX = `<gpx><trk><name>Über den Grat</name><type>hiking</type><trkseg>
+  <trkpt lat="47.07" lon="11.4"><ele>1200</ele><time>2026-07-01T06:00:00Z</time></trkpt>
+  <trkpt lat="47.08" lon="11.4"><ele>1500</ele><time>2026-07-01T07:00:00Z</time></trkpt></trkseg></trk></gpx>`;
+
+let backend;
+
+beforeAll(async () => {
+  // Syncing goes on between a test's steps, as it does in the app.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  backend = await startBackend();
+});
+afterAll(() => backend.remove());
+
+// The same member on another device, or anyone else who asks the server.
+const elsewhere = async member => {
+  const { data } = await axios.post(`${backend.url}/api/auth/login`, member);
+  return create({
+    baseURL: backend.url,
+    headers: { authorization: `Bearer ${data.accessToken}` },
+    validateStatus: null,
+  });
+};
+
+const openAsNewMember = async () => {
+  const member = newMember();
+  await renderApp();
+  await act(() => register(member));
+  await press("tab-MyTours");
+  await screen.findByText("No tours yet — plan or record one.");
+  return member;
+};
+
+const badgeReads = text => waitFor(() => expect(screen.getByTestId("sync-badge")).toHaveTextContent(text));
+
+const pickFile = (name, text) => {
+  const file = new File(Paths.cache, name);
+  file.write(text);
+  getDocumentAsync.mockResolvedValueOnce({ assets: [{ name, uri: file.uri, size: file.size }] });
+  return press("import-gpx");
+};
+
+test("acceptance 12: swipe, delete, confirm removes a planned tour and its photos here and on the server", async () => {
+  const server = await elsewhere(await openAsNewMember());
+  const id = await act(() => saveOwnTour({ ...PLANNED, photos: [PHOTO] }));
+  await badgeReads("Synced");
+  const [{ remoteUrl }] = (await server.get(`/api/tours/${id}`)).data.photos;
+  expect((await server.get(remoteUrl)).status).toBe(200);
+
+  // Nothing has a width here, so the row cannot slide; the browser test does the swipe itself.
+  await press("row-swipe-remove");
+  await press("confirm-yes");
+  await screen.findByText("No tours yet — plan or record one.");
+  await act(syncAll);
+
+  expect([(await server.get(`/api/tours/${id}`)).status, (await server.get(remoteUrl)).status]).toEqual([404, 404]);
+  expect(await list(`own-tours/${accountStore.getState().user.id}`)).toEqual([]);
+  expect((await AsyncStorage.getAllKeys()).filter(key => key.includes(id))).toEqual([]);
+});
+
+test("another user on the same phone neither sees nor uploads the first one's work, which waits for them", async () => {
+  const first = await openAsNewMember();
+  const firstId = accountStore.getState().user.id;
+  await backend.stop();
+  await act(checkConnection);
+  const id = await act(() => saveOwnTour(PLANNED));
+  await badgeReads("Waiting to sync");
+  await press("own-tour-row");
+  await screen.findByTestId("own-tour-panel");
+  await act(signOut);
+  await backend.start();
+
+  await act(() => register(newMember()));
+  await act(checkConnection);
+  await act(syncAll);
+  await screen.findByTestId("tour-missing");
+  expect(screen.queryByText(PLANNED.title, { includeHiddenElements: true })).toBeNull();
+  await expect(ownTourCalls(firstId).putTour(id, PLANNED)).rejects.toMatchObject({ code: "cancelled" });
+  expect(await ownTourCalls(accountStore.getState().user.id).getVersions()).toMatchObject({ items: [] });
+
+  await act(() => signIn(first));
+  await badgeReads("Synced");
+  expect((await (await elsewhere(first)).get(`/api/tours/${id}`)).data.title).toBe(PLANNED.title);
+});
+
+test("a conflict shows both versions, and the user picks", async () => {
+  const server = await elsewhere(await openAsNewMember());
+  const id = await act(() => saveOwnTour(PLANNED));
+  await badgeReads("Synced");
+  const opened = await loadOwnTour(id);
+  await server.put(`/api/tours/${id}`, { ...PLANNED, title: "From the web", updatedAt: opened.version.updatedAt });
+  await act(() => saveOwnTour({ ...opened, title: "From the phone" }));
+
+  await press("sync-compare");
+  expect(within(await screen.findByTestId("conflict-mine")).getByText("From the phone")).toBeTruthy();
+  expect(within(screen.getByTestId("conflict-theirs")).getByText("From the web")).toBeTruthy();
+  await press("conflict-keep-mine");
+  await press("confirm-yes");
+  await badgeReads("Synced");
+  expect((await server.get(`/api/tours/${id}`)).data.title).toBe("From the phone");
+});
+
+test("a GPX file becomes a recorded tour and goes out through the share sheet; another file says what is wrong", async () => {
+  await openAsNewMember();
+  await pickFile("notes.gpx", "Milk, bread");
+  await screen.findByText(/It is not a GPX file/);
+
+  await pickFile("grat.gpx", GPX);
+  await press("own-tour-export");
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  expect(screen.getByTestId("fact-duration")).toHaveTextContent(/1:00/);
+  const [uri] = shareAsync.mock.lastCall;
+  expect(decodeURI(uri)).toMatch(/Über-den-Grat\.gpx$/);
+  expect(await new File(uri).text()).toContain("<ele>1500</ele><time>2026-07-01T07:00:00.000Z</time>");
+});
