@@ -12,6 +12,7 @@ import {
   startWebServer,
 } from "./support/browser.js";
 
+const UP_THE_VALLEY = [11.33, 47.06];
 const IMPORT_WIDE_REGION = fileURLToPath(new URL("../scripts/importWideRegion.js", import.meta.url));
 
 describeInBrowser("offline areas in the browser", () => {
@@ -108,9 +109,9 @@ describeInBrowser("offline areas in the browser", () => {
     await screenshot(page, "offline-other-season");
     await page.getByTestId("map-style-summer").click();
 
-    await openMapAt(SAMPLE_SPOTS.glacier, 15);
+    await openMapAt(UP_THE_VALLEY, 15);
     await seeLayer("placeholder");
-    await page.getByTestId("fallback-way-out").click();
+    await page.getByTestId("fallback-way-out").filter({ hasText: "Zoom out" }).click();
     await seeLayer("stored");
     await screenshot(page, "offline-overview");
     await server.start();

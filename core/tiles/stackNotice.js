@@ -1,8 +1,11 @@
 import { distanceM } from "../geo/distance.js";
 import { latAtY, lonAtX, mercatorX, mercatorY } from "../geo/mercator.js";
-import { MIN_ZOOM, tileAt } from "./grid.js";
+import { tileAt } from "./grid.js";
 import { otherStyle, runsOnMap, storedZoom } from "./stack.js";
 import { countRuns, hasTile, subtractRuns } from "./tileRuns.js";
+
+// Beyond this a valley is a speck, and the nearest area is of more use.
+const COARSEST_OVERVIEW_ZOOM = 8;
 
 const centreOf = ([west, south, east, north]) => [(west + east) / 2, latAtY((mercatorY(south) + mercatorY(north)) / 2)];
 
@@ -19,7 +22,7 @@ const wayOut = ({ stored, areas, view }, zoom) => {
   const centre = centreOf(view.bbox);
   const isStoredAt = z => Object.values(stored).some(runs => hasTile(runs, tileAt(...centre, z)));
   if (isStoredAt(zoom)) return null;
-  for (let z = zoom - 1; z >= MIN_ZOOM; z--) {
+  for (let z = zoom - 1; z >= COARSEST_OVERVIEW_ZOOM; z--) {
     if (isStoredAt(z)) return { kind: "overview", bbox: scaleBbox(view.bbox, 2 ** (view.zoom - z)) };
   }
   const away = area => distanceM(centre, centreOf(area.bbox));

@@ -25,6 +25,7 @@ jest.setTimeout(300_000);
 const FORMAT = Platform.OS === "ios" ? "jpg" : "webp";
 const VILLAGE = [11.399, 47.0725];
 const GLACIER = [11.338, 47.023];
+const UP_THE_VALLEY = [11.33, 47.06];
 const PICKER_SIZE = { width: 390, height: 500 };
 // A small window, so that the picker's rectangle covers it and the server has few tiles to draw.
 const MAP_SIZE = { width: 200, height: 200 };
@@ -207,9 +208,9 @@ test("a cold start in airplane mode with an expired token draws the area, and si
 });
 
 test("beside the area the tiles are grey, and a button zooms out to the stored overview", async () => {
-  await lookAt(GLACIER, 15);
+  await lookAt(UP_THE_VALLEY, 15);
   await expectShown(["grey"], { network: "down" });
-  await expectText("fallback-missing", /Not downloaded/);
+  await expectText("fallback-missing", /Not downloaded.*Zoom out/);
   await app.press("fallback-way-out");
   await eventually(async () =>
     expect(await app.shownTiles(map, { size: MAP_SIZE, network: "down" })).toContain("stored summer")

@@ -139,6 +139,14 @@ describe("a corrupt index", () => {
     expectInOrder(phone);
   });
 
+  test("that is lost together with the tiles leaves no ledger to vouch for them", async () => {
+    const phone = await phoneWithA();
+    for (const path of [INDEX_PATH, INDEX_COPY_PATH, ...phone.disk.tilePaths()]) phone.disk.contents.delete(path);
+    await phone.start();
+    await phone.download("again", A);
+    expectInOrder(phone);
+  });
+
   test("is rebuilt from the tiles when the copy is corrupt too", async () => {
     const phone = await phoneWithA();
     const { stored, totalBytes } = phone.state;

@@ -139,6 +139,7 @@ const playOut = async (losesChecksums, steps) => {
   await phone.start();
 
   for (const { action, number, bbox, styles, kind, pauseTicks } of steps) {
+    const goodBefore = phone.state.areas.map(area => [area.id, tilesOfArea(area).filter(phone.isGood)]);
     await ACTIONS[action](phone, model, number, bbox, styles, kind);
     // Without a pause the app comes to rest; with one, the next step falls into the middle of its work.
     if (pauseTicks === null) await phone.settle();
@@ -148,6 +149,12 @@ const playOut = async (losesChecksums, steps) => {
       if (model.unnoticed.size === 0) expectTotalsEqualDisk(phone);
     }
     await restartIfKilled(phone, model);
+    const stillOwned = goodBefore.flatMap(([id, files]) => (model.mustSurvive.has(id) ? files : []));
+    const lost = stillOwned.filter(file => !phone.isGood(file) && !model.unnoticed.has(file.path));
+    expectNone(
+      "Thrown away",
+      lost.map(file => file.path)
+    );
   }
 
   Object.assign(phone.disk, { isFull: false, changesUntilKill: Infinity });

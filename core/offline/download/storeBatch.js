@@ -1,3 +1,4 @@
+import { runsOfTiles, unionRuns } from "../../tiles/tileRuns.js";
 import { brokenLimit, OfflineRefusal } from "../limits.js";
 
 /**
@@ -40,5 +41,9 @@ export const storeBatch = async (shelf, { areaId, style, edition, tiles }) => {
   }
 
   shelf.changeArea(areaId, { sizeBytes: area.sizeBytes + addedBytes, storedTiles: area.storedTiles + addedTiles });
-  shelf.change({ totalBytes: shelf.index().totalBytes + addedBytes });
+  const { totalBytes, arrived } = shelf.index();
+  shelf.change({
+    totalBytes: totalBytes + addedBytes,
+    arrived: { ...arrived, [style]: unionRuns(arrived[style], runsOfTiles(fresh)) },
+  });
 };

@@ -1,5 +1,6 @@
 // What each stored tile should be: `[sizeBytes, crc32, edition]`. The ledger is split into pages of a few
 // rows of tiles, so that a batch rewrites one or two small files and start-up reads none.
+import { MAP_STYLES } from "../../tiles/grid.js";
 import { tilesOf } from "../../tiles/tileRuns.js";
 import { LEDGER_FOLDER } from "./paths.js";
 import { readSealed, writeSealed } from "./sealedFile.js";
@@ -77,15 +78,18 @@ export const createLedger = ({ files, tilesToRestore, restore }) => {
       }
     },
 
-    /** Starts afresh with just these `{ style, tile, entry }`. */
+    /** Starts afresh with just these `{ style, tile, entry }`. Their old pages stay until the flush replaces them. */
     async replaceAll(records) {
-      await files.remove(LEDGER_FOLDER);
       pages.clear();
       changed.clear();
       for (const { style, tile, entry } of records) {
         const path = pagePath(style, tile.z, tile.y);
         if (!pages.has(path)) pages.set(path, new Map());
         this.set(style, tile, entry);
+      }
+      for (const style of MAP_STYLES) {
+        const paths = (await files.list(`${LEDGER_FOLDER}/${style}`)).map(name => `${LEDGER_FOLDER}/${style}/${name}`);
+        for (const path of paths) if (!pages.has(path)) await files.remove(path);
       }
     },
   };

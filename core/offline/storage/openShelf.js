@@ -4,7 +4,7 @@ import { subtractRuns, tilesOf, unionRuns } from "../../tiles/tileRuns.js";
 import { newArea, runsOwnedBy } from "../area.js";
 import { finishDeleting } from "./deleteAreas.js";
 import { isSampleEdition } from "./edition.js";
-import { INDEX_COPY_PATH, INDEX_PATH, TILES_FOLDER } from "./paths.js";
+import { INDEX_COPY_PATH, INDEX_PATH, LEDGER_FOLDER, TILES_FOLDER } from "./paths.js";
 import { readSealed } from "./sealedFile.js";
 import { EMPTY_INDEX } from "./shelf.js";
 
@@ -63,7 +63,9 @@ export const readShelf = async shelf => {
   const { pending, ...index } = main.value ?? copy.value ?? EMPTY_INDEX;
   const areas = index.areas.map(area => (area.state === "downloading" ? { ...area, state: "queued" } : area));
   shelf.change({ ...index, areas });
-  const isIndexLost = !main.value && (copy.value !== null || (await shelf.files.list(TILES_FOLDER)).length > 0);
+  const holdsFiles = async folder => (await shelf.files.list(folder)).length > 0;
+  const isIndexLost =
+    !main.value && (copy.value !== null || (await holdsFiles(TILES_FOLDER)) || (await holdsFiles(LEDGER_FOLDER)));
   return { pending, isIndexLost };
 };
 

@@ -1,7 +1,7 @@
 // The areas, their tile files and the ledger, kept in step with each other across crashes.
 // Before tiles change, the index names them as `pending`, so a restart has only those to look at.
 import { MAP_STYLES } from "../../tiles/grid.js";
-import { countRuns, runsOfTiles } from "../../tiles/tileRuns.js";
+import { countRuns, runsOfTiles, unionRuns } from "../../tiles/tileRuns.js";
 import { missingTiles, runsOwnedBy } from "../area.js";
 import { createLedger } from "./ledger.js";
 import { INDEX_COPY_PATH, INDEX_PATH } from "./paths.js";
@@ -11,8 +11,17 @@ import { createTileFiles } from "./tileFiles.js";
 /** Makes an object with one value per map style. */
 export const perStyle = valueFor => Object.fromEntries(MAP_STYLES.map(style => [style, valueFor(style)]));
 
-/** The index of a phone that has stored nothing. */
-export const EMPTY_INDEX = { areas: [], deleted: [], stored: perStyle(() => []), totalBytes: 0, pending: null };
+const NO_TILES = perStyle(() => []);
+
+/** The index of a phone that has stored nothing. `arrived` holds the tiles written since `stored` was counted. */
+export const EMPTY_INDEX = {
+  areas: [],
+  deleted: [],
+  stored: NO_TILES,
+  arrived: NO_TILES,
+  totalBytes: 0,
+  pending: null,
+};
 
 const describes = (entry, file) => entry?.[0] === file.sizeBytes && entry[1] === file.crc32;
 
@@ -32,7 +41,9 @@ export const createShelf = ({ files, format, publish }) => {
   const ledger = createLedger({
     files,
     tilesToRestore: (style, isDamaged) =>
-      isDamaged ? runsOwnedBy([...index.areas, ...index.deleted], style) : index.stored[style],
+      isDamaged
+        ? runsOwnedBy([...index.areas, ...index.deleted], style)
+        : unionRuns(index.stored[style], index.arrived[style]),
     restore: async (style, tile) => ledger.set(style, tile, await shelf.entryFromFile(style, tile)),
   });
 
@@ -116,7 +127,7 @@ export const createShelf = ({ files, format, publish }) => {
       // A map view remembers tiles and their absence, so it must hear of changed files together with `stored`.
       const touched = tileFiles.takeTouchedStyles();
       if (touched.length > 0) revisions = perStyle(style => revisions[style] + Number(touched.includes(style)));
-      shelf.change({ areas, stored, totalBytes });
+      shelf.change({ areas, stored, arrived: NO_TILES, totalBytes });
     },
   };
   return shelf;
