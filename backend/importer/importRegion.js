@@ -3,7 +3,8 @@ import { closeSync, rmSync } from "node:fs";
 import path from "node:path";
 import { SAMPLE_NAME, regionPath } from "../region/regionFolder.js";
 import { coverageOf } from "./coverage.js";
-import { addFeatures } from "./features/addFeatures.js";
+import { drawObjects } from "./features/drawObjects.js";
+import { spillPoints, writeCells, writePlaces } from "./features/writeCells.js";
 import { creditsOf } from "./inputs/credits.js";
 import { OSM_INPUT, TERRAIN_INPUT, fetchInputs, listInputs } from "./inputs/locate.js";
 import { rebuildCommand } from "./inputs/rebuildCommand.js";
@@ -16,22 +17,30 @@ import { addTours } from "./tour-pass/addTours.js";
 import { createWorkers } from "./workers.js";
 import { swapIn, withWorkspace } from "./workspace.js";
 
+// Steps that don't need each other run side by side, so that no core waits for a step's last task.
 const fillRegion = async (options, pbfs, demFiles, tools) => {
   const { name, sample = false } = options;
   const { writer } = tools;
-  const sources = await describeTerrain(demFiles, tools);
-  const osm = await scanOsm(pbfs, tools);
+  const [sources, osm] = await Promise.all([describeTerrain(demFiles, tools), scanOsm(pbfs, tools)]);
   const bbox = coverageOf(options.bbox, osm.extent, sources);
-  const { terrainResolutionM, usedSources } = await addTerrain(sources, bbox, tools);
+  const [drawn, terrain] = await Promise.all([drawObjects(osm, bbox, tools), addTerrain(sources, bbox, tools)]);
 
-  const id = randomBytes(8).toString("hex");
-  const region = { id, name, bbox, sample, credits: creditsOf(options, usedSources), terrainResolutionM };
+  const credits = creditsOf(options, terrain.usedSources);
+  const region = {
+    id: randomBytes(8).toString("hex"),
+    name,
+    bbox,
+    sample,
+    credits,
+    terrainResolutionM: terrain.resolutionM,
+  };
   writer.setMeta("region", region);
   writer.setMeta("rebuildCommand", rebuildCommand(options));
+  writePlaces(drawn, tools);
 
-  const inputBytes = pbfs.reduce((sum, { size }) => sum + size, 0);
-  const tourWayIds = await addFeatures(osm, { bbox, inputBytes }, tools);
-  const tourCount = await addTours(osm, tourWayIds, tools);
+  // The points are ranked on this thread while the workers build tours.
+  const [tourCount] = await Promise.all([addTours(osm, drawn, tools), spillPoints(drawn, tools)]);
+  await writeCells(drawn, tools);
   writer.commit();
   return { ...region, tourCount };
 };

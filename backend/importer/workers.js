@@ -36,25 +36,43 @@ export const createWorkers = ({ onProgress, threads = availableParallelism() }) 
     workerData: {},
     resourceLimits: HEAP_LIMITS,
   });
-  const run = (task, input) => pool.run(input, { filename: task.href });
+  const jobs = [];
+  let running = 0;
 
-  /** Runs a task per input, and resolves to what `take` makes of each result, in the inputs' order. */
-  const map = async (step, task, inputs, take = result => result) => {
-    const taken = [];
-    let next = 0;
-    let done = 0;
-    onProgress(step, 0);
-    // Only a few tasks are under way, so results cannot pile up while the main thread stores them.
-    const lane = async () => {
-      while (next < inputs.length) {
-        const index = next++;
-        taken[index] = take(await run(task, inputs[index]), inputs[index]);
-        onProgress(step, ++done / inputs.length);
-      }
-    };
-    await Promise.all(Array.from({ length: 2 * threads }, lane)).finally(() => (next = Infinity));
-    return taken;
+  const start = async job => {
+    const index = job.started++;
+    running++;
+    try {
+      const result = await pool.run(job.inputs[index], { filename: job.task.href });
+      job.taken[index] = job.take(result, job.inputs[index]);
+      job.finished++;
+    } catch (error) {
+      for (const { reject } of jobs.splice(0)) reject(error);
+    }
+    running--;
+    advance();
   };
 
-  return { threads, run, map, close: () => pool.destroy() };
+  const advance = () => {
+    for (; jobs.length > 0; jobs.shift()) {
+      const { step, inputs, finished, taken, resolve } = jobs[0];
+      onProgress(step, inputs.length > 0 ? finished / inputs.length : 1);
+      if (finished < inputs.length) break;
+      resolve(taken);
+    }
+    // Only a few tasks are under way, so results cannot pile up while the main thread stores them.
+    for (const job of jobs) while (job.started < job.inputs.length && running < 2 * threads) start(job);
+  };
+
+  /**
+   * Runs a task per input, and resolves to what `take` makes of each result, in the inputs' order. The tasks of a
+   * later call start as soon as a thread has nothing left to do for an earlier one. One failure rejects all calls.
+   */
+  const map = (step, task, inputs, take = result => result) =>
+    new Promise((resolve, reject) => {
+      jobs.push({ step, task, inputs, take, resolve, reject, started: 0, finished: 0, taken: [] });
+      advance();
+    });
+
+  return { threads, map, close: () => pool.destroy() };
 };

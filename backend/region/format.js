@@ -20,7 +20,7 @@ const layer = (id, cellZoom, rest) => ({ id, cellShift: Math.log2(WORLD) - cellZ
 export const MAP_LAYERS = [7, 8, 9, 10, 11, 12, 13]
   .map((maxZoom, id) => layer(id, maxZoom, { maxZoom, pixel: WORLD / 2 ** (maxZoom + 9) }))
   .concat(layer(7, 14, { maxZoom: Infinity, pixel: 0 }));
-export const GLACIER_LAYER = layer(8, 12, { maxZoom: Infinity, pixel: 0 });
+
 export const TRAIL_LAYER = layer(9, 13);
 export const PLACE_LAYER = layer(10, 12);
 

@@ -5,6 +5,9 @@ import { columnAt, gridAt, levelStepM, rowAt, samplesIn } from "./terrainFormat.
 
 const CACHE_BYTES = 32 * 2 ** 20;
 const MARGIN_SAMPLES = 3;
+// About 250 m in the Alps.
+const FADE_LON = 0.0033;
+const FADE_LAT = 0.00225;
 const ARC_SECOND = 1 / 3600;
 const NO_TERRAIN = { west: -180, north: 90, stepLon: ARC_SECOND, stepLat: ARC_SECOND };
 
@@ -19,21 +22,33 @@ const blankGrid = (lattice, level, [west, south, east, north]) => {
   return { column, row, grid: { heights, ...gridAt(lattice, level, column, row, width, height) } };
 };
 
-/**
- * Fills the grid's unknown samples from one region's terrain. Beyond `ownBox`, the box of the region that the grid
- * was copied from, this region's own ground also replaces known ones: coarse samples are off at a region's rim.
- */
-const fillFrom = ({ terrain, level }, grid, ownBox) => {
+/** How much a neighbour's terrain counts at a spot: all beyond the own box, fading out over a band inside it. */
+const neighbourShare = (own, neighbour, lon, lat) => {
+  const insetLon = Math.min(
+    neighbour[0] < own[0] ? lon - own[0] : Infinity,
+    neighbour[2] > own[2] ? own[2] - lon : Infinity
+  );
+  const insetLat = Math.min(
+    neighbour[1] < own[1] ? lat - own[1] : Infinity,
+    neighbour[3] > own[3] ? own[3] - lat : Infinity
+  );
+  return Math.max(0, Math.min(1, 1 - Math.min(insetLon / FADE_LON, insetLat / FADE_LAT)));
+};
+
+/** A height of the region with `ownBox`, blended into a neighbour's so that two models of the ground leave no step. */
+const blended = (ownM, ownBox, neighbour, level, lon, lat) => {
+  const share = Number.isNaN(ownM) ? 1 : neighbourShare(ownBox, neighbour.bbox, lon, lat);
+  const theirsM = share > 0 ? neighbour.heightAt(lon, lat, level) : NaN;
+  if (Number.isNaN(theirsM)) return ownM;
+  return share === 1 ? theirsM : ownM + share * (theirsM - ownM);
+};
+
+const blendInto = (grid, ownBox, { terrain, level }) => {
   const { heights, width, west, north, stepLon, stepLat } = grid;
   const { firstColumn, lastColumn, firstRow, lastRow } = samplesIn(grid, terrain.lattice.extent);
   for (let row = firstRow; row <= lastRow; row++) {
-    const lat = north - row * stepLat;
     for (let column = firstColumn, at = row * width + column; column <= lastColumn; column++, at++) {
-      const lon = west + column * stepLon;
-      const isTakenOver = !bboxContains(ownBox, lon, lat) && bboxContains(terrain.bbox, lon, lat);
-      if (!isTakenOver && !Number.isNaN(heights[at])) continue;
-      const height = terrain.heightAt(lon, lat, level);
-      if (!Number.isNaN(height)) heights[at] = height;
+      heights[at] = blended(heights[at], ownBox, terrain, level, west + column * stepLon, north - row * stepLat);
     }
   }
 };
@@ -46,12 +61,14 @@ export const createTerrainReader = regions => {
     .map(region => createRegionTerrain(region, cache));
 
   const altitudeAt = (lon, lat) => {
+    let own = null;
+    let height = NaN;
     for (const terrain of terrains) {
       if (!bboxContains(terrain.lattice.extent, lon, lat)) continue;
-      const height = terrain.heightAt(lon, lat);
-      if (!Number.isNaN(height)) return height;
+      own ??= terrain;
+      height = blended(height, own.bbox, terrain, 0, lon, lat);
     }
-    return null;
+    return Number.isNaN(height) ? null : height;
   };
 
   const terrainGrid = (bbox, stepM = 0) => {
@@ -66,10 +83,9 @@ export const createTerrainReader = regions => {
     const finest = sources.reduce((best, source) => (stepOf(source) < stepOf(best) ? source : best));
     const { column, row, grid } = blankGrid(finest.terrain.lattice, finest.level, bbox);
     finest.terrain.copySamples(finest.level, column, row, grid);
-    for (const source of sources) {
-      if (source !== finest || source.level < source.terrain.lattice.fullLevel)
-        fillFrom(source, grid, finest.terrain.bbox);
-    }
+    // Where a fine level has no tiles, the region's own coarser ones fill in.
+    if (finest.level < finest.terrain.lattice.fullLevel) blendInto(grid, finest.terrain.bbox, finest);
+    for (const source of sources) if (source !== finest) blendInto(grid, finest.terrain.bbox, source);
     return grid;
   };
 

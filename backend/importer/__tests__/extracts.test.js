@@ -169,6 +169,13 @@ test("a way with missing nodes breaks there, and its tour is not passed off as w
   expect(walk(atlas).some(({ highway }) => highway === "track")).toBe(false);
 });
 
+test("a route over a glacier is high-alpine", async () => {
+  const ice = createOsm();
+  ice.way(ring([11.03, 47.01, 11.04, 47.03]), { natural: "glacier" });
+  const atlas = await imported({ osmFiles: [await osmFile(valley(), BOX), await osmFile(ice.elements())] });
+  expect([atlas, whole].map(each => [...each.tours()][0].sport)).toEqual(["high_alpine", "hike"]);
+});
+
 describe("two regions side by side", () => {
   let atlas;
   const hills = (lon, lat) => slope(lon, lat) + 200 * Math.sin(300 * lon) * Math.cos(400 * lat);

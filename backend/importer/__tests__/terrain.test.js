@@ -99,6 +99,21 @@ describe("fine terrain over coarse terrain", () => {
     }
   });
 
+  test("leaves no step either when it is a region of its own", async () => {
+    const dataDir = newFile("-data");
+    await imported({ dataDir, name: "coarse" });
+    const both = await imported({ dataDir, name: "fine", demFiles: [demFiles[0]] });
+    expect(largestStep(along(both, 11.005, 11.035, 47.02), slope)).toBeLessThan(1);
+    expect(worstError(along(both, 11.014, 11.026, 47.02), lower)).toBeLessThan(0.1);
+    const { heights, width, west, north, stepLon } = both.terrainGrid([11.025, 47.02, 11.035, 47.0201], 0);
+    const firstRow = Array.from({ length: width }, (_, at) => ({
+      lon: west + at * stepLon,
+      lat: north,
+      altM: heights[at],
+    }));
+    expect(worstError(firstRow, both.altitudeAt)).toBeLessThan(0.1);
+  });
+
   test("sets the stated resolution only when it covers the whole region", async () => {
     const covered = await imported({ demFiles, bbox: [11.015, 47.015, 11.025, 47.025] });
     expect([atlas, covered].map(({ regions }) => regions[0].terrainResolutionM)).toEqual([31, 4]);

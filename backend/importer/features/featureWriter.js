@@ -4,7 +4,6 @@ import {
   ENTRY,
   ENTRY_WORDS,
   FEATURES_PER_OBJECT,
-  GLACIER_LAYER,
   MAP_LAYERS,
   cellKeysIn,
   featureKey,
@@ -16,13 +15,14 @@ import { memo } from "../memo.js";
 import { describeAreaPlace } from "../osm/places.js";
 import { CellSink } from "../scratch/cellSink.js";
 import { pointInside, ringArea } from "./geometry.js";
-import { simplify, vertexWeights } from "./simplify.js";
+import { isSpeck, simplify, vertexWeights } from "./simplify.js";
 
 // Beyond this many vertices in all its copies, a shape is stored once and its cells point to it.
 const MAX_COPIED_VERTICES = 1000;
 const FINEST_PIXEL = MAP_LAYERS.at(-2).pixel;
 const AREA_ORDINALS = FEATURES_PER_OBJECT / 2;
-const GLACIER = { kind: "glacier", minZoom: 0, props: {} };
+// A building or a short link has nothing to leave out.
+const MAX_PLAIN_VERTICES = { point: 1, line: 2, area: 5 };
 
 const geometryWords = ({ coords, ends }) => 1 + ends.length + coords.length;
 
@@ -64,6 +64,8 @@ export class FeatureWriter {
   #shapes = [];
   #points = [];
   #places = [];
+  #glaciers = [];
+  #weighed = { geometry: null, weights: null };
   #styleOf = { point: styleReader("point"), line: styleReader("line"), area: styleReader("area") };
 
   constructor(job) {
@@ -87,7 +89,7 @@ export class FeatureWriter {
     const inside = place || rules.some(({ asPoint }) => asPoint) ? pointInside(area) : null;
     const [lon, lat] = inside ? [worldLon(inside.x), worldLat(inside.y)] : [];
     if (place) this.#places.push({ id, ...place, lon, lat });
-    if (isGlacier) this.#add(featureKey(id, 0), GLACIER, "area", area, bounds, [GLACIER_LAYER]);
+    if (isGlacier) this.#glaciers.push({ coords: Int32Array.from(area.coords), ends: area.ends, bounds });
     rules.forEach((rule, index) => {
       const key = featureKey(id, AREA_ORDINALS + index);
       if (!rule.asPoint) return this.#add(key, rule, "area", area, bounds);
@@ -96,18 +98,29 @@ export class FeatureWriter {
     });
   }
 
-  #add(key, rule, type, geometry, bounds, layers = MAP_LAYERS) {
+  /** One object is often several features, such as a trail and its route, which share these. */
+  #weightsOf(geometry) {
+    if (this.#weighed.geometry !== geometry)
+      this.#weighed = { geometry, weights: vertexWeights(geometry, FINEST_PIXEL) };
+    return this.#weighed.weights;
+  }
+
+  #add(key, rule, type, geometry, bounds) {
     const { minZoom } = rule;
     const style = this.#styleOf[type](rule);
-    const isPlain = type !== "area" && geometry.coords.length <= 4;
-    let weights = null;
-    for (let index = layers.length - 1; index >= 0 && layers[index].maxZoom >= minZoom; index--) {
-      const layer = layers[index];
+    const isPlain = geometry.coords.length <= 2 * MAX_PLAIN_VERTICES[type];
+    for (let index = MAP_LAYERS.length - 1; index >= 0 && MAP_LAYERS[index].maxZoom >= minZoom; index--) {
+      const layer = MAP_LAYERS[index];
       let shown = geometry;
-      if (layer.pixel > 0 && !isPlain) {
-        shown = simplify(geometry, (weights ??= vertexWeights(geometry, FINEST_PIXEL)), layer.pixel, type === "area");
-        if (!shown) return;
-      }
+      if (layer.pixel > 0 && !isPlain)
+        shown = simplify(geometry, this.#weightsOf(geometry), layer.pixel, type === "area");
+      else if (
+        layer.pixel > 0 &&
+        type === "area" &&
+        isSpeck(ringArea(geometry.coords, 0, geometry.ends[0]), layer.pixel)
+      )
+        shown = null;
+      if (!shown) return;
       this.#write(layer, key, minZoom, style, shown, bounds);
     }
   }
@@ -138,6 +151,12 @@ export class FeatureWriter {
 
   /** Spills the records, and returns what the main thread needs. */
   finish() {
-    return { buckets: this.sink.flush(this.job), shapes: this.#shapes, points: this.#points, places: this.#places };
+    return {
+      buckets: this.sink.flush(this.job),
+      shapes: this.#shapes,
+      points: this.#points,
+      places: this.#places,
+      glaciers: this.#glaciers,
+    };
   }
 }

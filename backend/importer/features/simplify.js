@@ -4,6 +4,9 @@ import { ringArea } from "./geometry.js";
 const TOLERANCE_PX = 0.5;
 const MIN_AREA_PX = 3;
 
+/** Whether an area, in square world units, is too small to see. */
+export const isSpeck = (area, pixel) => area < MIN_AREA_PX * pixel * pixel;
+
 /** For each vertex, the squared error at which Douglas-Peucker drops it. One run serves every zoom. */
 export const vertexWeights = ({ coords, ends }, finestPixel) => {
   const floor = (TOLERANCE_PX * finestPixel) ** 2;
@@ -52,7 +55,7 @@ export const simplify = ({ coords, ends }, weights, pixel, isArea) => {
     const turn = isArea ? Math.sign(ringArea(coords, index, end)) : 0;
     for (; index < end; index++) if (weights[index] > threshold) kept.push(coords[2 * index], coords[2 * index + 1]);
     // A sliver that simplifying turned inside out would fill the wrong way.
-    if (isArea && turn * ringArea(kept, from) < MIN_AREA_PX * pixel ** 2) kept.length = 2 * from;
+    if (isArea && isSpeck(turn * ringArea(kept, from), pixel)) kept.length = 2 * from;
     else keptEnds.push(kept.length / 2);
   }
   return keptEnds.length > 0 ? { coords: kept, ends: keptEnds } : null;

@@ -83,6 +83,7 @@ export const scanOsm = async (pbfs, { workers, spill }) => {
   const routeLinks = markMembers(new IdTable(ways), relations);
   return {
     extent: boxAround(extents),
+    inputBytes: pbfs.reduce((sum, { size }) => sum + size, 0),
     ways,
     nodes: withoutSuperseded(results, new IdTable(nodes)),
     relations,

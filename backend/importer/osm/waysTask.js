@@ -10,19 +10,11 @@ import { isTourWay } from "../tours/select.js";
 import { addTrail, trailTraitsOf } from "../trails.js";
 import { PbfBlock } from "./pbfBlock.js";
 import { fileError, readBlockBytes } from "./pbfFile.js";
-
 import { LINK, WAY, WAY_PADDING, fromSpillWord, locateNodes, packWay, toSpillWord } from "./tables.js";
 import { UNUSED_KEYS, asTags } from "./tags.js";
 
 const NONE = [];
-
-/** What a way's tags alone decide. */
-const describeWay = tags => ({
-  asLine: classifyLine(tags, NONE),
-  ...describeArea(tags),
-  trailTraits: trailTraitsOf(tags),
-  isTour: isTourWay(tags),
-});
+const NO_AREA = { asArea: NONE, place: null, isGlacier: false, isArea: false };
 
 const routeReader = (spill, links) => {
   const tagsAt = new Map();
@@ -55,7 +47,12 @@ export default ({ file, slice, tables, job }) => {
   const kept = [];
   const tourWayIds = [];
 
-  const usesOf = memo(describeWay);
+  const usesOf = memo(tags => ({
+    trailTraits: trailTraitsOf(tags),
+    isTour: isTourWay(tags),
+    asLine: null,
+    asRing: null,
+  }));
   const jsonOf = memo(tags => Buffer.from(JSON.stringify(tags)));
 
   for (const way of readWays(file, slice)) {
@@ -63,12 +60,13 @@ export default ({ file, slice, tables, job }) => {
     const { tags, nodeIds } = way;
     const uses = usesOf(tags);
     const firstRoute = ways.rows[ways.at + WAY.ROUTES];
-    const asLine = firstRoute === 0 ? uses.asLine : classifyLine(tags, routesOf(firstRoute));
+    const asLine =
+      firstRoute === 0 ? (uses.asLine ??= classifyLine(tags, NONE)) : classifyLine(tags, routesOf(firstRoute));
     const isLine = asLine.length > 0 || uses.trailTraits !== null;
     const isRing = nodeIds.length > 3 && nodeIds[0] === nodeIds[nodeIds.length - 1];
-    const isArea = isRing && uses.isArea;
+    const area = isRing ? (uses.asRing ??= describeArea(tags)) : NO_AREA;
     const isKept = uses.isTour || ways.rows[ways.at + WAY.IS_KEPT] === 1;
-    if (!isLine && !isArea && !isKept) continue;
+    if (!isLine && !area.isArea && !isKept) continue;
 
     const positions = locateNodes(nodes, nodeIds);
     if (isKept) kept.push({ id: way.id, bytes: packWay(nodeIds, positions, jsonOf(tags)) });
@@ -77,7 +75,7 @@ export default ({ file, slice, tables, job }) => {
     const line = isLine ? lineOf(positions) : null;
     if (line && asLine.length > 0) writer.addLine(id, asLine, line);
     if (line && uses.trailTraits !== null) addTrail(writer, way, uses.trailTraits, positions, line);
-    if (isArea) writer.addArea(id, uses, wayArea(positions));
+    if (area.isArea) writer.addArea(id, area, wayArea(positions));
   }
 
   const slices = writeSpillAll(job.spill, [...kept.map(({ bytes }) => bytes), WAY_PADDING]);

@@ -72,5 +72,5 @@ export const addTerrain = async (allSources, bbox, { workers, writer }) => {
   const coarsestM = resolutions.reduce((a, b) => Math.max(a, b), 0);
   if (coarsestM === 0) throw new Error("The terrain files hold no heights inside the region's box");
   writer.setMeta("lattice", lattice);
-  return { terrainResolutionM: Math.round(Math.max(coarsestM, levelStepM(lattice, 0))), usedSources: sources };
+  return { resolutionM: Math.round(Math.max(coarsestM, levelStepM(lattice, 0))), usedSources: sources };
 };

@@ -1,8 +1,9 @@
+import { serialize } from "node:v8";
 import { readSpill, writeSpill } from "../scratch/spill.js";
 import { inBatches } from "../workers.js";
 
 const TOURS_TASK = new URL("toursTask.js", import.meta.url);
-const BATCHES_PER_THREAD = 6;
+const BATCHES_PER_THREAD = 8;
 const MIN_BATCH_WAYS = 1000;
 
 /** Groups relations that hold one another, since a stage tour is built together with its stages. */
@@ -27,7 +28,7 @@ const families = relations => {
 const wayCount = relations => relations.reduce((sum, { wayIds }) => sum + wayIds.length, 0);
 
 /** Builds the region's tours, first of relations and then of the named ways that none of those holds. */
-export const addTours = async ({ ways, nodes, relations }, tourWayIds, { workers, spill, writer }) => {
+export const addTours = async ({ ways, nodes, relations }, { glaciers, tourWayIds }, { workers, spill, writer }) => {
   const tourNodes = nodes
     .filter(({ uses }) => uses.tourTags)
     .map(({ id, uses, lon, lat }) => ({ id, tags: uses.tourTags, lon, lat }));
@@ -35,7 +36,7 @@ export const addTours = async ({ ways, nodes, relations }, tourWayIds, { workers
     file: writer.db.name,
     spill,
     ways,
-    nodesSlice: writeSpill(spill, Buffer.from(JSON.stringify(tourNodes))),
+    landmarks: writeSpill(spill, serialize({ nodes: tourNodes, glaciers })),
   };
   const routes = relations.filter(({ isTour }) => isTour);
   const batchWays = Math.max(MIN_BATCH_WAYS, wayCount(routes) / (workers.threads * BATCHES_PER_THREAD));
@@ -46,9 +47,11 @@ export const addTours = async ({ ways, nodes, relations }, tourWayIds, { workers
 
   // The workers read the file, so the tours wait in the spill until all are built.
   writer.commit();
-  const results = await workers.map("Building tours", TOURS_TASK, tasks);
+  const results = await workers.map("Building tours from routes", TOURS_TASK, tasks);
   const routedWays = new Set(results.flatMap(result => [...result.routedWays]));
-  results.push(await workers.run(TOURS_TASK, { ...shared, tourWayIds, routedWays }));
+  results.push(
+    ...(await workers.map("Building tours from named ways", TOURS_TASK, [{ ...shared, tourWayIds, routedWays }]))
+  );
   const tours = results.flatMap(result => result.tours);
   for (const tour of tours) writer.addTour(tour, readSpill(spill, tour.slice));
   return tours.length;
