@@ -10,7 +10,7 @@ export const labelStyles = (c, isWinter) => {
   const text = (font, size, color = c.ink, more) => ({ font, size, color, ...more });
   const point = (kind, style, more) => ({ kind, icon: kind, text: style, ...more });
   const name = (kind, style, more) => ({ kind, text: style, ...more });
-  const along = (kind, style, more) => ({ kind, text: style, along: "beside", repeat: 190, ...more });
+  const along = (kind, style, more) => ({ kind, text: style, along: "beside", repeat: 140, ...more });
   const small = color => text("regular", 10, color, { fromZoom: 15 });
   const liftText = text("italic", 10, c.lift, { fromZoom: isWinter ? 13 : 14 });
   return {
@@ -19,8 +19,8 @@ export const labelStyles = (c, isWinter) => {
     halo: { color: c.halo, width: 1.3 },
     notice: text("regular", 9, c.softInk),
     rules: [
-      name("city", text("bold", 17), { icon: "town", iconToZoom: 10 }),
-      name("town", text("bold", 14.5), { icon: "town", iconToZoom: 10 }),
+      name("city", text("bold", 17), { icon: "town", iconToZoom: 10, aloneFromZoom: 11 }),
+      name("town", text("bold", 14.5), { icon: "town", iconToZoom: 10, aloneFromZoom: 11 }),
       point("hut", text("bold", 11.5, c.hut, { fromZoom: 12 })),
       point("bivouac", text("semibold", 11, c.hut, { fromZoom: 13 })),
       point("peak", text("semibold", 12), { aloneFromZoom: 13 }),
@@ -50,12 +50,12 @@ export const labelStyles = (c, isWinter) => {
       point("campsite"),
       name("farm", text("regular", 10.5)),
       along("stream", text("italic", 10.5, c.waterText, { fromZoom: 14, spacing: 0.03 })),
-      along("landName", text("italic", 11.5, c.softInk, { spacing: 0.2 }), { along: "on", repeat: 380 }),
+      along("landName", text("italic", 11.5, c.softInk, { spacing: 0.2 }), { along: "on", repeat: 230 }),
       along("arete", text("italic", 10.5, c.ink, { fromZoom: 14, spacing: 0.08 })),
       name("locality", text("italic", 10.5, c.softInk, { spacing: 0.04 })),
       ...(isWinter
         ? []
-        : [along("hikingRoute", text("semibold", 8.5, c.hut, { fromZoom: 14 }), { along: "badge", repeat: 230 })]),
+        : [along("hikingRoute", text("semibold", 8.5, c.hut, { fromZoom: 14 }), { along: "badge", repeat: 160 })]),
       point("chapel"),
       point("drinkingWater"),
       point("viewpoint"),

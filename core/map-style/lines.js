@@ -32,7 +32,9 @@ export const groundLines = c => [
     },
   }),
   line(null, "treeRow", [], { marks: { color: c.scrubMark, every: 4, strokes: [[0, 0, 0, 0, 2]] } }),
-  line("barrier", "barrier", [{ color: c.softInk, width: 1.2 }]),
+  line("barrier", "barrier", [{ color: c.powerLine, width: 0.6 }], {
+    marks: { color: c.powerLine, every: 3.5, strokes: [[0, 0, 0, 0, 1.7]] },
+  }),
   // Borders follow ridges, where any dashed line would be taken for a path.
   line("countryBorder", "countryBorder", [
     { color: c.border, width: 9 },

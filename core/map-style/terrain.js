@@ -17,6 +17,7 @@ export const terrainStyle = (colors, isWinter) => ({
     minor: { width: 0.55, opacity: 0.8, rockOpacity: 0.25 },
     index: { width: 1, opacity: 0.9, rockOpacity: 0.6 },
     intervals: [
+      { fromZoom: 16, stepM: 20, indexM: 100, opacity: 1, rockOpacity: 0.55 },
       { fromZoom: 14, stepM: 20, indexM: 100, opacity: 1 },
       { fromZoom: 13, stepM: 50, indexM: 200, opacity: 0.85 },
       { fromZoom: 12, stepM: 100, indexM: 500, opacity: 0.65 },
@@ -24,6 +25,6 @@ export const terrainStyle = (colors, isWinter) => ({
     ],
     numbers: { fromZoom: 12, font: "italic", size: 10, soil: colors.contourText, ice: colors.waterText },
   },
-  rock: { fromZoom: 13, ink: colors.rockInk, opacity: isWinter ? 0.5 : 0.72 },
+  rock: { fromZoom: 13, ink: colors.rockInk, sizeByZoom: { 16: 1.4, 17: 2 }, opacity: isWinter ? 0.5 : 0.72 },
   slope: isWinter ? { fromZoom: 12, opacity: 0.46, classes: SLOPE_CLASSES } : null,
 });

@@ -54,7 +54,7 @@ export const drawTile = (atlas, { style: styleName, z, x, y }) => {
   const byKind = groupByKind(features);
   const regions = regionBoxes(atlas.regions, frame);
   const labels = labelsIn(atlas, style, frame);
-  const clutter = mapClutter(features, frame, [0, 0, SIZE, SIZE]);
+  const clutter = mapClutter(showsAt(style.terrain.contours.numbers, z) ? features : [], frame, [0, 0, SIZE, SIZE]);
   for (const box of labels.flatMap(({ layout }) => layout.boxes)) clutter.add(inFrame(box, frame), LABEL_CLUTTER);
 
   clearSurface(style.colors.ground);

@@ -140,6 +140,6 @@ describe("the sample", () => {
 describeWithRealData("Liechtenstein", () => {
   testSeams(useRegion("liechtenstein"), [
     ["Vaduz", [9.53, 47.139], [14, 15, 17]],
-    ["the Drei Schwestern", [9.572, 47.172], [13, 14, 15]],
+    ["the Drei Schwestern", [9.572, 47.172], [13, 14, 15, 16, 17]],
   ]);
 });

@@ -1,7 +1,7 @@
 // Every possible label belongs to the one cell that holds its anchor, so all tiles see the same ones.
 import { growthAt, showsAt } from "#core/map-style/style.js";
 import { MIN_ZOOM } from "#core/tiles/grid.js";
-import { groupByKind, regionBoxes } from "../frame.js";
+import { groupByKind, noiseAt, regionBoxes } from "../frame.js";
 import { PX_PER_POINT, SIZE } from "../raster/surface.js";
 import { boxAround, encloses, grown, holds, hullOf, inFrame } from "./boxes.js";
 import { CLUTTER_WEIGHTS, mapClutter } from "./clutter.js";
@@ -17,6 +17,8 @@ export const OVERHANG_PX = 8;
 // Text close to another icon would seem to be its name.
 const OTHER_ICON_PX = 14;
 const OTHER_ICON_WEIGHT = 5;
+// An overview has no trails to keep clear, and many more features to search.
+const DODGE_FROM_ZOOM = 11;
 const POINT_REPEAT = 60;
 
 /** What a style labels at a zoom: its rules with their sizes in pixels, and the kinds of feature to read. */
@@ -68,7 +70,7 @@ const lineSpots = (feature, { text, along }, frame) => {
 
 // Orders a label's layouts by their own cost plus that of the trails, roads and icons that their text would cover.
 const leastHidingFirst = (layouts, { x, y }, atlas, plan, frame) => {
-  if (layouts.length < 2) return layouts;
+  if (layouts.length < 2 || frame.zoom < DODGE_FROM_ZOOM) return layouts;
   const view = grown(inFrame(hullOf(layouts.flatMap(({ boxes }) => boxes)), frame), OTHER_ICON_PX);
   const features = atlas.features(frame.zoom, frame.bboxOf(view), plan.obstacleKinds);
   const clutter = mapClutter(features, frame, view);
@@ -87,8 +89,8 @@ const leastHidingFirst = (layouts, { x, y }, atlas, plan, frame) => {
 };
 
 /**
- * The possible labels anchored in a frame. `rank`, `flaw` and `serial` order them, `reach` is the box that they can
- * touch, `layouts()` gives the ways to set one, best first, and `layout` is left for the choice among those.
+ * The possible labels anchored in a frame. `rank`, `flaw`, `luck` and `serial` order them, `reach` is the box that they can
+ * touch, `layouts()` gives the ways to set one, and `bestFirst` orders those. The rest is left for the placement.
  */
 export const candidatesIn = (atlas, plan, frame) => {
   const byKind = groupByKind(atlas.features(frame.zoom, frame.bbox(1), plan.kinds));
@@ -105,12 +107,16 @@ export const candidatesIn = (atlas, plan, frame) => {
           y,
           rank: rule.rank,
           flaw,
+          // Chance among equals keeps one label's fate from hanging on a long chain of others.
+          luck: noiseAt(x, y),
           serial: candidates.length,
           words: name || ref,
           level,
           repeatPx: (rule.repeat ?? (name ? POINT_REPEAT : 0)) * PX_PER_POINT,
           reach,
-          layouts: () => leastHidingFirst(spot.layouts(), spot, atlas, plan, frame),
+          layouts: spot.layouts,
+          bestFirst: layouts => leastHidingFirst(layouts, spot, atlas, plan, frame),
+          hasRoom: undefined,
           layout: undefined,
         });
       }

@@ -1,4 +1,3 @@
-import { noiseAt } from "../frame.js";
 import { SIZE } from "../raster/surface.js";
 import { shapeText, straightRun } from "../raster/text.js";
 import { boxAround, boxesOfRun, grown } from "./boxes.js";
@@ -97,9 +96,6 @@ const runOnCurve = (shaped, color, { centre, cos, sin, sag, halfChord }, offset)
   }),
 });
 
-// Equal flaws are ordered by chance, which keeps one label's fate from hanging on a long chain of others.
-const byChance = (flaw, x, y) => Math.round(flaw) + noiseAt(x, y);
-
 /** Places in a frame for a name on or beside a line, each `{ x, y, flaw, reach, layouts() }`. */
 export const nameSpots = (line, frame, name, text, isBeside) => {
   const shaped = shapeText(name, text);
@@ -120,7 +116,7 @@ export const nameSpots = (line, frame, name, text, isBeside) => {
       });
     };
     const reach = boxAround(x, y, shaped.width * 0.6 + text.size * 1.5);
-    return { x, y, flaw: byChance((1 - straightness) * 20, x, y), reach, layouts };
+    return { x, y, flaw: Math.round((1 - straightness) * 20), reach, layouts };
   });
 };
 
@@ -148,6 +144,6 @@ export const badgeSpots = (line, frame, ref, text) =>
       });
     };
     // At a junction, which lies at the end of a way, a number could belong to either trail.
-    const flaw = byChance(Math.max(0, 2 - Math.min(distance, line.length - distance) / STATION_PX), x, y);
+    const flaw = Math.round(Math.max(0, 2 - Math.min(distance, line.length - distance) / STATION_PX));
     return { x, y, flaw, reach: boxAround(x, y, 2 * halfWidth + BADGE_GAP_PX + BADGE_AIR_PX + 1), layouts };
   });

@@ -12,7 +12,8 @@ const EMPTY_CELL_COST = 8;
 // Cells lie half a tile off the tiles' grid, so four of them hold all that can reach into a tile.
 const CELL_OFFSET_PX = SIZE / 2;
 
-const precedence = (a, b) => a.rank - b.rank || a.flaw - b.flaw || a.x - b.x || a.y - b.y || a.serial - b.serial;
+const precedence = (a, b) =>
+  a.rank - b.rank || a.flaw - b.flaw || a.luck - b.luck || a.x - b.x || a.y - b.y || a.serial - b.serial;
 
 const plans = {};
 const caches = new WeakMap();
@@ -56,25 +57,15 @@ const createPlacer = (atlas, style, zoom) => {
     return cells;
   };
 
-  const isBeatenIn = (anchorBox, candidate, beats) => {
+  // Whether any label anchored in a box, from the most important one to the last that `isAhead`, passes a test.
+  const someIn = (anchorBox, isAhead, passes) => {
     for (const cell of cellsIn(anchorBox)) {
       for (const rival of cell) {
-        if (precedence(rival, candidate) >= 0) break;
-        if (beats(rival)) return true;
+        if (!isAhead(rival)) break;
+        if (passes(rival)) return true;
       }
     }
     return false;
-  };
-
-  const isRepeat = candidate => {
-    const { x, y, rank, words, repeatPx, level } = candidate;
-    // An easy section of a via ferrata must not lend its grade to the name where the hard one found no room.
-    const repeats = rival =>
-      rival.rank === rank &&
-      rival.words === words &&
-      Math.hypot(rival.x - x, rival.y - y) < repeatPx &&
-      (rival.level > level || layoutOf(rival));
-    return repeatPx > 0 && isBeatenIn(boxAround(x, y, repeatPx), candidate, repeats);
   };
 
   // A tile beyond the map is never served, and would cut the label off.
@@ -83,19 +74,33 @@ const createPlacer = (atlas, style, zoom) => {
     return [left, right].every(x => [top, bottom].every(y => isCovered(atlas.regions, { z: zoom, x, y })));
   };
 
-  const fits = (candidate, { boxes }) => {
+  const fits = ({ boxes }, isAhead) => {
     const hull = hullOf(boxes);
     const collides = rival =>
       overlaps(rival.reach, hull) &&
       layoutOf(rival)?.boxes.some(taken => overlaps(taken, hull) && boxes.some(box => overlaps(box, taken)));
-    return !isBeatenIn(grown(hull, MAX_REACH_PX), candidate, collides) && isOnMap(hull);
+    return !someIn(grown(hull, MAX_REACH_PX), isAhead, collides) && isOnMap(hull);
+  };
+
+  const hasRoom = candidate =>
+    (candidate.hasRoom ??= candidate.layouts().some(layout => fits(layout, rival => rival.rank < candidate.rank)));
+
+  // A label yields to a better one with the same words if that has room, placed or not. Asking whether it is placed
+  // would pass the question on down a whole river. An easy section of a via ferrata always yields to a harder one.
+  const isRepeat = ({ x, y, rank, words, repeatPx, level }, isAhead) => {
+    const repeats = rival =>
+      rival.rank === rank &&
+      rival.words === words &&
+      Math.hypot(rival.x - x, rival.y - y) < repeatPx &&
+      (rival.level > level || hasRoom(rival));
+    return repeatPx > 0 && someIn(boxAround(x, y, repeatPx), isAhead, repeats);
   };
 
   const layoutOf = candidate => {
     if (candidate.layout === undefined) {
-      candidate.layout = isRepeat(candidate)
-        ? null
-        : (candidate.layouts().find(layout => fits(candidate, layout)) ?? null);
+      const isAhead = rival => precedence(rival, candidate) < 0;
+      const layouts = isRepeat(candidate, isAhead) ? [] : candidate.bestFirst(candidate.layouts());
+      candidate.layout = layouts.find(layout => fits(layout, isAhead)) ?? null;
     }
     return candidate.layout;
   };

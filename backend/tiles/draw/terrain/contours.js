@@ -3,7 +3,7 @@
 import * as surface from "../raster/surface.js";
 
 const { blend, GROUND, ground, inkOf, pixels, PX_PER_POINT, SIZE } = surface;
-const { abs, imul, sqrt } = Math;
+const { abs, imul, max, sqrt } = Math;
 
 /** Whole-metre terrain has level patches exactly at a contour's height; the line goes round them. */
 export const CONTOUR_OFFSET_M = 0.25;
@@ -75,10 +75,10 @@ const paintCellRow = ({ heights, side, step, margin }, row, { perStepM, lift, mi
 };
 
 /** Draws contours in the colour of the ground beneath them. */
-export const paintContours = (mesh, { colors, minor, index }, { stepM, indexM, opacity }) => {
+export const paintContours = (mesh, { colors, minor, index }, { stepM, indexM, opacity, rockOpacity = 0 }) => {
   for (const [name, material] of Object.entries(GROUND)) {
     const alphaOf = line =>
-      name === "clear" ? 0 : (name === "rock" ? line.rockOpacity : line.opacity) * opacity * 256;
+      name === "clear" ? 0 : (name === "rock" ? max(line.rockOpacity, rockOpacity) : line.opacity) * opacity * 256;
     colorByGround[material] = inkOf(colors[name] ?? colors.rock).rgb;
     alphaByGround[material] = alphaOf(minor);
     alphaByGround[MATERIALS + material] = alphaOf(index);

@@ -6,6 +6,8 @@ import { SIZE } from "../raster/surface.js";
 // Choosing the terrain's level at one latitude keeps it from changing between two rows of tiles.
 const REFERENCE_LAT = 47;
 const FINE_MESH_TO_ZOOM = 12;
+// Rock strokes that start beyond a tile reach into it, and need the terrain there.
+const ROCK_MARGIN_NODES = { 16: 10, 17: 14 };
 const SHARP_TO_ZOOM = 11;
 const SAMPLE_SPACING_STEPS = 1.5;
 
@@ -84,7 +86,7 @@ export const resample = (values, grid, frame, layout, kernel, into) => {
 
 /** The heights under a tile. */
 export const heightMesh = (atlas, frame) => {
-  const layout = frame.zoom <= FINE_MESH_TO_ZOOM ? meshLayout(2, 1) : meshLayout(4, 6);
+  const layout = frame.zoom <= FINE_MESH_TO_ZOOM ? meshLayout(2, 1) : meshLayout(4, ROCK_MARGIN_NODES[frame.zoom] ?? 6);
   const { step, margin, side } = layout;
   const grid = atlas.terrainGrid(frame.bbox(step * margin), alpinePixelM(frame.zoom) * step * SAMPLE_SPACING_STEPS);
   // At an overview the samples are closer than the eye can tell, and smoothing would only blur.
