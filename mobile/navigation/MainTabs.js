@@ -39,6 +39,7 @@ const MainTabs = () => {
           component={component}
           options={{
             title: t(`screens.${name}`),
+            tabBarLabel: t([`shortScreens.${name}`, `screens.${name}`]),
             tabBarButtonTestID: `tab-${name}`,
             tabBarIcon: ({ focused, color }) => <Icon name={focused ? activeIcon : icon} color={color} />,
           }}

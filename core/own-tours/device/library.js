@@ -21,10 +21,10 @@ const hasSameLine = (content, tour) =>
 // A planned tour that is only renamed keeps the heights that it has.
 const measured = (content, profile, former) => {
   if (profile || !hasSameLine(content, former)) return measureContent(content, { profile });
-  const { ascentM, descentM, maxAltM, placeName } = former;
+  const { ascentM, descentM, maxAltM, placeName, isSample } = former;
   const fresh = measureContent(content, { profile: former.profile });
   const durationMin = former.isDurationEdited ? fresh.durationMin : former.durationMin;
-  return { ...fresh, ascentM, descentM, maxAltM, placeName, durationMin };
+  return { ...fresh, ascentM, descentM, maxAltM, placeName, isSample, durationMin };
 };
 
 // Only a photo that the editor showed can have been taken out in it; another may have arrived since.

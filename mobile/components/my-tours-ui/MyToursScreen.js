@@ -1,37 +1,28 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useAccount } from "../../hooks/useAccount";
-import { useConnection } from "../../hooks/useConnection";
 import { useGpxImport } from "../../hooks/useGpxImport";
 import { useOwnTours, useSync } from "../../hooks/useOwnTours";
-import { colors, readingColumn, sizes, spacing } from "../../styles/theme";
+import { readingColumn, sizes, spacing } from "../../styles/theme";
 import PillToggle from "../common/PillToggle";
-import RoundButton from "../common/RoundButton";
 import ScreenTitle from "../common/ScreenTitle";
 import StateMessage from "../common/StateMessage";
 import { useRowMetrics } from "../tour-list-ui/rowMetrics";
 import FavouriteList from "./sections/FavouriteList";
+import ListActions from "./sections/ListActions";
 import OwnTourList from "./sections/OwnTourList";
 import SyncNotices from "./sections/SyncNotices";
 
 const TABS = ["planned", "recorded", "favourites"];
-
-const titleButton = (isBusy, props) =>
-  isBusy ? (
-    <ActivityIndicator color={colors.accent} aria-label={props.label} style={styles.spinner} />
-  ) : (
-    <RoundButton flat {...props} />
-  );
 
 /** The member's planned, recorded and favourite tours; the route's `tab` says which. */
 const MyToursScreen = ({ route, navigation }) => {
   const { t } = useTranslation("myTours");
   const { user } = useAccount();
   const { isRestored } = useOwnTours();
-  const { sync, isSyncing } = useSync();
-  const isOffline = useConnection().status === "offline";
+  const { sync } = useSync();
   const metrics = useRowMetrics(sizes.roundButton);
   const tab = TABS.includes(route.params?.tab) ? route.params.tab : TABS[0];
 
@@ -54,18 +45,7 @@ const MyToursScreen = ({ route, navigation }) => {
   const isShown = isRestored && user !== null;
   return (
     <View style={styles.screen}>
-      <ScreenTitle title={t("screens.MyTours")}>
-        {isShown &&
-          titleButton(gpxImport.isBusy, {
-            testID: "import-gpx",
-            icon: "file-import-outline",
-            label: t("actions.import"),
-            onPress: gpxImport.start,
-          })}
-        {isShown &&
-          !isOffline &&
-          titleButton(isSyncing, { testID: "sync-now", icon: "sync", label: t("sync.now"), onPress: sync })}
-      </ScreenTitle>
+      <ScreenTitle title={t("screens.MyTours")} />
       {!isRestored && <StateMessage state="loading" />}
       {isRestored && !user && (
         <StateMessage
@@ -98,6 +78,7 @@ const MyToursScreen = ({ route, navigation }) => {
               onStart={screen => navigation.navigate(screen)}
             />
           )}
+          <ListActions gpxImport={gpxImport} />
         </>
       )}
     </View>
@@ -106,7 +87,6 @@ const MyToursScreen = ({ route, navigation }) => {
 
 const styles = StyleSheet.create({
   screen: { ...readingColumn, flex: 1 },
-  spinner: { width: sizes.roundButton, height: sizes.roundButton },
   tabs: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
 });
 

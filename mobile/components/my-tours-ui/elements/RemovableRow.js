@@ -41,7 +41,6 @@ const RemovableRow = ({ removal: { icon, text, label, onPress }, button, childre
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
-    alignItems: "center",
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
     borderBottomWidth: StyleSheet.hairlineWidth,

@@ -1,8 +1,10 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { colors, radii, spacing, type } from "../../../styles/theme";
 import { formatAge } from "../../../utils/format";
 import ActionButton from "../../common/ActionButton";
+import LargeMap from "../../tour-detail-ui/sections/LargeMap";
 import TourFacts from "../../tour-detail-ui/sections/TourFacts";
 import TourMap from "../../tour-detail-ui/sections/TourMap";
 
@@ -11,6 +13,8 @@ const NO_GAPS = [];
 /** One version of a tour in conflict, "mine" or "theirs" by `side`; `tour` is null where it was deleted. */
 const ConflictSide = ({ side, tour, onChoose }) => {
   const { t } = useTranslation("myTours");
+  const [isEnlarged, setEnlarged] = useState(false);
+  const [spot, setSpot] = useState(null);
   return (
     <View testID={`conflict-${side}`} style={styles.card}>
       <Text role="heading" style={styles.side}>
@@ -25,7 +29,10 @@ const ConflictSide = ({ side, tour, onChoose }) => {
             )}
           </Text>
           <TourFacts tour={tour} />
-          <TourMap tour={tour} gaps={NO_GAPS} style={styles.map} />
+          <TourMap tour={tour} gaps={NO_GAPS} style={styles.map} onEnlarge={() => setEnlarged(true)} />
+          {isEnlarged && (
+            <LargeMap tour={tour} spot={spot} gaps={NO_GAPS} onSpot={setSpot} onClose={() => setEnlarged(false)} />
+          )}
           {tour.description && <Text style={type.body}>{tour.description}</Text>}
         </>
       )}
