@@ -1,15 +1,18 @@
 // Gaussian-process regression of tile sizes on tile traits. It starts from a size of zero, so every byte that it
 // predicts comes from tiles that were really drawn. Spreads are in units of a typical tile's size.
-const SPREAD = { common: 1, similar: 0.2, zoom: 0.1, own: 0.03 };
+const SPREAD = { common: 1, similar: 0.2, sameZoom: 0.08, nearby: 0.04, own: 0.03 };
+// About 7 km in the Alps, as a share of the way round the earth.
+const NEARBY_REACH = 2 ** -12;
 
 const covarianceOf = (a, b) => {
   const shared = Math.min(a.traits.length, b.traits.length);
   let product = 0;
   for (let at = 0; at < shared; at++) product += a.traits[at] * b.traits[at];
-  const distance = Math.sqrt(Math.max(0, a.squaredNorm + b.squaredNorm - 2 * product));
-  return (
-    SPREAD.common ** 2 + product + SPREAD.similar ** 2 * Math.exp(-distance) + (a.z === b.z ? SPREAD.zoom ** 2 : 0)
-  );
+  const unlikeness = Math.sqrt(Math.max(0, a.squaredNorm + b.squaredNorm - 2 * product));
+  const likeness = SPREAD.common ** 2 + product + SPREAD.similar ** 2 * Math.exp(-unlikeness);
+  // Neighbours share what the traits miss, such as the grain of the terrain model.
+  const nearness = 1 / (1 + ((a.x - b.x) ** 2 + (a.y - b.y) ** 2) / NEARBY_REACH ** 2);
+  return likeness * (a.z === b.z ? 1 + SPREAD.sameZoom ** 2 : 1) + SPREAD.nearby ** 2 * nearness;
 };
 
 const dot = (a, b) => {
@@ -19,7 +22,13 @@ const dot = (a, b) => {
 };
 
 const priorCovariance = probes => {
-  const points = probes.map(({ tile, traits }) => ({ z: tile.z, traits, squaredNorm: dot(traits, traits) }));
+  const points = probes.map(({ tile: { z, x, y }, traits }) => ({
+    z,
+    x: (x + 0.5) / 2 ** z,
+    y: (y + 0.5) / 2 ** z,
+    traits,
+    squaredNorm: dot(traits, traits),
+  }));
   const rows = points.map(() => new Float64Array(points.length));
   for (let i = 0; i < points.length; i++) {
     for (let j = 0; j <= i; j++) rows[i][j] = rows[j][i] = covarianceOf(points[i], points[j]);
@@ -67,8 +76,8 @@ export class SizeModel {
   mostTelling(limit, spread) {
     const { choleskyColumns, ...changing } = this.#state;
     const state = { ...structuredClone(changing), choleskyColumns: [...choleskyColumns] };
-    const tileCount = this.#weights.reduce((total, weight) => total + weight, 0);
-    const isVague = () => dot(state.covarianceWithTotal, this.#weights) > (spread * tileCount) ** 2;
+    const allowedVariance = (spread * this.#totalInTypicalTiles()) ** 2;
+    const isVague = () => dot(state.covarianceWithTotal, this.#weights) > allowedVariance;
     const gainOf = index => state.covarianceWithTotal[index] ** 2 / state.variances[index];
     const chosen = [];
     while (chosen.length < limit && state.unknown.size > 0 && isVague()) {
@@ -76,6 +85,13 @@ export class SizeModel {
       this.#condition(state, chosen.at(-1), 0);
     }
     return chosen;
+  }
+
+  #totalInTypicalTiles() {
+    if (this.knownCount === 0) return 0;
+    const { sizes, unknown } = this.#state;
+    const knownBytes = sizes.reduce((total, size, index) => (unknown.has(index) ? total : total + size), 0);
+    return this.totalBytes / (knownBytes / this.knownCount);
   }
 
   #condition({ sizes, variances, covarianceWithTotal, choleskyColumns, unknown }, index, sizeBytes) {

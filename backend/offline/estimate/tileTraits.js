@@ -18,7 +18,7 @@ const WEIGHTS = {
   gradient: 0.5,
   steep: 0.4,
   roughness: 0.4,
-  altM: 0.0001,
+  altM: 0.0002,
   points: 0.02,
   allLengths: 0.12,
   length: 0.03,

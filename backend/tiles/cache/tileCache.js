@@ -1,10 +1,13 @@
 import { mkdirSync, readdirSync, rmSync, statfsSync } from "node:fs";
 import path from "node:path";
+import { LRUCache } from "lru-cache";
 import { TileStore } from "./tileStore.js";
 
 // Accounts and tours share the disk, and must still be saved when the cache has taken what it can.
 const DISK_RESERVE_BYTES = 500e6;
 const FULL_SHARE = 0.98;
+// The time limit sends a popular tile back to the disk now and then, which keeps it young there.
+const RECENT_TILES = { max: 256, ttl: 600_000 };
 const STORE_FILE = /^[0-9a-f]+\.sqlite(-wal|-shm)?$/;
 const DAMAGE_CODE = /^SQLITE_(CORRUPT|NOTADB)/;
 
@@ -16,6 +19,7 @@ export const tileKey = ({ style, format, z, x, y }) => `${style}/${z}/${x}/${y}.
  * A full, locked or damaged disk cache is reported to `onError` and counts as a miss.
  */
 export class TileCache {
+  #recent = new LRUCache(RECENT_TILES);
   #store = null;
   #isClosed = false;
   #options;
@@ -35,7 +39,13 @@ export class TileCache {
 
   /** `{ bytes, crc32 }` of `{ style, format, z, x, y }`, or undefined. */
   read(tile) {
-    return this.#onDisk(store => store.read(tileKey(tile)));
+    const key = tileKey(tile);
+    const recent = this.#recent.get(key);
+    if (recent?.picture) return recent.picture;
+    const picture = this.#onDisk(store => store.read(key));
+    // Kept in memory from the second read on, so that a download does not churn through it.
+    if (picture) this.#recent.set(key, recent ? { picture } : {});
+    return picture;
   }
 
   /** A stored tile's length in bytes, or undefined. */
