@@ -2,7 +2,7 @@ import { ZOOM_STEP } from "@alpine-tours/core/map-view/camera.js";
 import { MAX_ZOOM, MIN_ZOOM } from "@alpine-tours/core/tiles/grid.js";
 import L from "leaflet";
 import "leaflet/dist/leaflet.css";
-import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 import { fromLeaflet, LeafletMapContext, toLeaflet } from "./leafletMap";
 import TileLayers from "./TileLayers";
 
@@ -82,13 +82,10 @@ const MapSurface = ({
   const reportPress = useEffectEvent(position => onPress?.(position));
   const reportLongPress = useEffectEvent(position => onLongPress?.(position));
 
-  useLayoutEffect(() => {
-    leaflet.current = create();
-    setMap(leaflet.current);
-  }, []);
-
   useEffect(() => {
-    const created = leaflet.current;
+    const created = create();
+    leaflet.current = created;
+    setMap(leaflet.current);
     created.on("zoom", event => reportMove(event)).on("moveend", event => reportRest(event));
     listenForPresses(
       created,
@@ -100,6 +97,8 @@ const MapSurface = ({
     resizes.observe(container.current);
     return () => {
       resizes.disconnect();
+      // A zoom under way would end on a timer and throw, which nothing public in Leaflet prevents.
+      created._animatingZoom = false;
       created.remove();
     };
   }, []);

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useRef, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAreaOutlines } from "../../hooks/useAreaOutlines";
 import { useMapLayers } from "../../hooks/useMapLayers";
@@ -69,7 +69,7 @@ const TopoMapScreen = () => {
         }}
         onGesture={stopLocating}
         onPress={() => {
-          Keyboard.dismiss();
+          stopLocating();
           panel.close();
         }}
         onLongPress={panel.showSpot}

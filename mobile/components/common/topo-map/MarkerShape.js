@@ -1,11 +1,10 @@
 import { memo } from "react";
 import { SPORT_ICONS } from "../../../constants/sportIcons";
 import { MapMarker } from "../../../platform/mapShapes";
-import { colors, sizes } from "../../../styles/theme";
-import Dot from "./Dot";
+import { colors } from "../../../styles/theme";
+import Dot, { DOT_BOX } from "./Dot";
 import Pin, { PIN_ANCHOR, PIN_SIZE } from "./Pin";
 
-const BOX = { size: { width: sizes.target, height: sizes.target }, anchor: { x: 0.5, y: 0.5 } };
 const PIN = { size: PIN_SIZE, anchor: PIN_ANCHOR };
 
 const KINDS = {
@@ -19,7 +18,7 @@ const KINDS = {
   },
   start: { ...PIN, zIndex: 3, draw: () => <Pin icon="flag-variant" color={colors.accent} /> },
   place: { ...PIN, zIndex: 4, draw: () => <Pin icon="circle-medium" color={colors.text} /> },
-  spot: { ...BOX, zIndex: 5, draw: () => <Dot color={colors.text} /> },
+  spot: { ...DOT_BOX, zIndex: 5, draw: () => <Dot color={colors.text} /> },
 };
 
 const MarkerShape = ({ marker }) => {

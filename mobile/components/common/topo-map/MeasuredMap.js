@@ -1,5 +1,5 @@
 import { metresPerPoint } from "@alpine-tours/core/map-view/camera.js";
-import { homeBbox } from "@alpine-tours/core/map-view/regionsInView.js";
+import { homeBbox, isOnMap } from "@alpine-tours/core/map-view/regionsInView.js";
 import { useEffect, useEffectEvent, useImperativeHandle } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -54,6 +54,8 @@ const MeasuredMap = ({
   const refit = useEffectEvent(() => interactive || controls.jumpTo(firstView));
   useEffect(() => void refit(), [size]);
 
+  // Ground that has no map cannot be downloaded, so there "Not downloaded" would mislead.
+  const isBeyondMap = mapInfo !== null && !isOnMap(mapInfo.regions, view.center);
   const pointM = metresPerPoint(Math.round(view.zoom), Math.round(view.center[1]));
   return (
     <LiveCameraContext value={liveCamera}>
@@ -85,9 +87,17 @@ const MeasuredMap = ({
       {buttons}
       <View style={[styles.notices, { top: noticeTop }]}>
         {notices}
-        <NoMapNotice regions={mapInfo?.regions} view={view} onShow={interactive ? controls.show : undefined}>
-          <FallbackNotice notice={notice} onShowBbox={interactive ? controls.fit : undefined} />
-        </NoMapNotice>
+        {isBeyondMap && (
+          <NoMapNotice
+            regions={mapInfo.regions}
+            center={view.center}
+            onShow={interactive ? controls.show : undefined}
+          />
+        )}
+        <FallbackNotice
+          notice={isBeyondMap && notice ? { ...notice, missing: "none" } : notice}
+          onShowBbox={interactive ? controls.fit : undefined}
+        />
       </View>
       {children}
     </LiveCameraContext>

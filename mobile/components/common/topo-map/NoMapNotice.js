@@ -1,13 +1,12 @@
-import { isOnMap, nearestRegion } from "@alpine-tours/core/map-view/regionsInView.js";
+import { nearestRegion } from "@alpine-tours/core/map-view/regionsInView.js";
 import { useTranslation } from "react-i18next";
 import { floating } from "../../../styles/theme";
 import Notice from "../Notice";
 
-/** Says so when the middle of the view lies beyond the server's regions, where nothing can be downloaded either. */
-const NoMapNotice = ({ regions, view, onShow, children }) => {
+/** Says that `center` lies beyond the server's regions, and offers the way to the nearest. */
+const NoMapNotice = ({ regions, center, onShow }) => {
   const { t } = useTranslation("map");
-  if (!regions || isOnMap(regions, view.center)) return children;
-  const nearest = nearestRegion(regions, view.center);
+  const nearest = nearestRegion(regions, center);
   const action = nearest &&
     onShow && { label: t("noMap.action"), testID: "no-map-back", onPress: () => onShow({ within: nearest.bbox }) };
   return (

@@ -3,11 +3,9 @@ import Svg, { Defs, Path, RadialGradient, Stop } from "react-native-svg";
 import { useCompass } from "../../../hooks/useCompass";
 import { usePosition } from "../../../hooks/usePosition";
 import { MapCircle, MapMarker } from "../../../platform/mapShapes";
-import { colors, sizes } from "../../../styles/theme";
-import Dot from "./Dot";
+import { colors } from "../../../styles/theme";
+import Dot, { DOT_BOX } from "./Dot";
 
-const CENTRED = { x: 0.5, y: 0.5 };
-const DOT_SIZE = { width: sizes.target, height: sizes.target };
 const BEAM_SIZE = { width: 96, height: 96 };
 
 const beam = (
@@ -42,7 +40,7 @@ const PositionDot = () => {
           testID="position-heading"
           position={position}
           size={BEAM_SIZE}
-          anchor={CENTRED}
+          anchor={DOT_BOX.anchor}
           rotation={heading}
           zIndex={0}
         >
@@ -54,8 +52,7 @@ const PositionDot = () => {
         testID={isCurrent ? "position-dot" : "position-dot-old"}
         label={t(isCurrent ? "position.current" : "position.last")}
         position={position}
-        size={DOT_SIZE}
-        anchor={CENTRED}
+        {...DOT_BOX}
         zIndex={6}
       >
         <Dot color={isCurrent ? colors.position : colors.fieldLine} />

@@ -32,12 +32,12 @@ const LocateButton = ({ map, isLocating, onLocatingChange }) => {
     hasArrived.current = Boolean(place);
   }, [place]);
 
+  const isFollowing = isLocating && (status === "fixed" || status === "searching");
   const press = () => {
-    if (!isLocating && status !== "fixed") request();
-    onLocatingChange(!isLocating);
+    if (!isFollowing && status !== "fixed") request();
+    onLocatingChange(!isFollowing);
   };
 
-  const isFollowing = isLocating && (status === "fixed" || status === "searching");
   return (
     <RoundButton
       testID="map-locate"
