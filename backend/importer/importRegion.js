@@ -21,7 +21,7 @@ import { swapIn, withWorkspace } from "./workspace.js";
 const fillRegion = async (options, pbfs, demFiles, tools) => {
   const { name, sample = false } = options;
   const { writer } = tools;
-  const [sources, osm] = await Promise.all([describeTerrain(demFiles, tools), scanOsm(pbfs, tools)]);
+  const [sources, osm] = await Promise.all([describeTerrain(demFiles, tools), scanOsm(pbfs, options.bbox, tools)]);
   const bbox = coverageOf(options.bbox, osm.extent, sources);
   const [drawn, terrain] = await Promise.all([drawObjects(osm, bbox, tools), addTerrain(sources, bbox, tools)]);
 

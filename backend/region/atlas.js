@@ -4,7 +4,7 @@ import { createFeatureReader } from "./featureReader.js";
 import { MAP_LAYERS } from "./format.js";
 import { createPlaceReader } from "./placeReader.js";
 import { openRegionFile } from "./regionFile.js";
-import { regionPath, regionPaths } from "./regionFolder.js";
+import { isFileOf, regionPaths } from "./regionFolder.js";
 import { createTerrainReader } from "./terrainReader.js";
 import { readTours } from "./tourReader.js";
 import { createTrailGraph } from "./trailGraph.js";
@@ -33,7 +33,7 @@ const openRegions = files => {
  * The sample shows only while no real region exists.
  */
 export const openAtlas = (dataDir, { names } = {}) => {
-  const opened = openRegions(names?.map(name => regionPath(dataDir, name)) ?? regionPaths(dataDir));
+  const opened = openRegions(regionPaths(dataDir).filter(file => names?.some(name => isFileOf(file, name)) ?? true));
   const real = opened.filter(({ info }) => !info.sample);
   const regions = real.length > 0 ? real : opened;
   const readFeatures = createFeatureReader(regions);

@@ -1,6 +1,6 @@
 import Database from "better-sqlite3";
 import { APPLICATION_ID, FORMAT_VERSION } from "./format.js";
-import { regionNameOf } from "./regionFolder.js";
+import { isFileOf, regionNameOf } from "./regionFolder.js";
 import { worldBounds } from "./world.js";
 
 // The readers cache decoded cells, so SQLite only needs to keep its index pages.
@@ -46,7 +46,10 @@ export const openRegionFile = file => {
     // Nothing writes to a finished file, so one lasting read lock saves three system calls a query.
     db.pragma(`cache_size = -${PAGE_CACHE_KB}`);
     db.exec("BEGIN");
-    return readRegion(db);
+    const region = readRegion(db);
+    // A file that was renamed goes by its new name.
+    if (!isFileOf(file, region.info.name)) region.info.name = regionNameOf(file);
+    return region;
   } catch (error) {
     const problem = error.code ? `is damaged (${error.message})` : error.message;
     const message = `${file} ${problem}. Rebuild it with: ${rebuildCommand(db, file)}`;

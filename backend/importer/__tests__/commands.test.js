@@ -1,6 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { cpSync, readFileSync, readdirSync, writeFileSync } from "node:fs";
+import { cpSync, readFileSync, readdirSync, renameSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import Database from "better-sqlite3";
 import { tileAt } from "#core/tiles/grid.js";
@@ -120,6 +120,13 @@ test("regions are listed and removed", async () => {
   });
   await cli(["regions", "remove", "test"]);
   expect(open(dataDir).regions).toEqual([]);
+});
+
+test("a renamed region file goes by its new name", () => {
+  renameSync(regionPath(dataDir, "test"), path.join(regionsDir(dataDir), "Tal.region"));
+  const atlas = openAtlas(dataDir, { names: ["Tal"] });
+  expect(atlas.regions).toMatchObject([{ id: firstId, name: "Tal" }]);
+  atlas.close();
 });
 
 test("a file of another format is refused with the command that rebuilds it", async () => {

@@ -8,6 +8,8 @@ const AREAS_TASK = new URL("../osm/areasTask.js", import.meta.url);
 const AREA_BATCH_WAYS = 1500;
 // The spill is about four times the input, so a bucket is some 6 MB.
 const INPUT_BYTES_PER_BUCKET = 1.5e6;
+// More would only make the spill's pieces too small to read quickly.
+const MAX_BUCKETS = 1024;
 
 const pointsOf = ({ id, lon, lat, uses }) =>
   uses.drawn.map(({ kind, minZoom, props }, index) => ({
@@ -28,7 +30,10 @@ export const drawObjects = async (
   bbox,
   { workers, spill, writer }
 ) => {
-  const bucketCount = Math.max(2 * workers.threads, Math.ceil(inputBytes / INPUT_BYTES_PER_BUCKET));
+  const bucketCount = Math.min(
+    MAX_BUCKETS,
+    Math.max(2 * workers.threads, Math.ceil(inputBytes / INPUT_BYTES_PER_BUCKET))
+  );
   const job = { spill, bucketCount, bounds: worldBounds(bbox) };
   const draw = (step, task, inputs) =>
     workers.map(

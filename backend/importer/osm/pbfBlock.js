@@ -18,14 +18,16 @@ const messageEnd = pbf => {
   return end;
 };
 
-const readDeltas = pbf => {
-  const { buf } = pbf;
-  const end = messageEnd(pbf);
+const countVarints = (bytes, from, to) => {
   let count = 0;
-  for (let at = pbf.pos; at < end; at++) if (buf[at] < 0x80) count++;
-  const values = new Float64Array(count);
-  for (let index = 0, value = 0; index < count; index++) values[index] = value += pbf.readSVarint();
-  pbf.pos = end;
+  for (let at = from; at < to; at++) count += 1 - (bytes[at] >> 7);
+  return count;
+};
+
+const readDeltas = pbf => {
+  const end = messageEnd(pbf);
+  const values = new Float64Array(countVarints(pbf.buf, pbf.pos, end));
+  for (let index = 0, value = 0; index < values.length; index++) values[index] = value += pbf.readSVarint();
   return values;
 };
 

@@ -5,6 +5,8 @@ import { LINK, NODE, WAY, toSpillWord } from "./tables.js";
 
 const SCAN_TASK = new URL("scanTask.js", import.meta.url);
 const SCAN_BATCH_BYTES = 400_000;
+// Twice the Alps and Austria together. Beyond it, positions in the spill would outgrow 32 bits.
+const MAX_INPUT_BYTES = 6e9;
 const FULL_BLOCK = 8000;
 
 // The format has no end mark. A writer that was stopped leaves a full block last, and never reached the relations.
@@ -50,14 +52,25 @@ const markMembers = (ways, relations) => {
 };
 
 /** Reads every block once, and returns the shared tables with what the later passes need. The newest extract wins. */
-export const scanOsm = async (pbfs, { workers, spill }) => {
+export const scanOsm = async (pbfs, askedBox, { workers, spill }) => {
+  const inputBytes = pbfs.reduce((sum, { size }) => sum + size, 0);
+  if (inputBytes > MAX_INPUT_BYTES) {
+    throw new Error(
+      `A region takes up to ${MAX_INPUT_BYTES / 1e9} GB of extracts. Cut them to its box with "osmium extract"`
+    );
+  }
   const nodeTable = new IdTableBuilder(NODE.WIDTH);
   const wayTable = new IdTableBuilder(WAY.WIDTH);
   const files = pbfs
     .toSorted((a, b) => b.timestamp - a.timestamp)
     .map(({ path, fd, ...contents }, rank) => ({ file: { path, fd, rank }, ...contents }));
   const tasks = files.flatMap(({ file, slices }) =>
-    inBatches(slices, ([, length]) => length, SCAN_BATCH_BYTES).map(batch => ({ file, slices: batch, spill }))
+    inBatches(slices, ([, length]) => length, SCAN_BATCH_BYTES).map(batch => ({
+      file,
+      slices: batch,
+      bbox: askedBox,
+      spill,
+    }))
   );
   const results = await workers.map(
     "Reading OpenStreetMap",
@@ -83,7 +96,7 @@ export const scanOsm = async (pbfs, { workers, spill }) => {
   const routeLinks = markMembers(new IdTable(ways), relations);
   return {
     extent: boxAround(extents),
-    inputBytes: pbfs.reduce((sum, { size }) => sum + size, 0),
+    inputBytes,
     ways,
     nodes: withoutSuperseded(results, new IdTable(nodes)),
     relations,

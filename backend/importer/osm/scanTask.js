@@ -1,3 +1,4 @@
+import { bboxContains } from "#core/geo/bbox.js";
 import { UNITS_PER_DEGREE } from "../../region/format.js";
 import { describeArea } from "../features/featureWriter.js";
 import { classifyNode, isDrawnRoute } from "../map-rules/classify.js";
@@ -28,7 +29,7 @@ const describeNode = tags => {
   return uses.drawn.length > 0 || uses.place || uses.tourTags ? uses : null;
 };
 
-const notableNodes = ({ ids, lons, lats, tagged }) => {
+const notableNodes = ({ ids, lons, lats, tagged }, bbox) => {
   const usesOf = memo(describeNode);
   return tagged
     .filter(({ tags }) => usesOf(tags))
@@ -37,7 +38,8 @@ const notableNodes = ({ ids, lons, lats, tagged }) => {
       lon: lons[index] / UNITS_PER_DEGREE,
       lat: lats[index] / UNITS_PER_DEGREE,
       uses: usesOf(tags),
-    }));
+    }))
+    .filter(({ lon, lat }) => !bbox || bboxContains(bbox, lon, lat));
 };
 
 const refsOf = (members, wanted) => members.filter(({ type }) => type === wanted).map(({ ref }) => ref);
@@ -68,8 +70,8 @@ const spillRelations = (spill, relations) => {
   }));
 };
 
-/** First pass over some blocks of a file: node positions, way ids, notable nodes and relations. */
-export default ({ file, slices, spill }) => {
+/** First pass over some blocks of a file: node positions, way ids, relations, and notable nodes in `bbox`, if any. */
+export default ({ file, slices, bbox, spill }) => {
   const blocks = [];
   const extent = [Infinity, Infinity, -Infinity, -Infinity];
   const found = { nodePages: [], wayPages: [], waySlices: [], nodes: [], relations: [] };
@@ -86,7 +88,7 @@ export default ({ file, slices, spill }) => {
     for (const run of runs) {
       widen(extent, run);
       found.nodePages.push(toPages(run.ids, [run.lons, run.lats], NODE.WIDTH));
-      found.nodes.push(notableNodes(run));
+      found.nodes.push(notableNodes(run, bbox));
     }
     if (wayIds.length > 0) found.waySlices.push([slice]);
     found.wayPages.push(toPages(wayIds, [], WAY.WIDTH));

@@ -6,16 +6,42 @@ const RECORD_HEADER_WORDS = 2;
 // Blocks of 4 by 4 cells share a bucket, so neighbours end up near each other in the region file.
 const BLOCK_MASK = ~(3 | (3 << 14));
 
+const wordsFor = byteLength => (byteLength + 3) >> 2;
 const bucketOf = (cellKey, bucketCount) => (Math.imul(cellKey & BLOCK_MASK, 0x9e3779b1) >>> 8) % bucketCount;
+
+// A filing is three numbers: a cell's key, a record's first word, and its length in bytes.
+const FILING = 3;
+
+const bucketOffsets = (filings, bucketCount) => {
+  const offsets = new Int32Array(bucketCount + 1);
+  for (let at = 0; at < filings.length; at += FILING) {
+    offsets[bucketOf(filings[at], bucketCount) + 1] += RECORD_HEADER_WORDS + wordsFor(filings[at + 2]);
+  }
+  for (let bucket = 0; bucket < bucketCount; bucket++) offsets[bucket + 1] += offsets[bucket];
+  return offsets;
+};
+
+const sortIntoBuckets = (filings, words, offsets) => {
+  const bucketCount = offsets.length - 1;
+  const sorted = new Int32Array(offsets[bucketCount]);
+  const next = offsets.slice();
+  for (let at = 0; at < filings.length; at += FILING) {
+    const bucket = bucketOf(filings[at], bucketCount);
+    let to = next[bucket];
+    sorted[to++] = filings[at];
+    sorted[to++] = filings[at + 2];
+    for (let from = filings[at + 1], end = from + wordsFor(filings[at + 2]); from < end;) sorted[to++] = words[from++];
+    next[bucket] = to;
+  }
+  return sorted;
+};
 
 /** Collects one task's records. Write a record's words between `begin` and `end`. */
 export class CellSink {
-  words = new Int32Array(1 << 16);
+  words = new Int32Array(1 << 19);
   bytes = Buffer.from(this.words.buffer);
   #used = 0;
-  #cellKeys = [];
-  #starts = [];
-  #byteLengths = [];
+  #filings = [];
 
   /** Makes room for a record of up to `maxBytes`, and returns its first word's index in `words`. */
   begin(maxBytes) {
@@ -31,12 +57,8 @@ export class CellSink {
 
   /** Files the record just written under each of the cells. */
   end(byteLength, cellKeys) {
-    for (const key of cellKeys) {
-      this.#cellKeys.push(key);
-      this.#starts.push(this.#used);
-      this.#byteLengths.push(byteLength);
-    }
-    this.#used += (byteLength + 3) >> 2;
+    for (const key of cellKeys) this.#filings.push(key | 0, this.#used, byteLength);
+    this.#used += wordsFor(byteLength);
   }
 
   /** Files ready bytes under one cell. */
@@ -48,24 +70,8 @@ export class CellSink {
 
   /** Spills all records. Returns where each bucket starts in the file, and where the last one ends. */
   flush({ spill, bucketCount }) {
-    const { words } = this;
-    const buckets = this.#cellKeys.map(key => bucketOf(key, bucketCount));
-    const offsets = new Int32Array(bucketCount + 1);
-    buckets.forEach((bucket, index) => {
-      offsets[bucket + 1] += RECORD_HEADER_WORDS + ((this.#byteLengths[index] + 3) >> 2);
-    });
-    for (let bucket = 0; bucket < bucketCount; bucket++) offsets[bucket + 1] += offsets[bucket];
-    const sorted = new Int32Array(offsets[bucketCount]);
-    const next = offsets.slice();
-    for (let index = 0; index < buckets.length; index++) {
-      let to = next[buckets[index]];
-      sorted[to++] = this.#cellKeys[index];
-      sorted[to++] = this.#byteLengths[index];
-      const start = this.#starts[index];
-      for (let from = start, end = start + ((this.#byteLengths[index] + 3) >> 2); from < end;)
-        sorted[to++] = words[from++];
-      next[buckets[index]] = to;
-    }
+    const offsets = bucketOffsets(this.#filings, bucketCount);
+    const sorted = sortIntoBuckets(this.#filings, this.words, offsets);
     const [position] = writeSpill(spill, new Uint8Array(sorted.buffer));
     return Float64Array.from(offsets, offset => position + 4 * offset);
   }
@@ -85,7 +91,7 @@ export const readBucket = (spill, slices) => {
   }
   const words = new Int32Array(bytes.buffer);
   const cells = new Map();
-  for (let at = 0; at < words.length; at += RECORD_HEADER_WORDS + ((words[at + 1] + 3) >> 2)) {
+  for (let at = 0; at < words.length; at += RECORD_HEADER_WORDS + wordsFor(words[at + 1])) {
     const records = cells.get(words[at]);
     if (records) records.push(at + RECORD_HEADER_WORDS);
     else cells.set(words[at], [at + RECORD_HEADER_WORDS]);
