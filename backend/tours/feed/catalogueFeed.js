@@ -7,6 +7,19 @@ import { inSlices } from "#core/catalogue/inSlices.js";
 import { catalogueChanges, catalogueState } from "../catalogueChanges.js";
 
 const CACHE_BYTES = 64 * 2 ** 20;
+/** More changed tours than this go out as the whole copy, which is encoded once for all phones and needs no merge. */
+export const MAX_CHANGED_TOURS = 5000;
+
+const hasManyChanges = async (db, since) =>
+  Boolean(
+    await db
+      .selectFrom("tours")
+      .select("id")
+      .where("revision", ">", since)
+      .limit(1)
+      .offset(MAX_CHANGED_TOURS)
+      .executeTakeFirst()
+  );
 
 /**
  * Answers a phone's `{ epoch, since }` with the gzipped file of what it lacks, or with null if it lacks nothing.
@@ -22,7 +35,8 @@ export const createCatalogueFeed = db => {
 
   // Encoding every tour holds the server up, so after the first time the whole copy is updated as a phone's is.
   const wholeCopy = async epoch => {
-    const base = whole?.epoch === epoch && whole.revision > 0 ? whole : null;
+    const known = whole?.epoch === epoch && whole.revision > 0 ? whole : null;
+    const base = known && !(await hasManyChanges(db, known.revision)) ? known : null;
     const changes = await changesSince(base?.revision ?? 0);
     const bytes = base ? await inSlices(applyChanges(base.bytes, changes.bytes), setImmediate) : changes.bytes;
     return (whole = { ...changes, bytes });
@@ -39,7 +53,7 @@ export const createCatalogueFeed = db => {
     const { epoch, revision } = await catalogueState(db);
     const isOurs = copy.epoch === epoch && copy.since <= revision;
     if (isOurs && copy.since === revision) return null;
-    const since = isOurs ? copy.since : 0;
+    const since = isOurs && !(await hasManyChanges(db, copy.since)) ? copy.since : 0;
     return files.fetch(`${epoch} ${since} ${revision}`, { context: { epoch, since } });
   };
 };

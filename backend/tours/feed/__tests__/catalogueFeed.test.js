@@ -10,6 +10,7 @@ import { startTestServer } from "../../../__tests__/support/testServer.js";
 import { makeTour } from "../../__tests__/support/makeTour.js";
 import { catalogueChanges } from "../../catalogueChanges.js";
 import { removeCatalogueTours, saveCatalogueTours } from "../../saveCatalogueTours.js";
+import { MAX_CHANGED_TOURS } from "../catalogueFeed.js";
 
 let server;
 
@@ -89,6 +90,13 @@ describe("GET /api/catalogue", () => {
       }),
       { seed: 5, numRuns: 25, endOnFailure: true }
     );
+  });
+
+  it("sends the whole copy after a change of very many tours", async () => {
+    const copy = await wholeCopy();
+    await add(Array.from({ length: MAX_CHANGED_TOURS + 1 }, (_, index) => ({ id: `many${index}` })));
+    const next = openCatalogue((await changesFor(copy)).rawPayload);
+    expect([next.since, next.count]).toEqual([0, copy.count + MAX_CHANGED_TOURS + 1]);
   });
 });
 
