@@ -33,7 +33,7 @@ module.exports = {
     package: appId,
     googleServicesFile: firebaseFiles?.android,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: ACCENT },
-    permissions: ["ACCESS_COARSE_LOCATION", "ACCESS_FINE_LOCATION"],
+    permissions: ["ACCESS_COARSE_LOCATION", "ACCESS_FINE_LOCATION", "VIBRATE"],
     blockedPermissions: ["READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE"].map(name => `android.permission.${name}`),
   },
   web: { favicon: "./assets/favicon.png", themeColor: ACCENT },

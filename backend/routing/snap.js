@@ -9,7 +9,7 @@ import { NO_ARC } from "./network.js";
 const ON_NODE_M = 1;
 // Platforms and garden paths often join nothing. A tap near one means the street beside it.
 const MAX_SCRAP_M = 300;
-const BESIDE_SCRAP_M = 50;
+const BESIDE_SCRAP_M = 100;
 
 const nearestSegment = (network, { lon, lat }, withinM, leftOut) => {
   const { edges, vertices } = network;

@@ -54,6 +54,7 @@ export const courseOf = (tour, isReversed = false) => {
     branches: measure(lines.slice(mainCount)),
     gaps: gapsBetween(parts),
     isReversed,
+    isPartial: Boolean(tour.isPartial),
     lengthM: last.alongM[last.alongM.length - 1],
     start: parts[0].positions[0],
     end: last.positions[last.positions.length - 1],

@@ -1,6 +1,7 @@
 import { estimateDurationMin, measureHeights } from "../tours/measure.js";
 
 const NOTHING = { ascentM: 0, descentM: 0 };
+const UNKNOWN = { ascentM: null, descentM: null };
 
 const climbOver = samples => {
   if (samples.length < 2) return NOTHING;
@@ -22,7 +23,7 @@ const scaled = (total, part, whole) => {
 export const remainingOf = (tour, course) => {
   const main = tour.profile.filter(({ segment }) => segment < course.mainCount);
   const profileM = main[main.length - 1]?.distanceM ?? 0;
-  const whole = climbOver(tour.profile);
+  const whole = tour.profile.length > 1 ? climbOver(tour.profile) : UNKNOWN;
   const wholeMin = estimateDurationMin(tour);
 
   return alongM => {

@@ -17,7 +17,7 @@ const wayTo = (from, to) => {
 /**
  * What the walker must be told at a fix, as `{ kind, distanceM?, direction? }`, with distances as the crow flies:
  * "far" or "off" the route, which lies that way; "inexact" when the fix cannot tell; "gapAhead" or "inGap", with the way
- * to where the line goes on; "arrived"; else "on".
+ * to where the line goes on; "arrived", or "lineEnds" on an incomplete tour; else "on".
  */
 export const situationAt = (course, alongM, { lon, lat, accuracyM }) => {
   const here = [lon, lat];
@@ -36,5 +36,6 @@ export const situationAt = (course, alongM, { lon, lat, accuracyM }) => {
   const gap = course.gaps.find(isAhead);
   if (gap) return { kind: "gapAhead", ...wayTo(gap.from, gap.to) };
   const hasArrived = alongM > 0 && course.lengthM - alongM <= ARRIVED_M && distanceM(here, course.end) <= OFF_ROUTE_M;
-  return { kind: hasArrived ? "arrived" : "on" };
+  if (!hasArrived) return { kind: "on" };
+  return { kind: course.isPartial ? "lineEnds" : "arrived" };
 };

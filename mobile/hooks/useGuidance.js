@@ -7,11 +7,10 @@ import { createGuide, lastWalkStore } from "../services/guidance";
 export const useIsGuidanceReady = () => useStore(lastWalkStore, ({ isRestored }) => isRestored);
 
 /**
- * Guides along the tour that it first gets, so that no sync moves the line under a walker. Gives that `tour`, its
- * `course`, `alongM`, what is `left`, the `situation` (null without a current position), `reverse()` and `forget()`.
+ * Guides along one tour, which must not change. Gives its `course`, `alongM`, what is `left`, the `situation` (null
+ * without a current position), `reverse()` and `forget()`.
  */
-export const useGuidance = latestTour => {
-  const [tour] = useState(latestTour);
+export const useGuidance = tour => {
   const [{ store, start, reverse, forget }] = useState(() => createGuide(tour));
   useEffect(start, [start]);
 
@@ -19,5 +18,5 @@ export const useGuidance = latestTour => {
   const { alongM } = progress;
   const leftAt = useMemo(() => remainingOf(tour, course), [tour, course]);
   const left = useMemo(() => leftAt(alongM), [leftAt, alongM]);
-  return { tour, course, alongM, left, situation, reverse, forget };
+  return { course, alongM, left, situation, reverse, forget };
 };

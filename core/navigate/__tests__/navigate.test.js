@@ -157,6 +157,11 @@ describe("the situation", () => {
     expect(situationAt(course, alongM, fix)).toEqual(expected);
   });
 
+  test("the end of an incomplete tour is no arrival", () => {
+    const partial = courseOf(tourOf([line(0, 0, 0, 1000)], { isPartial: true }));
+    expect(situationAt(partial, 1000, fixAt(0, 1000))).toEqual({ kind: "lineEnds" });
+  });
+
   test("a gap adds no length", () => {
     expect(course.lengthM).toEqual(about(2000));
     expect(walk(course, line(0, 0, 0, 1300)).progress.alongM).toEqual(about(1000));

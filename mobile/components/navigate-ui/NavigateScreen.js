@@ -1,4 +1,4 @@
-import { useLayoutEffect } from "react";
+import { useLayoutEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useIsGuidanceReady } from "../../hooks/useGuidance";
@@ -14,12 +14,15 @@ const NavigateScreen = ({ route, navigation }) => {
   const { id } = route.params;
   const tour = useTour(id);
   const isReady = useIsGuidanceReady();
+  // No sync or import may move the line under a walker, or take it away.
+  const [walked, setWalked] = useState(null);
+  if (tour.detail?.id === id && walked?.id !== id) setWalked(tour.detail);
   const title = tour.facts?.title ?? t("screens.Navigate");
 
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-  if (!isReady || tour.state === "loading") return <StateMessage state="loading" />;
-  if (tour.detail) return <Guidance key={id} tour={tour.detail} onEnd={navigation.goBack} />;
+  if (isReady && walked?.id === id) return <Guidance key={id} tour={walked} onEnd={() => navigation.goBack()} />;
+  if (tour.detail || tour.state === "loading") return <StateMessage state="loading" />;
   return (
     <View style={styles.missing}>
       <MissingDetail {...tour} />

@@ -9,6 +9,7 @@ const LOOKS = {
   inexact: { tone: "warning", icon: "crosshairs-question" },
   gapAhead: { tone: "warning" },
   inGap: { tone: "warning" },
+  lineEnds: { tone: "warning" },
   arrived: { tone: "success", icon: "flag-checkered" },
 };
 // A screen reader speaks each change of the text. Rounding up keeps "off the route" above its 50 m.

@@ -19,8 +19,8 @@ const Guidance = ({ tour, onEnd }) => {
 
   return (
     <View style={[styles.screen, isWide && styles.wide]}>
-      <CourseMap {...guidance} />
-      <ProgressPanel {...guidance} isBeside={isWide} onEnd={end} />
+      <CourseMap tour={tour} {...guidance} />
+      <ProgressPanel tour={tour} {...guidance} isBeside={isWide} onEnd={end} />
     </View>
   );
 };

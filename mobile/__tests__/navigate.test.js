@@ -1,0 +1,96 @@
+import { METRES_PER_LAT, metresPerLon } from "@alpine-tours/core/geo/plane.js";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { Vibration } from "react-native";
+import { register } from "../services/account";
+import { readKeptTour } from "../services/catalogue/tourDetails";
+import { saveOwnTour } from "../services/myTours/ownTours";
+import { changeSettings } from "../services/settings";
+import { formatHeight, formatLength } from "../utils/format";
+import { newMember, startBackend } from "./support/backend";
+import { receiver } from "./support/expoLocation";
+import { showMap } from "./support/mapView";
+import { press, renderApp } from "./support/renderApp";
+import { toursOnServer } from "./support/tours";
+
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+
+let backend;
+
+beforeAll(async () => {
+  backend = await startBackend();
+  await changeSettings({ units: "metric" });
+});
+beforeEach(() => receiver.reset());
+afterAll(() => backend.remove());
+
+const at = (eastM, northM) => ({ lon: 11.38 + eastM / metresPerLon(47.04), lat: 47.04 + northM / METRES_PER_LAT });
+const walkTo = (...place) => act(async () => receiver.report(at(...place)));
+const expectLeft = (figure, text) =>
+  waitFor(() => expect(screen.getByTestId(`navigate-${figure}`).props.children).toBe(text));
+
+const navigateAlong = async id => {
+  const app = await renderApp();
+  await app.navigate("TourDetail", { id });
+  await press("navigate-start");
+  return { ...app, map: await showMap({ testID: "navigate-map", height: 520 }) };
+};
+
+test("a visitor navigates a catalogue tour, also after a restart without a network", async () => {
+  const tour = (await toursOnServer({ sport: "hike" })).find(({ isPartial, ascentM }) => !isPartial && ascentM > 0);
+  receiver.answer = "denied";
+  const { unmount } = await navigateAlong(tour.id);
+  expect(await screen.findByText("This app is not allowed to use your location.")).toBeOnTheScreen();
+  await waitFor(async () => expect(await readKeptTour(tour.id)).not.toBeNull());
+  unmount();
+
+  await backend.stop();
+  await navigateAlong(tour.id);
+  await expectLeft("length", formatLength(tour.lengthM));
+  await expectLeft("ascent", formatHeight(tour.ascentM));
+  await backend.start();
+});
+
+test("offline, an own out-and-back tour is followed to its end", async () => {
+  await register(newMember());
+  await backend.stop();
+  const northsM = Array.from({ length: 201 }, (_, index) => 1000 - Math.abs(1000 - 10 * index));
+  const points = northsM.map(northM => ({ ...at(0, northM), altM: 1500 + northM / 5 }));
+  const id = await saveOwnTour({ title: "Up and down", sport: "hike", source: "recorded", track: { points } });
+  const vibrate = jest.spyOn(Vibration, "vibrate");
+  activateKeepAwakeAsync.mockClear();
+
+  const first = await navigateAlong(id);
+  await waitFor(() => expect(receiver.isWatched()).toBe(true));
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  await walkTo(0, 0);
+  await expectLeft("length", formatLength(2000));
+  await walkTo(0, 500);
+  await expectLeft("length", formatLength(1500));
+  expect(Math.abs(parseInt(screen.getByTestId("navigate-ascent").props.children) - 100)).toBeLessThan(10);
+  expect(first.map.camera().center).toEqual([at(0, 500).lon, at(0, 500).lat].map(value => expect.closeTo(value, 6)));
+
+  await walkTo(45, 550);
+  expect(screen.queryByTestId("navigate-off")).toBeNull();
+  await walkTo(58, 600);
+  expect(screen.getByTestId("navigate-off")).toHaveTextContent(/The route is 60.m to the west/);
+  expect(vibrate).toHaveBeenCalledTimes(1);
+
+  await walkTo(0, 1000);
+  await walkTo(0, 700);
+  first.unmount();
+  await navigateAlong(id);
+  await expectLeft("length", formatLength(700));
+  await expectLeft("ascent", formatHeight(0));
+
+  await walkTo(0, 0);
+  expect(screen.getByTestId("navigate-arrived")).toBeOnTheScreen();
+  deactivateKeepAwake.mockClear();
+  await press("navigate-end");
+  await waitFor(() => expect(deactivateKeepAwake).toHaveBeenCalled());
+  await press("navigate-start");
+  await expectLeft("length", formatLength(2000));
+});
