@@ -11,9 +11,9 @@ const CLI = path.join(__dirname, "../backend/cli/main.js");
 const makeDataDir = (region = "sample") =>
   execFileSync(process.execPath, [path.join(__dirname, "testDataDir.js"), region], { encoding: "utf8" }).trim();
 
-const launch = (dataDir, port, webDir, environment) =>
+const launch = ({ cli = CLI, dataDir, port = 0, webDir, environment }) =>
   new Promise((resolve, reject) => {
-    const child = spawn(process.execPath, [CLI, "serve", ...(webDir ? ["--web", webDir] : [])], {
+    const child = spawn(process.execPath, [cli, "serve", ...(webDir ? ["--web", webDir] : [])], {
       env: { ...process.env, ALPINE_DATA_DIR: dataDir, HOST: "127.0.0.1", PORT: String(port), ...environment },
       stdio: ["ignore", "pipe", "pipe"],
     });
@@ -32,8 +32,8 @@ const launch = (dataDir, port, webDir, environment) =>
  * Starts `alpine-tours serve` on a free port. `stop` cuts it off as a lost network would, `start` brings it back at the
  * same address, `freeze` makes it hang until `thaw`, and `remove` stops it and deletes its data folder.
  */
-const startServerProcess = async ({ region, dataDir = makeDataDir(region), port = 0, webDir, environment } = {}) => {
-  const first = await launch(dataDir, port, webDir, environment);
+const startServerProcess = async ({ region, dataDir = makeDataDir(region), ...options } = {}) => {
+  const first = await launch({ ...options, dataDir });
   let { child } = first;
   const stop = async (signal = "SIGKILL") => {
     if (child.kill(signal)) await once(child, "exit");
@@ -48,7 +48,7 @@ const startServerProcess = async ({ region, dataDir = makeDataDir(region), port 
     },
     stop,
     start: async () => {
-      ({ child } = await launch(dataDir, new URL(first.url).port, webDir, environment));
+      ({ child } = await launch({ ...options, dataDir, port: new URL(first.url).port }));
     },
     freeze: () => child.kill("SIGSTOP"),
     thaw: () => child.kill("SIGCONT"),
