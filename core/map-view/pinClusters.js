@@ -5,14 +5,15 @@ import { worldPoints } from "./camera.js";
 
 /** No two pins are closer than this many points, so each can be tapped. */
 export const PIN_SPACING = 52;
-const CELL_POINTS = 72;
+// An overview of a dense catalogue has a pin in every cell, and would hide the map with closer ones.
+const cellPoints = zoom => (zoom < 13 ? 104 : 72);
 // Cells beyond the view, so that pins near its edge are the same after a pan.
 const MARGIN_CELLS = 2;
 
 // The cells belong to one worldwide lattice per zoom and band of latitude, so that panning regroups nothing.
 const gridOver = ([west, south, east, north], zoom) => {
   const bandLat = Math.max(-80, Math.min(80, Math.round((south + north) / 20) * 10));
-  const cellLon = (360 * CELL_POINTS) / worldPoints(zoom);
+  const cellLon = (360 * cellPoints(zoom)) / worldPoints(zoom);
   const cellLat = cellLon * Math.cos((bandLat * Math.PI) / 180);
   const firstColumn = Math.floor(west / cellLon) - MARGIN_CELLS;
   const firstRow = Math.floor(south / cellLat) - MARGIN_CELLS;
@@ -105,4 +106,5 @@ export const clusterPins = ({ lons, lats, indices }, view) => {
 
 /** Whether tours that start within a box get pins of their own, at least in part, by a zoom. */
 export const separatesBy = ([west, south, east, north], zoom) =>
-  Math.max(mercatorX(east) - mercatorX(west), mercatorY(south) - mercatorY(north)) * worldPoints(zoom) > CELL_POINTS;
+  Math.max(mercatorX(east) - mercatorX(west), mercatorY(south) - mercatorY(north)) * worldPoints(zoom) >
+  cellPoints(zoom);

@@ -41,6 +41,20 @@ const createMap = (container, { center, zoom }, interactive) =>
     keyboard: interactive,
   });
 
+// Leaflet drops a move that arrives during a zoom's animation, so the latest one waits for its end.
+const steer = (map, onRest) => {
+  let isZooming = false;
+  let waiting = null;
+  const moveCamera = (camera, isAnimated) => {
+    waiting = isZooming ? [camera, isAnimated] : null;
+    if (!isZooming) map.setView(toLeaflet(camera.center), camera.zoom, isAnimated ? {} : { animate: false });
+  };
+  map.on("zoomanim", () => (isZooming = true));
+  map.on("zoomend", () => (isZooming = false));
+  map.on("moveend", event => (waiting ? moveCamera(...waiting) : onRest(event)));
+  return moveCamera;
+};
+
 // Leaflet reports a held finger and a right click as "contextmenu", but not a held mouse button.
 const listenForPresses = (map, onPress, onLongPress) => {
   let hold;
@@ -84,9 +98,9 @@ const MapSurface = ({
 
   useEffect(() => {
     const created = create();
-    leaflet.current = created;
-    setMap(leaflet.current);
-    created.on("zoom", event => reportMove(event)).on("moveend", event => reportRest(event));
+    leaflet.current = { map: created, moveCamera: steer(created, event => reportRest(event)) };
+    setMap(leaflet.current.map);
+    created.on("zoom", event => reportMove(event));
     listenForPresses(
       created,
       position => reportPress(position),
@@ -103,10 +117,7 @@ const MapSurface = ({
     };
   }, []);
 
-  useImperativeHandle(ref, () => ({
-    moveCamera: ({ center, zoom }, isAnimated) =>
-      leaflet.current.setView(toLeaflet(center), zoom, isAnimated ? {} : { animate: false }),
-  }));
+  useImperativeHandle(ref, () => ({ moveCamera: (...move) => leaflet.current.moveCamera(...move) }));
 
   return (
     <>

@@ -24,7 +24,7 @@ export const colors = {
   positionHalo: "rgba(20, 103, 214, 0.16)",
   route: "#7B1FD1",
   markerShadow: "rgba(0, 0, 0, 0.28)",
-  mapBackground: "#E4E4E4",
+  mapBackground: "#DFDDD7",
   scrim: "rgba(0, 0, 0, 0.45)",
   transparent: "transparent",
 };

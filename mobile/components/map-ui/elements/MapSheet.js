@@ -1,13 +1,16 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
-import { useState } from "react";
+import { createContext, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, floating, radii, sizes, spacing } from "../../../styles/theme";
 import { CREDIT_STRIP } from "../../common/topo-map/MapFooter";
 
-// Room for a pin between the sheet and the top row.
-const MAP_GAP = 90;
+// The share of the map that stays in view between the top row and the sheet.
+const MAP_GAP = 0.23;
 const QUICKLY = { duration: 220 };
+
+/** The ref for a sheet's scrolling body. A drag there scrolls it; a drag elsewhere moves the sheet. */
+export const SheetBodyContext = createContext(null);
 
 const Ground = ({ style }) => <View style={[style, styles.ground]} />;
 
@@ -17,8 +20,9 @@ const Ground = ({ style }) => <View style={[style, styles.ground]} />;
  */
 const MapSheet = ({ isTall, onClose, onHeightChange, children }) => {
   const { top } = useSafeAreaInsets();
+  const body = useRef(null);
   const [roomHeight, setRoomHeight] = useState(null);
-  const reserved = top + sizes.searchPill + spacing.lg + CREDIT_STRIP + (isTall ? 0 : MAP_GAP);
+  const reserved = top + sizes.searchPill + spacing.lg + CREDIT_STRIP + (isTall ? 0 : MAP_GAP * roomHeight);
 
   return (
     <View
@@ -28,6 +32,7 @@ const MapSheet = ({ isTall, onClose, onHeightChange, children }) => {
       <BottomSheet
         detached
         enablePanDownToClose
+        waitFor={body}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
@@ -44,7 +49,7 @@ const MapSheet = ({ isTall, onClose, onHeightChange, children }) => {
           onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeightChange(layout.height + CREDIT_STRIP)}
         >
           <View style={styles.grip} />
-          {children}
+          <SheetBodyContext value={body}>{children}</SheetBodyContext>
         </BottomSheetView>
       </BottomSheet>
     </View>

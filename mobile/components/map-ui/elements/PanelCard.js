@@ -1,14 +1,14 @@
-import { useState } from "react";
+import { use } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { colors, spacing, type } from "../../../styles/theme";
 import RoundButton from "../../common/RoundButton";
+import { SheetBodyContext } from "./MapSheet";
 
 /** The frame of the map's cards: a `title` and `subtitle` (or a whole `heading`), scrolling children and a `footer`. */
 const PanelCard = ({ title, subtitle, heading, footer, onClose, testID, children }) => {
   const { t } = useTranslation();
-  const [heights, setHeights] = useState({ frame: 0, content: 0 });
   return (
     <View testID={testID} style={styles.card}>
       <View style={styles.header}>
@@ -22,15 +22,7 @@ const PanelCard = ({ title, subtitle, heading, footer, onClose, testID, children
         </View>
         {onClose && <RoundButton flat testID="panel-close" icon="close" label={t("close")} onPress={onClose} />}
       </View>
-      {/* A body that fits leaves drags to the sheet. */}
-      <ScrollView
-        tabIndex={0}
-        scrollEnabled={heights.content > heights.frame + 1}
-        style={styles.body}
-        contentContainerStyle={styles.content}
-        onLayout={({ nativeEvent: { layout } }) => setHeights(known => ({ ...known, frame: layout.height }))}
-        onContentSizeChange={(width, content) => setHeights(known => ({ ...known, content }))}
-      >
+      <ScrollView ref={use(SheetBodyContext)} tabIndex={0} style={styles.body} contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
