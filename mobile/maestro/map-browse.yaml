@@ -1,0 +1,26 @@
+appId: org.alpinetours.app
+name: The map finds a hut, gives a spot's altitude and returns to its view
+---
+- launchApp: { clearState: true }
+- extendedWaitUntil: { visible: { id: map-sample }, timeout: 30000 }
+- tapOn: { id: map-style-winter }
+- tapOn: { id: map-legend }
+- assertVisible: 35–40°
+- takeScreenshot: map-legend
+- tapOn: { id: panel-close }
+- tapOn: { id: map-search }
+- inputText: velmfernerh
+- tapOn: { id: place-row, index: 0 }
+- assertVisible: { id: spot-coordinates }
+- takeScreenshot: map-place
+- tapOn: { id: panel-close }
+- longPressOn: { point: "40%,45%" }
+- assertVisible: ".*from the terrain model"
+- tapOn: { id: panel-close }
+- stopApp
+- launchApp
+- assertVisible: "Scale bar: 200.m"
+- openLink: alpinetours://?lon=11.575&lat=48.137&zoom=13
+- assertVisible: There is no map here.
+- tapOn: { id: no-map-back }
+- takeScreenshot: map-pins
