@@ -1,7 +1,7 @@
 import { showsAt, STYLES } from "#core/map-style/style.js";
 import { frameAt, groupByKind, regionBoxes } from "./frame.js";
 import { markBeyondMap, markUnknownTerrain, placeNotices } from "./gaps.js";
-import { inFrame } from "./labels/boxes.js";
+import { encloses, inFrame } from "./labels/boxes.js";
 import { mapClutter } from "./labels/clutter.js";
 import { paintLabels } from "./labels/paintLabels.js";
 import { labelsIn } from "./labels/placement.js";
@@ -34,12 +34,12 @@ const shadeGround = (atlas, style, frame) => {
   return { mesh, tones, isUnknownAt };
 };
 
-const drawLandforms = ({ mesh, tones }, { contours, rock }, byKind, frame, clutter) => {
+const drawLandforms = ({ mesh, tones }, { contours, rock }, byKind, frame, isFree) => {
   const interval = contours.intervals.find(each => showsAt(each, frame.zoom));
   const numbers = showsAt(contours.numbers, frame.zoom)
-    ? placeContourNumbers(mesh, frame, contours, interval, clutter)
+    ? placeContourNumbers(mesh, frame, contours, interval, isFree)
     : [];
-  if (interval) paintContours(mesh, contours, interval);
+  if (interval) paintContours(mesh, frame.zoom, contours, interval);
   for (const name of ["scree", "rock"]) {
     if (byKind.has(name) && showsAt(rock, frame.zoom)) paintRockTexture(name, mesh, tones, frame, rock);
   }
@@ -61,7 +61,8 @@ export const drawTile = (atlas, { style: styleName, z, x, y }) => {
   drawAreas(style.areas.cover, byKind, frame);
   const terrain = shadeGround(atlas, style, frame);
   const notices = placeNotices({ regions, isUnknownAt: terrain.isUnknownAt, clutter, style });
-  drawLandforms(terrain, style.terrain, byKind, frame, clutter);
+  const isFree = box => clutter.within(box) === 0 && regions.some(region => encloses(region.box, box));
+  drawLandforms(terrain, style.terrain, byKind, frame, isFree);
   drawLayers(style.layers, byKind, frame);
   markBeyondMap(regions, style, z);
   for (const notice of notices) notice.paint();

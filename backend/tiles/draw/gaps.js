@@ -24,12 +24,17 @@ const spansOfRuns = (rows, columns, step, isIn) => {
   return Int32Array.from(spans);
 };
 
-const hasUnknown = (values, { side, margin }) => {
+const sumOf = (values, from, to) => {
   let sum = 0;
+  for (let at = from; at < to; at++) sum += values[at];
+  return sum;
+};
+
+const hasUnknown = (values, { side, margin }) => {
   for (let row = margin; row < side - margin; row++) {
-    for (let at = row * side + margin, end = (row + 1) * side - margin; at < end; at++) sum += values[at];
+    if (Number.isNaN(sumOf(values, row * side + margin, (row + 1) * side - margin))) return true;
   }
-  return Number.isNaN(sum);
+  return false;
 };
 
 /** Hatches the cells of a mesh whose values are unknown, and gives a test for a pixel, or null if there are none. */

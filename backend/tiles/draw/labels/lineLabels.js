@@ -62,6 +62,13 @@ export const measureLine = ({ coords, ends }, scale) => {
   return { length, at, stationsIn };
 };
 
+// The direct distance between the ends of a stretch, as a share of its length.
+const straightnessAt = (line, distance, halfSpan) => {
+  const before = line.at(Math.max(0, distance - halfSpan));
+  const after = line.at(Math.min(line.length, distance + halfSpan));
+  return Math.sqrt((after.x - before.x) ** 2 + (after.y - before.y) ** 2) / (after.distance - before.distance);
+};
+
 // The parabola that fits a stretch of line best, reading from left to right, or null if the line is too winding.
 const fitCurve = (line, station, halfSpan, { width, size }) => {
   const points = FIT_SHARES.map(share => line.at(station + share * halfSpan));
@@ -102,9 +109,7 @@ export const nameSpots = (line, frame, name, text, isBeside) => {
   const halfSpan = shaped.width * 0.55;
   if (shaped.width > MAX_TEXT_PX) return [];
   return line.stationsIn(frame, halfSpan).flatMap(({ x, y, distance }) => {
-    const before = line.at(distance - halfSpan);
-    const after = line.at(distance + halfSpan);
-    const straightness = Math.sqrt((after.x - before.x) ** 2 + (after.y - before.y) ** 2) / (2 * halfSpan);
+    const straightness = straightnessAt(line, distance, halfSpan);
     if (straightness < MIN_STRAIGHTNESS) return [];
     const layouts = () => {
       const curve = fitCurve(line, distance, halfSpan, shaped);
@@ -144,6 +149,7 @@ export const badgeSpots = (line, frame, ref, text) =>
       });
     };
     // At a junction, which lies at the end of a way, a number could belong to either trail.
-    const flaw = Math.round(Math.max(0, 2 - Math.min(distance, line.length - distance) / STATION_PX));
+    const nearEnd = Math.max(0, 2 - Math.min(distance, line.length - distance) / STATION_PX);
+    const flaw = Math.round(nearEnd + (1 - straightnessAt(line, distance, STATION_PX)) * 8);
     return { x, y, flaw, reach: boxAround(x, y, 2 * halfWidth + BADGE_GAP_PX + BADGE_AIR_PX + 1), layouts };
   });

@@ -6,12 +6,12 @@ import { shapeText, straightRun } from "../raster/text.js";
 import { CONTOUR_OFFSET_M } from "./contours.js";
 import { gradientAt, valueAt } from "./mesh.js";
 
-const SEEDS_PER_SIDE = 10;
+const SEEDS_PER_SIDE = 8;
 const EDGE_PX = 10;
 const APART_PX = 150;
 const SAME_HEIGHT_APART_PX = 330;
 const MAX_BEND_PX = 3.6;
-const NEWTON_STEPS = 4;
+const NEWTON_STEPS = 3;
 
 // Slides a point along the fall line to the nearest index contour.
 const snapToContour = (mesh, x, y, indexM) => {
@@ -22,7 +22,7 @@ const snapToContour = (mesh, x, y, indexM) => {
     const offPx = (heightM + CONTOUR_OFFSET_M - valueAt(mesh, mesh.heights, x, y)) / rise;
     if (!(Math.abs(offPx) < 80)) return null;
     // The text's top points uphill.
-    if (Math.abs(offPx) < 0.3) return { x, y, heightM, rise, cos: -south / rise, sin: east / rise };
+    if (Math.abs(offPx) < 0.5) return { x, y, heightM, rise, cos: -south / rise, sin: east / rise };
     x += (offPx * east) / rise;
     y += (offPx * south) / rise;
   }
@@ -51,8 +51,8 @@ const clearGroundUnder = ({ x, y, cos, sin }, halfWidth, halfHeight) => {
 const isInsideTile = ([left, top, right, bottom]) =>
   left > EDGE_PX && top > EDGE_PX && right < SIZE - EDGE_PX && bottom < SIZE - EDGE_PX;
 
-/** Chooses places for the index contours' heights, breaks the contours there, and gives the text runs to draw. */
-export const placeContourNumbers = (mesh, frame, { numbers, colors }, { indexM }, clutter) => {
+/** Sets the index contours' heights where `isFree` says so, breaks the contours there, and gives the text runs to draw. */
+export const placeContourNumbers = (mesh, frame, { numbers, colors }, { indexM }, isFree) => {
   const font = { font: numbers.font, size: numbers.size * PX_PER_POINT };
   const spots = [];
   for (let seed = 0; seed < SEEDS_PER_SIDE ** 2; seed++) {
@@ -62,11 +62,11 @@ export const placeContourNumbers = (mesh, frame, { numbers, colors }, { indexM }
     const bend = bendOf(mesh, spot, font.size * 2);
     // Upright numbers are easier to read, and those near the middle keep clear of the next tile's.
     const offCentre = Math.max(Math.abs(spot.x - SIZE / 2), Math.abs(spot.y - SIZE / 2)) / SIZE;
-    if (bend < MAX_BEND_PX) spots.push({ ...spot, cost: bend * 0.5 - spot.cos + offCentre * 3 });
+    if (bend < MAX_BEND_PX) spots.push({ spot, cost: bend * 0.5 - spot.cos + offCentre * 3 });
   }
   const placed = [];
   const runs = [];
-  for (const spot of spots.sort((a, b) => a.cost - b.cost)) {
+  for (const { spot } of spots.sort((a, b) => a.cost - b.cost)) {
     const crowds = other =>
       Math.hypot(other.x - spot.x, other.y - spot.y) <
       (other.heightM === spot.heightM ? SAME_HEIGHT_APART_PX : APART_PX);
@@ -76,7 +76,7 @@ export const placeContourNumbers = (mesh, frame, { numbers, colors }, { indexM }
     const color = material === GROUND.soil ? numbers.soil : material === GROUND.ice ? numbers.ice : colors.rock;
     const run = straightRun(shaped, color, spot.x, spot.y, spot.cos, spot.sin);
     const boxes = boxesOfRun(run).map(box => grown(box, -font.size * 0.2));
-    if (!boxes.every(box => isInsideTile(box) && clutter.within(box) === 0)) continue;
+    if (!boxes.every(box => isInsideTile(box) && isFree(box))) continue;
     clearGroundUnder(spot, shaped.width / 2 + 3, font.size * 0.42);
     placed.push(spot);
     runs.push(run);

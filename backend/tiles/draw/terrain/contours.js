@@ -1,6 +1,7 @@
 // Contours are never traced. Each cell of the mesh is scanned across its contours, by rows or by columns, and the
 // two or three pixels around each crossing are inked.
 import * as surface from "../raster/surface.js";
+import { alpinePixelM } from "./mesh.js";
 
 const { blend, GROUND, ground, inkOf, pixels, PX_PER_POINT, SIZE } = surface;
 const { abs, imul, max, sqrt } = Math;
@@ -10,6 +11,9 @@ export const CONTOUR_OFFSET_M = 0.25;
 // Between these spacings in pixels the minor contours fade, before they would run together.
 const CROWDED_PX = 2.2;
 const ROOMY_PX = 4.6;
+// On ground gentler than this rise over run they fade too, since there they mostly trace the terrain model's noise.
+const LEVEL_SLOPE = 0.07;
+const FAINTEST = 0.3;
 // Keeps heights below sea level positive, so that truncating rounds down.
 const LIFT_INDEXES = 10;
 const MAX_LEVEL = 1023;
@@ -20,7 +24,11 @@ const colorByGround = new Int32Array(MATERIALS);
 const alphaByGround = new Int32Array(2 * MATERIALS);
 const isIndexLevel = new Uint8Array(MAX_LEVEL + 1);
 
-const paintCellRow = ({ heights, side, step, margin }, row, { perStepM, lift, minorReach, indexReach }) => {
+const paintCellRow = (
+  { heights, side, step, margin },
+  row,
+  { perStepM, lift, minorReach, indexReach, levelSpacingPx }
+) => {
   const perPixel = 1 / step;
   let at = (row + margin) * side + margin - 1;
   let b = heights[at] * perStepM + lift;
@@ -37,7 +45,9 @@ const paintCellRow = ({ heights, side, step, margin }, row, { perStepM, lift, mi
     const perRise = 1 / sqrt(east * east + south * south);
     if (!(east + south > 0)) continue;
     const spacing = 2 * step * perRise;
-    const room = spacing >= ROOMY_PX ? 1 : spacing <= CROWDED_PX ? 0 : (spacing - CROWDED_PX) / (ROOMY_PX - CROWDED_PX);
+    const roomy =
+      spacing >= ROOMY_PX ? 1 : spacing <= CROWDED_PX ? 0 : (spacing - CROWDED_PX) / (ROOMY_PX - CROWDED_PX);
+    const room = spacing > levelSpacingPx ? max(FAINTEST, levelSpacingPx / spacing) : roomy;
 
     const byRows = east >= south;
     const squareness = (byRows ? east : south) * perRise;
@@ -75,7 +85,7 @@ const paintCellRow = ({ heights, side, step, margin }, row, { perStepM, lift, mi
 };
 
 /** Draws contours in the colour of the ground beneath them. */
-export const paintContours = (mesh, { colors, minor, index }, { stepM, indexM, opacity, rockOpacity = 0 }) => {
+export const paintContours = (mesh, zoom, { colors, minor, index }, { stepM, indexM, opacity, rockOpacity = 0 }) => {
   for (const [name, material] of Object.entries(GROUND)) {
     const alphaOf = line =>
       name === "clear" ? 0 : (name === "rock" ? max(line.rockOpacity, rockOpacity) : line.opacity) * opacity * 256;
@@ -88,6 +98,7 @@ export const paintContours = (mesh, { colors, minor, index }, { stepM, indexM, o
   const pen = {
     perStepM: 1 / stepM,
     lift: (LIFT_INDEXES * indexM - CONTOUR_OFFSET_M) / stepM,
+    levelSpacingPx: stepM / LEVEL_SLOPE / alpinePixelM(zoom),
     minorReach: (minor.width * PX_PER_POINT) / 2 + 0.5,
     indexReach: (index.width * PX_PER_POINT) / 2 + 0.5,
   };
