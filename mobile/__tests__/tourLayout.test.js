@@ -1,4 +1,6 @@
+import { act, renderHook } from "@testing-library/react-native";
 import { array, assert, integer, property } from "fast-check";
+import { useListWindow } from "../components/tour-list-ui/useListWindow";
 import { fullGradeName } from "../utils/describeTour";
 import { listGeometry } from "../utils/listGeometry";
 import { profileChart } from "../utils/profileChart";
@@ -31,6 +33,24 @@ test("the list's geometry equals that of its rows and headers laid end to end", 
     }),
     { seed: 5, numRuns: 40 }
   ));
+
+test("a late scroll event does not undo the jump after it, but the user's own scrolling counts", () => {
+  const list = {
+    count: 300,
+    letters: [0, 100, 200].map(start => ({ start })),
+    metrics: { rowHeight: 100, headerHeight: 30 },
+  };
+  const { result } = renderHook(() => useListWindow(list));
+  const scrollTo = y => result.current.onScroll({ nativeEvent: { contentOffset: { y } } });
+  act(() => result.current.jumpTo(1));
+  act(() => {
+    result.current.jumpTo(2);
+    scrollTo(10_030);
+  });
+  expect(result.current.section).toBe(2);
+  act(() => scrollTo(50));
+  expect(result.current).toMatchObject({ section: 0, first: 0 });
+});
 
 describe("the profile", () => {
   const BOX = { left: 0, top: 0, right: 400, bottom: 100 };

@@ -12,7 +12,8 @@ const SPARE_ROWS = 5;
 export const useListWindow = ({ count, letters, metrics: { rowHeight, headerHeight }, resetKey }) => {
   const scroller = useRef(null);
   const [height, setHeight] = useState(useWindowDimensions().height);
-  // `jump` is a new object for each scroll that has yet to be made.
+  const madeJump = useRef(null);
+  // `jump` is a new object for each scroll that is to be made.
   const [view, setView] = useState({ offset: 0, jump: null, resetKey });
   if (view.resetKey !== resetKey) setView({ offset: 0, jump: { y: 0 }, resetKey });
 
@@ -25,6 +26,7 @@ export const useListWindow = ({ count, letters, metrics: { rowHeight, headerHeig
 
   useLayoutEffect(() => {
     if (view.jump) scroller.current?.scrollTo({ ...view.jump, animated: false });
+    madeJump.current = view.jump;
   }, [view.jump]);
 
   const jumpTo = useCallback(
@@ -42,11 +44,13 @@ export const useListWindow = ({ count, letters, metrics: { rowHeight, headerHeig
     const offset = nativeEvent.contentOffset.y;
     const looksSame = other =>
       geometry.placeAt(other) === geometry.placeAt(offset) && sectionAt(other) === sectionAt(offset);
-    setView(before =>
-      before.offset === offset || (looksSame(before.offset) && !before.jump)
-        ? before
-        : { ...before, offset, jump: null }
-    );
+    const made = madeJump.current;
+    setView(before => {
+      // While the rail is dragged, the last jump's event can arrive with the next jump still to be made.
+      const isOutdated = before.jump && before.jump !== made;
+      if (isOutdated || before.offset === offset || (looksSame(before.offset) && !before.jump)) return before;
+      return { ...before, offset, jump: null };
+    });
   };
 
   // A browser gives a screen that lies under another a height of 0.
