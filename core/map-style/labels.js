@@ -28,7 +28,10 @@ export const labelStyles = (c, isWinter) => {
       name("village", text("semibold", 13.5)),
       name("glacierName", text("italic", 12, c.waterText, { spacing: 0.06 })),
       name("lakeName", text("italic", 11.5, c.waterText)),
-      point("ferrata", text("semibold", 10.5, c.ferrata, { fromZoom: 13 }), { repeat: 250 }),
+      point("ferrata", text("semibold", 10.5, c.ferrata, { fromZoom: 13 }), {
+        repeat: 250,
+        when: { isClosed: undefined },
+      }),
       name("hamlet", text("regular", 12)),
       point("station"),
       point("castle", small(c.ink)),
@@ -50,7 +53,7 @@ export const labelStyles = (c, isWinter) => {
       point("campsite"),
       name("farm", text("regular", 10.5)),
       along("stream", text("italic", 10.5, c.waterText, { fromZoom: 14, spacing: 0.03 })),
-      along("landName", text("italic", 11.5, c.softInk, { spacing: 0.2 }), { along: "on", repeat: 230 }),
+      along("landName", text("italic", 11.5, c.softInk, { spacing: 0.2 }), { repeat: 230 }),
       along("arete", text("italic", 10.5, c.ink, { fromZoom: 14, spacing: 0.08 })),
       name("locality", text("italic", 10.5, c.softInk, { spacing: 0.04 })),
       ...(isWinter

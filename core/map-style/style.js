@@ -3,8 +3,9 @@ import { areaStyles } from "./areas.js";
 import { COLORS } from "./colors.js";
 import { icons } from "./icons.js";
 import { labelStyles } from "./labels.js";
-import { cableLines, groundLines, inTunnel, onBridge, routeLines, snowLines, waterLines, wayLines } from "./lines.js";
+import { cableLines, groundLines, routeLines, snowLines, waterLines } from "./lines.js";
 import { terrainStyle } from "./terrain.js";
+import { inTunnel, onBridge, wayLines } from "./ways.js";
 
 const buildStyle = name => {
   const colors = COLORS[name];

@@ -95,7 +95,7 @@ test.each(["ferrata", "ferrataAsPath"])("a %s is a ladder, whatever its hiking g
 });
 
 test.each(["closed", "privateTrack", "closedFerrata"])("a %s way is grey and crossed out", name => {
-  const { at, patch } = viewOf(name, "summer", 15, 11.025);
+  const { at, patch } = viewOf(name, "summer", 15, 11.016);
   expect(Math.max(...patch(100, 5).map(pixel => Math.max(...pixel) - Math.min(...pixel)))).toBeLessThan(15);
   expect(
     shareOf(

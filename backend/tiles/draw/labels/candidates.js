@@ -1,5 +1,5 @@
 // Every possible label belongs to the one cell that holds its anchor, so all tiles see the same ones.
-import { growthAt, showsAt } from "#core/map-style/style.js";
+import { fitsProps, growthAt, showsAt } from "#core/map-style/style.js";
 import { MIN_ZOOM } from "#core/tiles/grid.js";
 import { groupByKind, noiseAt, regionBoxes } from "../frame.js";
 import { PX_PER_POINT, SIZE } from "../raster/surface.js";
@@ -63,9 +63,7 @@ const lineSpots = (feature, { text, along }, frame) => {
   const words = feature.props.name ?? feature.props.ref;
   if (!words) return [];
   const line = measureLine(feature, frame.scale);
-  return along === "badge"
-    ? badgeSpots(line, frame, words, text)
-    : nameSpots(line, frame, words, text, along === "beside");
+  return along === "badge" ? badgeSpots(line, frame, words, text) : nameSpots(line, frame, words, text);
 };
 
 // Orders a label's layouts by their own cost plus that of the trails, roads and icons that their text would cover.
@@ -98,6 +96,7 @@ export const candidatesIn = (atlas, plan, frame) => {
   const candidates = [];
   for (const rule of plan.rules) {
     for (const feature of byKind.get(rule.kind) ?? []) {
+      if (!fitsProps(rule.when, feature.props)) continue;
       const { name = "", ref = "", level = 0 } = feature.props;
       for (const spot of (rule.along ? lineSpots : pointSpots)(feature, rule, frame)) {
         const { x, y, flaw, reach } = spot;

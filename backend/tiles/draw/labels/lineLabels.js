@@ -103,8 +103,8 @@ const runOnCurve = (shaped, color, { centre, cos, sin, sag, halfChord }, offset)
   }),
 });
 
-/** Places in a frame for a name on or beside a line, each `{ x, y, flaw, reach, layouts() }`. */
-export const nameSpots = (line, frame, name, text, isBeside) => {
+/** Places in a frame for a name beside a line, each `{ x, y, flaw, reach, layouts() }`. */
+export const nameSpots = (line, frame, name, text) => {
   const shaped = shapeText(name, text);
   const halfSpan = shaped.width * 0.55;
   if (shaped.width > MAX_TEXT_PX) return [];
@@ -115,7 +115,7 @@ export const nameSpots = (line, frame, name, text, isBeside) => {
       const curve = fitCurve(line, distance, halfSpan, shaped);
       if (!curve) return [];
       const gap = text.size * 0.62;
-      return (isBeside ? [curve.above - gap, curve.below + gap] : [0]).map((offset, side) => {
+      return [curve.above - gap, curve.below + gap].map((offset, side) => {
         const run = runOnCurve(shaped, text.color, curve, offset);
         return { boxes: boxesOfRun(run), cost: side * 6, runs: () => [run] };
       });
