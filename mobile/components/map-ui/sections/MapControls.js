@@ -7,13 +7,21 @@ import LocateButton from "../elements/LocateButton";
 import NorthButton from "../elements/NorthButton";
 import ZoomPill from "../elements/ZoomPill";
 
-/** The buttons at the lower right. While hidden, the map still follows the position. */
-const MapControls = ({ map, isHidden, isLocating, onLocatingChange, onLegend }) => {
+/** The buttons at the lower right, with `children` above the zoom. While hidden, the map still follows the position. */
+const MapControls = ({ map, isHidden, isLocating, onLocatingChange, onLegend, children }) => {
   const { t } = useTranslation("map");
   return (
     <View style={[styles.column, isHidden && styles.hidden]}>
       <NorthButton onPress={() => map.current.resetNorth()} />
-      <RoundButton testID="map-legend" icon="format-list-bulleted-type" label={t("legend.title")} onPress={onLegend} />
+      {onLegend && (
+        <RoundButton
+          testID="map-legend"
+          icon="format-list-bulleted-type"
+          label={t("legend.title")}
+          onPress={onLegend}
+        />
+      )}
+      {children}
       <ZoomPill onZoom={steps => map.current.zoomBy(steps)} />
       <LocateButton map={map} isLocating={isLocating} onLocatingChange={onLocatingChange} />
     </View>

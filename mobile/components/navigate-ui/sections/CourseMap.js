@@ -4,14 +4,9 @@ import { styleForSport } from "@alpine-tours/core/offline/tourCoverage.js";
 import { useIsFocused } from "@react-navigation/native";
 import { useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { spacing } from "../../../styles/theme";
 import RoundButton from "../../common/RoundButton";
-import { CREDIT_STRIP } from "../../common/topo-map/MapFooter";
 import TopoMap from "../../common/TopoMap";
-import LocateButton from "../../map-ui/elements/LocateButton";
-import NorthButton from "../../map-ui/elements/NorthButton";
-import ZoomPill from "../../map-ui/elements/ZoomPill";
+import MapControls from "../../map-ui/sections/MapControls";
 import PositionNotice from "../../map-ui/sections/PositionNotice";
 import SituationNotice from "../elements/SituationNotice";
 import { useCourseShapes } from "../useCourseShapes";
@@ -59,30 +54,17 @@ const CourseMap = ({ tour, course, alongM, situation }) => {
       onViewChange={() => setMapReady(true)}
       onGesture={() => setWantsFollowing(false)}
       buttons={
-        <View style={styles.column}>
-          <NorthButton onPress={() => map.current.resetNorth()} />
+        <MapControls map={map} isLocating={isFollowing && isMapReady && isFocused} onLocatingChange={follow}>
           <RoundButton
             testID="navigate-whole-tour"
             icon="fit-to-screen-outline"
             label={t("detail.wholeTour")}
             onPress={showWholeTour}
           />
-          <ZoomPill onZoom={steps => map.current.zoomBy(steps)} />
-          <LocateButton map={map} isLocating={isFollowing && isMapReady && isFocused} onLocatingChange={follow} />
-        </View>
+        </MapControls>
       }
     />
   );
 };
-
-const styles = StyleSheet.create({
-  column: {
-    position: "absolute",
-    right: spacing.md,
-    bottom: CREDIT_STRIP + spacing.xs,
-    gap: spacing.sm,
-    pointerEvents: "box-none",
-  },
-});
 
 export default CourseMap;
