@@ -1,21 +1,37 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, screen, waitFor, within } from "@testing-library/react-native";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { act, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
 import axios, { create } from "axios";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
+import { ImageManipulator } from "expo-image-manipulator";
+import { launchImageLibraryAsync } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
 import { ownTourCalls } from "../api/ownTours";
+import TourDetailsForm from "../components/common/TourDetailsForm";
 import { list } from "../platform/files";
 import { accountStore, register, signIn, signOut } from "../services/account";
 import { checkConnection } from "../services/connection";
 import { loadOwnTour, saveOwnTour } from "../services/myTours/ownTours";
+import { createQueryClient } from "../services/queryClient";
 import { syncAll } from "../services/sync/sync";
 import { newMember, startBackend } from "./support/backend";
 import { press, renderApp } from "./support/renderApp";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock("expo-camera", () => {
+  const { useEffect, useImperativeHandle, useState } = require("react");
+  const CameraView = ({ ref, onCameraReady }) => {
+    const [signalReady] = useState(() => onCameraReady);
+    useImperativeHandle(ref, () => ({ takePictureAsync: async () => ({ uri: "4000x3000" }) }));
+    useEffect(() => signalReady(), [signalReady]);
+    return null;
+  };
+  return { CameraView, useCameraPermissions: () => [{ granted: true }] };
+});
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const PHOTO = { id: "summit", bytes: new Uint8Array(readFileSync(path.join(__dirname, "../assets/favicon.png"))) };
@@ -133,4 +149,42 @@ test("a GPX file becomes a recorded tour and goes out through the share sheet; a
   const [uri] = shareAsync.mock.lastCall;
   expect(decodeURI(uri)).toMatch(/Über-den-Grat\.gpx$/);
   expect(await new File(uri).text()).toContain("<ele>1500</ele><time>2026-07-01T07:00:00.000Z</time>");
+});
+
+test("the form takes photos from the camera and the library, shrunk, up to ten, and keeps all when saving fails", async () => {
+  // A picture's address is its size here, and the saved file holds the size that it was given.
+  jest.spyOn(ImageManipulator, "manipulate").mockImplementation(source => {
+    const [width, height] = source.split("x").map(Number);
+    const file = new File(Paths.cache, "resized.jpg");
+    file.write("{}");
+    const image = { width, height, saveAsync: async () => file, release() {} };
+    const context = { renderAsync: async () => image, release() {} };
+    return Object.assign(context, { resize: size => file.write(JSON.stringify(size)) ?? context });
+  });
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: ["3000x4000", ...Array(9).fill("800x600")].map(uri => ({ uri })),
+  });
+  const onSubmit = jest.fn().mockRejectedValue(new Error("No space left"));
+  render(
+    <QueryClientProvider client={createQueryClient()}>
+      <TourDetailsForm onSubmit={onSubmit} />
+    </QueryClientProvider>
+  );
+
+  await press("photo-take");
+  await press("camera-shutter");
+  await screen.findByText("Photos (1 of 10)");
+  await press("photo-pick");
+  await screen.findByText("Photos (10 of 10)");
+  expect(screen.getByTestId("photo-problem")).toHaveTextContent(/at most 10 photos/);
+  await press("tour-form-submit");
+  await screen.findByText("Enter a title of 1–80 characters.");
+  fireEvent.changeText(screen.getByTestId("field-title"), " Summit ");
+  await press("tour-form-submit");
+  await screen.findByTestId("save-failure");
+
+  const [[{ title, photos }]] = onSubmit.mock.calls;
+  const sizes = photos.slice(0, 3).map(({ bytes }) => JSON.parse(Buffer.from(bytes)));
+  expect([title, sizes]).toEqual(["Summit", [{ width: 2048 }, { height: 2048 }, {}]]);
+  expect(screen.getAllByTestId("photo")).toHaveLength(10);
 });
