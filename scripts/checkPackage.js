@@ -41,7 +41,7 @@ try {
     };
     const [, bundle] = /<script src="([^"]+)"/.exec(await (await get("/")).text());
     await get(bundle);
-    assert.equal((await get("/tiles/summer/14/8710/5759.webp")).headers.get("content-type"), "image/webp");
+    assert.equal((await get("/tiles/summer/14/8710/5757.webp")).headers.get("content-type"), "image/webp");
     assert.ok((await (await get("/api/tours")).json()).items.length > 0);
   } finally {
     await server.stop("SIGTERM");
