@@ -76,6 +76,9 @@ const winter = {
   water: "#c9e4f5",
   waterInk: "#4d9bd0",
   settlement: "#efeceb",
+  // The summer tints would pass for slope classes.
+  town: "#c9c6c4",
+  border: "#3f4a5a2b",
   contourSoil: "#7d8794",
   contourText: "#414a56",
   track: "#615e5b",

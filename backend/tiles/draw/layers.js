@@ -4,7 +4,7 @@ import { markGround, paintPattern, paintSpans, spansOf } from "./raster/fill.js"
 import { paintMask } from "./raster/mask.js";
 import { patternSprite } from "./raster/sprites.js";
 import { coverMarks } from "./raster/marks.js";
-import { paintTrace, traceLines } from "./raster/stroke.js";
+import { forgetTraces, paintTrace, traceLines } from "./raster/stroke.js";
 import { GROUND, PX_PER_POINT } from "./raster/surface.js";
 
 /** Fills spans with an area symbol's colour and pattern. */
@@ -46,6 +46,7 @@ const drawLines = (layer, byKind, frame) => {
   const matches = matchLines(layer, byKind, frame.zoom);
   const passes = Math.max(0, ...matches.map(({ symbol }) => symbol.strokes.length));
   const scaler = symbol => points => points * growthAt(symbol, frame.zoom) * PX_PER_POINT;
+  forgetTraces();
   const traces = matches.map(({ symbol, lines }) => {
     const widest = Math.max(0, ...symbol.strokes.map(({ width }) => width));
     return widest > 0 && traceLines(lines, frame, scaler(symbol)(widest), symbol.cap === "butt");

@@ -114,8 +114,22 @@ const tracePart = (coords, start, end, { scale, left, top }, isButt, touchedBefo
   return count;
 };
 
+// Traces share one store, since megabytes of new arrays for each tile would keep the garbage collector busy.
+let store = new Int32Array(SIZE * SIZE * 2);
+let stored = 0;
+
+/** Frees the room of all traces so far, which may not be painted afterwards. */
+export const forgetTraces = () => {
+  stored = 0;
+};
+
 const takeTraced = count => {
-  const entries = new Int32Array(count * 2);
+  if (stored + count * 2 > store.length) {
+    store = new Int32Array(store.length);
+    stored = 0;
+  }
+  const entries = store.subarray(stored, stored + count * 2);
+  stored += count * 2;
   for (let at = 0; at < count; at++) {
     const index = touched[at];
     entries[2 * at] = index;

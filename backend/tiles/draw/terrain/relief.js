@@ -27,8 +27,8 @@ const toneRow = (heights, side, row, perRise, tones) => {
     const presence = squared / (squared + 0.012);
     const share = (heights[at] - LOWLAND_M) * (1 / (HIGHLAND_M - LOWLAND_M));
     const height = share < 0 ? 0 : share > 1 ? 1 : share;
-    const light = (facing * 0.85 + crisp * 0.2 - (1 - cosine) * 0.7) * presence * (0.66 + 0.34 * height);
-    const tone = flat + (light < 0 ? light * 180 : light * (114 - 60 * light));
+    const light = (facing + crisp * 0.14 - (1 - cosine) * 1.35 - 0.08) * presence * (0.66 + 0.34 * height);
+    const tone = flat + light * (165 + 22 * light);
     tones[at] = tone < 0 ? 0 : tone > 255 ? 255 : tone;
   }
 };
