@@ -1,14 +1,60 @@
 const COUNTED_CHANGE_M = 3;
 const MAX_UNKNOWN_SHARE = 0.05;
+const REACH = 2;
 
 /** The 5-point moving average. Its window narrows towards the ends, which so keep their heights. */
-const smooth = heights =>
-  heights.map((_, index) => {
-    const reach = Math.min(2, index, heights.length - 1 - index);
-    let sum = 0;
-    for (let at = index - reach; at <= index + reach; at++) sum += heights[at];
-    return sum / (2 * reach + 1);
-  });
+const smoothedAt = (heights, index) => {
+  const reach = Math.min(REACH, index, heights.length - 1 - index);
+  let sum = 0;
+  for (let at = index - reach; at <= index + reach; at++) sum += heights[at];
+  return sum / (2 * reach + 1);
+};
+
+const countChange = (climb, height) => {
+  const change = height - climb.countedM;
+  if (Math.abs(change) <= COUNTED_CHANGE_M) return;
+  if (change > 0) climb.ascentM += change;
+  else climb.descentM -= change;
+  climb.countedM = height;
+};
+
+/** `measureHeights` for heights that arrive one by one: `add(height)`, `breakLine()`, and `totals()` at any time. */
+export const createHeightMeter = () => {
+  let climb = { ascentM: 0, descentM: 0, countedM: 0 };
+  let known = [];
+  let [maxAltM, knownCount, count] = [-Infinity, 0, 0];
+
+  // The averages of a line's last heights still change while it grows.
+  const climbToEnd = () => {
+    const ended = { ...climb };
+    for (let index = Math.max(0, known.length - REACH); index < known.length; index++) {
+      countChange(ended, smoothedAt(known, index));
+    }
+    return ended;
+  };
+
+  return {
+    add(height) {
+      count++;
+      if (!Number.isFinite(height)) return;
+      knownCount++;
+      maxAltM = Math.max(maxAltM, height);
+      if (known.push(height) === 1) climb.countedM = height;
+      if (known.length > REACH) countChange(climb, smoothedAt(known, known.length - 1 - REACH));
+    },
+    breakLine() {
+      climb = climbToEnd();
+      known = [];
+    },
+    totals() {
+      if (knownCount === 0 || count - knownCount > count * MAX_UNKNOWN_SHARE) {
+        return { ascentM: null, descentM: null, maxAltM: null };
+      }
+      const { ascentM, descentM } = climbToEnd();
+      return { ascentM: Math.round(ascentM), descentM: Math.round(descentM), maxAltM: Math.round(maxAltM) };
+    },
+  };
+};
 
 /**
  * Ascent, descent and highest point in whole metres, from one list of heights per unbroken line.
@@ -16,25 +62,12 @@ const smooth = heights =>
  * All three are null when more than 5 % of the heights are.
  */
 export const measureHeights = heightsByLine => {
-  let [ascentM, descentM, maxAltM, knownCount, count] = [0, 0, -Infinity, 0, 0];
+  const meter = createHeightMeter();
   for (const heights of heightsByLine) {
-    const known = heights.filter(Number.isFinite);
-    count += heights.length;
-    knownCount += known.length;
-    for (const height of known) maxAltM = Math.max(maxAltM, height);
-    let counted = known[0];
-    for (const height of smooth(known)) {
-      const change = height - counted;
-      if (Math.abs(change) <= COUNTED_CHANGE_M) continue;
-      if (change > 0) ascentM += change;
-      else descentM -= change;
-      counted = height;
-    }
+    for (const height of heights) meter.add(height);
+    meter.breakLine();
   }
-  if (knownCount === 0 || count - knownCount > count * MAX_UNKNOWN_SHARE) {
-    return { ascentM: null, descentM: null, maxAltM: null };
-  }
-  return { ascentM: Math.round(ascentM), descentM: Math.round(descentM), maxAltM: Math.round(maxAltM) };
+  return meter.totals();
 };
 
 /** Walking time in hours, at 4 km, 300 m up and 500 m down an hour. */
