@@ -1,11 +1,9 @@
+import { rankOf } from "#core/routing/rank.js";
 import { ferrataGradeText } from "#core/tours/grades.js";
 import { isRoad } from "../importer/tours/grading.js";
 import { totalLengthM } from "../importer/tours/sections.js";
 
 const HARDEST_DIFFICULTY = 6;
-
-/** Any ferrata is above T4, since it needs a kit; B is above T5, and D above T6. */
-const rankOf = ({ grade, isFerrata, ferrataLevel }) => (isFerrata ? 4.2 + (ferrataLevel ?? 0) / 2 : (grade ?? 0));
 
 const lacksGrade = ({ highway, grade, isFerrata, ferrataLevel }) =>
   isFerrata ? ferrataLevel === null : grade === null && highway !== "track" && !isRoad({ highway });
