@@ -34,19 +34,22 @@ test("the list's geometry equals that of its rows and headers laid end to end", 
     { seed: 5, numRuns: 40 }
   ));
 
-test("a late scroll event does not undo the jump after it, but the user's own scrolling counts", () => {
+test("a late scroll event, or a hidden screen's, does not undo a jump, but the user's own scrolling counts", () => {
   const list = {
     count: 300,
     letters: [0, 100, 200].map(start => ({ start })),
     metrics: { rowHeight: 100, headerHeight: 30 },
   };
   const { result } = renderHook(() => useListWindow(list));
-  const scrollTo = y => result.current.onScroll({ nativeEvent: { contentOffset: { y } } });
+  const scrollTo = (y, height = 600) =>
+    result.current.onScroll({ nativeEvent: { contentOffset: { y }, layoutMeasurement: { height } } });
   act(() => result.current.jumpTo(1));
   act(() => {
     result.current.jumpTo(2);
     scrollTo(10_030);
   });
+  expect(result.current.section).toBe(2);
+  act(() => scrollTo(0, 0));
   expect(result.current.section).toBe(2);
   act(() => scrollTo(50));
   expect(result.current).toMatchObject({ section: 0, first: 0 });

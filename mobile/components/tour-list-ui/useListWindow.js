@@ -40,7 +40,9 @@ export const useListWindow = ({ count, letters, metrics: { rowHeight, headerHeig
   // A scroll view may stop a fraction of a point short of where it was sent.
   const sectionAt = offset => geometry.sectionAt(offset + 1);
 
+  // A browser gives a screen that lies under another a height and an offset of 0, which both handlers pass over.
   const onScroll = ({ nativeEvent }) => {
+    if (nativeEvent.layoutMeasurement?.height === 0) return;
     const offset = nativeEvent.contentOffset.y;
     const looksSame = other =>
       geometry.placeAt(other) === geometry.placeAt(offset) && sectionAt(other) === sectionAt(offset);
@@ -53,7 +55,6 @@ export const useListWindow = ({ count, letters, metrics: { rowHeight, headerHeig
     });
   };
 
-  // A browser gives a screen that lies under another a height of 0.
   const onLayout = ({ nativeEvent }) => nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height);
 
   const size = Math.min(count, Math.ceil(height / rowHeight) + 1 + 2 * SPARE_ROWS);
