@@ -7,6 +7,7 @@ import { z } from "zod";
 const DEFAULT_TILE_WORKERS = Math.min(3, availableParallelism());
 
 const commaList = z.string().transform(text => text.split(",").map(item => item.trim()));
+const sourceList = commaList.transform(items => [...new Set(items.filter(Boolean))]);
 
 const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(8080),
@@ -20,6 +21,9 @@ const environmentSchema = z.object({
   ALLOWED_ORIGINS: commaList.default([]),
   TILE_WORKERS: z.coerce.number().int().min(1).max(256).default(DEFAULT_TILE_WORKERS),
   TILE_CACHE_MB: z.coerce.number().int().min(1).default(8000),
+  AVALANCHE_FEEDS: sourceList.default([]),
+  AVALANCHE_REGIONS: sourceList.default([]),
+  WEATHER_URL: z.url({ protocol: /^https?$/, error: "It must start with http:// or https://" }).optional(),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info"]).default("warn"),
 });
 
@@ -50,6 +54,9 @@ export const readSettings = (environment = process.env) => {
     allowedOrigins: data.ALLOWED_ORIGINS,
     tileWorkers: data.TILE_WORKERS,
     tileCacheBytes: data.TILE_CACHE_MB * 1e6,
+    avalancheFeeds: data.AVALANCHE_FEEDS,
+    avalancheRegions: data.AVALANCHE_REGIONS,
+    weatherUrl: data.WEATHER_URL,
     logLevel: data.LOG_LEVEL,
   };
 };

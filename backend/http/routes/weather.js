@@ -1,0 +1,24 @@
+import { weatherQuerySchema } from "#core/weather/schemas.js";
+import { createForecasts } from "../../weather/forecasts.js";
+import { ApiError } from "../apiError.js";
+
+const REQUESTS_PER_MINUTE = 120;
+
+export default async app => {
+  const { weatherUrl } = app.settings;
+  const closing = new AbortController();
+  app.addHook("onClose", async () => closing.abort());
+  const forecastAt = createForecasts({ weatherUrl, log: app.log, signal: closing.signal });
+
+  const options = { schema: { querystring: weatherQuerySchema }, config: { rateLimit: { max: REQUESTS_PER_MINUTE } } };
+
+  app.get("/api/weather", options, async (request, reply) => {
+    if (!weatherUrl)
+      throw new ApiError(404, "no_weather_source", "This server has no weather source. Set WEATHER_URL.");
+    const { lat, lon, altM = app.regions.atlas.altitudeAt(lon, lat) } = request.query;
+    const forecast = await forecastAt({ lat, lon, altM });
+    if (!forecast) throw new ApiError(502, "no_forecast", "The weather source does not answer.");
+    reply.header("cache-control", "no-store");
+    return forecast;
+  });
+};
