@@ -4,7 +4,7 @@ import { ferrataGradeText } from "../tours/grades.js";
 import { estimateDurationMin, measureHeights } from "../tours/measure.js";
 import { legLengthM } from "./legs.js";
 
-const FERRATA_LEVELS = Array.from({ length: 11 }, (_, step) => 1 + step / 2);
+const FERRATA_LEVELS = Array.from({ length: 13 }, (_, step) => 1 + step / 2);
 const NO_HEIGHTS = { ascentM: null, descentM: null, maxAltM: null };
 
 const sum = values => values.reduce((total, value) => total + value, 0);

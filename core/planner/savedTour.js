@@ -65,8 +65,9 @@ export const planOfTour = ({ sport, durationMin, difficulty, grade, waypoints, g
   const whole = geometry.coordinates;
   const cuts = cutsOf(waypoints, whole);
   const heightAt = heightReader(detail.profile);
-  // Until the server says where the tour's grade applies, any of its routes may hold it.
+  // Until the server says where the tour's grade applies, any of its routes may hold it; without routes, any line.
   const hardest = difficulty && { difficulty, grade, isFerrata: /^[A-F]/.test(grade ?? ""), lengthM: null };
+  const hasRoutes = waypoints.slice(1).some(({ segmentMode }) => segmentMode === "routed");
   const courses = [];
   let passedM = 0;
 
@@ -80,7 +81,7 @@ export const planOfTour = ({ sport, durationMin, difficulty, grade, waypoints, g
     if (segmentMode === "routed") {
       courses.push([routeKey(line[0], position, sport), { line, samples, hardest, isUnconfirmed: true }]);
     } else if (samples.every(({ altM }) => altM !== null)) {
-      courses.push([straightKey(...line), { line, samples }]);
+      courses.push([straightKey(...line), { line, samples, hardest: hasRoutes ? null : hardest }]);
     }
     return { position, segmentMode };
   });

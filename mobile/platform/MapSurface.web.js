@@ -22,7 +22,7 @@ export const missingMapSetting = () => null;
 
 const cameraOf = map => ({ center: fromLeaflet(map.getCenter()), zoom: map.getZoom(), heading: 0 });
 
-const createMap = (container, { center, zoom }, interactive) =>
+const createMap = (container, { center, zoom }, { interactive, zoomsOnDoubleClick }) =>
   L.map(container, {
     ...ZOOM_LIMITS,
     center: toLeaflet(center),
@@ -36,7 +36,7 @@ const createMap = (container, { center, zoom }, interactive) =>
     boxZoom: false,
     dragging: interactive,
     touchZoom: interactive,
-    doubleClickZoom: interactive,
+    doubleClickZoom: interactive && zoomsOnDoubleClick,
     scrollWheelZoom: interactive,
     keyboard: interactive,
   });
@@ -79,6 +79,7 @@ const MapSurface = ({
   initialCamera,
   layers,
   interactive,
+  zoomsOnDoubleClick = true,
   onCameraMove,
   onCameraRest,
   onGesture,
@@ -90,7 +91,7 @@ const MapSurface = ({
   const leaflet = useRef(null);
   const [map, setMap] = useState(null);
 
-  const create = useEffectEvent(() => createMap(container.current, initialCamera, interactive));
+  const create = useEffectEvent(() => createMap(container.current, initialCamera, { interactive, zoomsOnDoubleClick }));
   const reportMove = useEffectEvent(({ target }) => onCameraMove(cameraOf(target)));
   const reportRest = useEffectEvent(({ target }) => onCameraRest(cameraOf(target)));
   const reportPress = useEffectEvent(position => onPress?.(position));

@@ -2,7 +2,7 @@
 import { useEffect, useMemo, useState } from "react";
 import { PixelRatio, Platform, View } from "react-native";
 import { Circle, Marker, Polygon, Polyline } from "react-native-maps";
-import { toLatLng } from "./latLng";
+import { fromLatLng, toLatLng } from "./latLng";
 
 const SETTLE_MS = 400;
 
@@ -24,9 +24,15 @@ export const MapLine = ({ positions, color, width, dash, pointM, zIndex }) => {
   );
 };
 
-/** A polygon with the corners at `positions`. */
-export const MapPolygon = ({ positions, color, width, fill }) => (
-  <Polygon coordinates={positions.map(toLatLng)} strokeColor={color} strokeWidth={width} fillColor={fill} />
+/** A polygon with the corners at `positions`, and `holes` as lists of positions. */
+export const MapPolygon = ({ positions, holes, color, width, fill }) => (
+  <Polygon
+    coordinates={positions.map(toLatLng)}
+    holes={holes?.length > 0 ? holes.map(hole => hole.map(toLatLng)) : undefined}
+    strokeColor={color}
+    strokeWidth={width}
+    fillColor={fill}
+  />
 );
 
 /** A circle of true metres. */
@@ -37,8 +43,9 @@ export const MapCircle = ({ center, radiusM, color, fill }) => (
 /**
  * Its children, in a box of `size` whose `anchor` (fractions of the box) lies at `position`. With `rotation`
  * it lies flat and turns with the map. The children are drawn once: give a new look a new key.
+ * With `onDrop(position)` it can be dragged, on a phone after holding it.
  */
-export const MapMarker = ({ position, size, anchor, rotation, zIndex, label, testID, onPress, children }) => {
+export const MapMarker = ({ position, size, anchor, rotation, zIndex, label, testID, onPress, onDrop, children }) => {
   // The map view draws a tracked marker into a bitmap again and again, so tracking ends once it has its picture.
   const [isSettling, setSettling] = useState(true);
   useEffect(() => {
@@ -58,6 +65,8 @@ export const MapMarker = ({ position, size, anchor, rotation, zIndex, label, tes
       accessibilityRole={onPress ? "button" : "image"}
       testID={testID}
       stopPropagation
+      draggable={Boolean(onDrop)}
+      onDragEnd={({ nativeEvent }) => onDrop(fromLatLng(nativeEvent.coordinate))}
       onPress={() => onPress?.()}
     >
       <View collapsable={false} style={size}>

@@ -2,7 +2,7 @@ import L from "leaflet";
 import { use, useEffect, useEffectEvent, useState } from "react";
 import { createPortal } from "react-dom";
 import { View } from "react-native";
-import { LeafletMapContext, toLeaflet } from "./leafletMap";
+import { fromLeaflet, LeafletMapContext, toLeaflet } from "./leafletMap";
 
 // Leaflet stacks markers by their height on the screen, in pixels, plus this offset.
 const Z_INDEX_STEP = 10_000;
@@ -31,9 +31,12 @@ export const MapLine = ({ positions, color, width, dash }) => {
   return null;
 };
 
-export const MapPolygon = ({ positions, ...look }) => {
+export const MapPolygon = ({ positions, holes, ...look }) => {
   const polygon = usePath(options => L.polygon([], options), look);
-  useEffect(() => void polygon.setLatLngs(positions.map(toLeaflet)), [polygon, positions]);
+  useEffect(
+    () => void polygon.setLatLngs([positions, ...(holes ?? [])].map(ring => ring.map(toLeaflet))),
+    [polygon, positions, holes]
+  );
   return null;
 };
 
@@ -53,6 +56,7 @@ export const MapMarker = ({
   label,
   testID,
   onPress,
+  onDrop,
   children,
 }) => {
   const [content] = useState(() => document.createElement("div"));
@@ -66,14 +70,19 @@ export const MapMarker = ({
       }),
       interactive: Boolean(onPress),
       keyboard: Boolean(onPress),
+      draggable: Boolean(onDrop),
       zIndexOffset: zIndex * Z_INDEX_STEP,
     })
   );
   const press = useEffectEvent(() => onPress?.());
+  const drop = useEffectEvent(() => onDrop(fromLeaflet(marker.getLatLng())));
 
   useEffect(() => {
     marker.on("click", () => press());
     marker.on("keypress", ({ originalEvent }) => ["Enter", " "].includes(originalEvent.key) && press());
+    marker.on("dragend", () => drop());
+    // The map would take a slow drag for a long press.
+    if (marker.options.draggable) marker.on("mousedown contextmenu", L.DomEvent.stopPropagation);
   }, [marker]);
   useEffect(() => void marker.setLatLng([lat, lon]), [marker, lon, lat]);
   useEffect(() => {

@@ -14,11 +14,13 @@ import MeasuredMap from "./topo-map/MeasuredMap";
  * @param {object} [props.initialView] `{ center, zoom }` or `{ bbox, padding? }`; by default the server's region.
  * @param {boolean} [props.interactive] Whether gestures move it. True by default.
  * @param {boolean} [props.rotatable] Whether they also turn it, which only phones can do.
+ * @param {boolean} [props.zoomsOnDoubleClick] False where presses edit: a browser reports both clicks as presses too.
  * @param {boolean} [props.showsPosition] Draws the position dot, and runs the receiver for it.
  * @param {object[]} [props.lines] `{ id, geometry, color, width?, dashed? }`
  * @param {object[]} [props.boxes] `{ id, bbox, color, filled? }`, with a colour as `#RRGGBB`.
- * @param {object[]} [props.markers] `{ id, position, kind, sport?, count?, isSelected?, label, onPress? }`, where the
- *   kind is "tour", "cluster", "start", "place" (a pin) or "spot" (a dot).
+ * @param {object[]} [props.markers] `{ id, position, kind, sport?, count?, isSelected?, label, onPress?, onDrop? }`.
+ *   The kind is "tour", "cluster", "start", "waypoint", "place" (a pin), "spot" (a dot) or "handle" (a ring). With
+ *   `onDrop(position)` it can be dragged.
  * @param [props.shapes] Further shapes as elements, for those that fetch their own data.
  * @param {object} [props.route] A geometry along which tiles are made ready.
  * @param {number} [props.noticeTop] Points from the top at which notices begin; `props.notices` join them.

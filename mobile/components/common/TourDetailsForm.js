@@ -1,19 +1,17 @@
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from "@alpine-tours/core/own-tours/limits.js";
 import { tourDetailsFormSchema } from "@alpine-tours/core/own-tours/schemas.js";
-import { SPORTS } from "@alpine-tours/core/tours/sports.js";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, Text, View } from "react-native";
-import { SPORT_ICONS } from "../../constants/sportIcons";
-import { spacing, type } from "../../styles/theme";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../styles/theme";
 import { describeOwnTourError } from "../../utils/describeOwnTourError";
 import ActionButton from "./ActionButton";
-import Chip from "./Chip";
 import Field from "./Field";
 import Notice from "./Notice";
 import PhotoPicker from "./PhotoPicker";
+import SportChoice from "./SportChoice";
 
 const inputOf = ({ field: { ref, value, onChange } }) => ({ ref, value, onChangeText: onChange });
 
@@ -67,22 +65,7 @@ const TourDetailsForm = ({ initial, onSubmit, onChange, submitLabel, children })
         error={title.fieldState.invalid ? t("form.invalidTitle", { max: MAX_TITLE_LENGTH }) : undefined}
         returnKeyType="done"
       />
-      <View role="radiogroup" aria-label={t("form.sport")}>
-        <Text style={type.label}>{t("form.sport")}</Text>
-        <View style={styles.sports}>
-          {SPORTS.map(name => (
-            <Chip
-              key={name}
-              role="radio"
-              testID={`form-sport-${name}`}
-              icon={SPORT_ICONS[name]}
-              label={t(`sports.${name}`)}
-              selected={sport.value === name}
-              onPress={() => sport.onChange(name)}
-            />
-          ))}
-        </View>
-      </View>
+      <SportChoice testID="form-sport" label={t("form.sport")} value={sport.value} onChange={sport.onChange} />
       <Field
         {...inputOf(description)}
         multiline
@@ -110,7 +93,6 @@ const TourDetailsForm = ({ initial, onSubmit, onChange, submitLabel, children })
 
 const styles = StyleSheet.create({
   form: { gap: spacing.md },
-  sports: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
 });
 
 export default TourDetailsForm;

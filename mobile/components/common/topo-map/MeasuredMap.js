@@ -25,6 +25,7 @@ const MeasuredMap = ({
   initialView,
   interactive = true,
   rotatable = false,
+  zoomsOnDoubleClick,
   showsPosition = false,
   lines = [],
   boxes = [],
@@ -66,6 +67,7 @@ const MeasuredMap = ({
           layers={layers}
           interactive={interactive}
           rotatable={rotatable}
+          zoomsOnDoubleClick={zoomsOnDoubleClick}
           onGesture={onGesture}
           onPress={onPress}
           onLongPress={onLongPress}

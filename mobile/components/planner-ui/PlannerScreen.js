@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+import { usePlanning } from "../../hooks/usePlanning";
+import MembersOnly from "./elements/MembersOnly";
+import NotOpened from "./elements/NotOpened";
+import PlanEditor from "./sections/PlanEditor";
+
+const MembersPlanner = ({ userId, tourId }) => {
+  const { planning, reopen, ...opening } = usePlanning(userId, tourId);
+  return planning ? <PlanEditor planning={planning} onReopen={reopen} /> : <NotOpened {...opening} retry={reopen} />;
+};
+
+/** Plans a new tour, or changes the planned tour named by the route's `id`. */
+const PlannerScreen = ({ route }) => {
+  const { t } = useTranslation("planner");
+  const id = route.params?.id;
+  return (
+    <MembersOnly text={t("visitor")}>
+      {user => <MembersPlanner key={`${user.id} ${id}`} userId={user.id} tourId={id} />}
+    </MembersOnly>
+  );
+};
+
+export default PlannerScreen;

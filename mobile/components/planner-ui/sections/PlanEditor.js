@@ -1,0 +1,89 @@
+import { obstacleToSaving } from "@alpine-tours/core/planner/savedTour.js";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
+import { showOwnTourError } from "../../../hooks/useOwnTourActions";
+import { useUndoKeys } from "../../../hooks/useUndoKeys";
+import { confirm } from "../../../services/confirm";
+import Dialog from "../../common/Dialog";
+import TourDetailsForm from "../../common/TourDetailsForm";
+import EditorFrame from "../elements/EditorFrame";
+import { useSaveButton } from "../useSaveButton";
+import DurationDialog from "./DurationDialog";
+import PlanMap from "./PlanMap";
+import PlanPanel from "./PlanPanel";
+
+/** The map, panel and dialogs of an open `planning`. `onReopen` follows discarding its draft. */
+const PlanEditor = ({ planning, onReopen }) => {
+  const { t } = useTranslation("planner");
+  const navigation = useNavigation();
+  const state = useStore(planning.store);
+  const { plan, figures, details, photos } = state;
+  const [dialog, setDialog] = useState(null);
+  const [refusedPlan, setRefusedPlan] = useState(null);
+  const [reading, setReading] = useState(null);
+  const spot = reading?.figures === figures ? reading.spot : null;
+  const onSpot = useCallback(sample => setReading({ figures, spot: sample }), [figures]);
+  const closeDialog = () => setDialog(null);
+
+  const askToSave = useCallback(() => {
+    const now = planning.store.getState();
+    if (obstacleToSaving(now)) setRefusedPlan(now.plan);
+    else setDialog("details");
+  }, [planning]);
+  useSaveButton("planner-save", askToSave);
+  useUndoKeys(dialog ? null : planning);
+  const allowLeaving = useLeaveGuard(photos !== planning.savedPhotos, t("discard.photos"));
+
+  const save = async values => {
+    await planning.save(values);
+    allowLeaving();
+    closeDialog();
+    navigation.popTo("Tabs", { screen: "MyTours", params: { tab: "planned" } });
+  };
+  const discard = async () => {
+    const question = { title: t("discard.question"), message: t("discard.warning"), destructive: true };
+    if (await confirm({ ...question, confirmLabel: t("discard.confirm") })) {
+      await planning.discard().then(onReopen, showOwnTourError);
+    }
+  };
+
+  return (
+    <EditorFrame
+      panel={
+        <PlanPanel
+          state={state}
+          edit={planning.edit}
+          spot={spot}
+          onSpot={onSpot}
+          isDraft={planning.isDraft}
+          onEditDuration={() => setDialog("duration")}
+          onDiscard={discard}
+        />
+      }
+    >
+      <PlanMap planning={planning} state={state} spot={spot} wasSaveRefused={refusedPlan === plan} />
+      {dialog === "duration" && (
+        <DurationDialog
+          durationMin={plan.durationMin}
+          estimateMin={figures.durationMin}
+          edit={planning.edit}
+          onClose={closeDialog}
+        />
+      )}
+      {dialog === "details" && (
+        <Dialog title={t("saveTitle")} onClose={closeDialog}>
+          <TourDetailsForm
+            initial={{ ...details, sport: plan.sport, photos }}
+            onChange={planning.describe}
+            onSubmit={save}
+          />
+        </Dialog>
+      )}
+    </EditorFrame>
+  );
+};
+
+export default PlanEditor;

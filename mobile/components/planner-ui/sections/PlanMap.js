@@ -1,0 +1,96 @@
+import { nearestStretch } from "@alpine-tours/core/planner/nearest.js";
+import { addWaypoint, insertWaypoint, setSegmentMode } from "@alpine-tours/core/planner/plan.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { colors, floating, radii, spacing } from "../../../styles/theme";
+import RoundButton from "../../common/RoundButton";
+import EditorMap from "../elements/EditorMap";
+import ModeToggle from "../elements/ModeToggle";
+import WaypointRow from "../elements/WaypointRow";
+import { usePlanShapes } from "../usePlanShapes";
+import { waypointRows } from "../waypointRows";
+import PlanNotice from "./PlanNotice";
+
+/** The plan on the map. A press adds a waypoint at the end, and a long press one in the nearest segment. */
+const PlanMap = ({ planning: { edit, undo, redo, lastView }, state, spot, wasSaveRefused }) => {
+  const { t } = useTranslation("planner");
+  const { plan, anchors, legs, canUndo, canRedo } = state;
+  const [view, setView] = useState(null);
+  const [nextMode, setNextMode] = useState("routed");
+  const [selected, select] = useState(null);
+  // Adding or removing a waypoint gives the selected number to another.
+  const [count, setCount] = useState(anchors.length);
+  if (count !== anchors.length) {
+    setCount(anchors.length);
+    select(null);
+  }
+  const shapes = usePlanShapes(state, { view, selected, spot, onSelect: select, edit });
+  const selectedRow = selected !== null && waypointRows(state)[selected];
+
+  const add = position => edit(addWaypoint(position, nextMode));
+  const insert = position => {
+    const stretch = nearestStretch(
+      legs.map(({ line }) => line),
+      position
+    );
+    if (stretch) edit(insertWaypoint(legs[stretch.line].index, position));
+    else add(position);
+  };
+  const straighten = ({ index, failure }) => {
+    const isOffline = failure === "unreachable";
+    const indexes = isOffline ? legs.filter(leg => leg.isUnrouted).map(leg => leg.index) : [index];
+    edit(setSegmentMode(indexes, "straight"));
+    if (isOffline) setNextMode("straight");
+  };
+
+  const bar = selectedRow ? (
+    <View style={styles.card}>
+      <WaypointRow {...selectedRow} testID="selected" edit={edit}>
+        {selected === 0 && legs.length > 0 && (
+          <RoundButton
+            flat
+            testID="planner-close-loop"
+            icon="keyboard-return"
+            label={t("waypoint.closeLoop")}
+            onPress={() => add(anchors[0])}
+          />
+        )}
+      </WaypointRow>
+    </View>
+  ) : (
+    <ModeToggle
+      testID="next-mode"
+      label={t("modes.next")}
+      value={nextMode}
+      style={styles.mode}
+      onChange={setNextMode}
+    />
+  );
+
+  return (
+    <EditorMap
+      sport={plan.sport}
+      positions={[...anchors, ...legs.flatMap(({ line }) => line)]}
+      emptyView={lastView ?? undefined}
+      history={{ canUndo, canRedo, undo, redo }}
+      {...shapes}
+      notices={
+        <>
+          {bar}
+          <PlanNotice state={state} wasSaveRefused={wasSaveRefused} onStraighten={straighten} />
+        </>
+      }
+      onViewChange={setView}
+      onPress={position => (selectedRow ? select(null) : add(position))}
+      onLongPress={insert}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { ...floating, paddingLeft: spacing.md, borderRadius: radii.card, backgroundColor: colors.surface },
+  mode: { alignSelf: "center" },
+});
+
+export default PlanMap;

@@ -1,0 +1,13 @@
+import { legLengthM } from "@alpine-tours/core/planner/legs.js";
+
+/** What WaypointRow shows of each waypoint of a planner's state. */
+export const waypointRows = ({ plan, legs }) =>
+  plan.waypoints.map(({ segmentMode }, index) => {
+    const leg = legs[index - 1];
+    return {
+      index,
+      mode: segmentMode,
+      lengthM: leg && !leg.isUnrouted ? legLengthM(leg) : null,
+      hasFailed: Boolean(leg?.isUnrouted && leg.failure),
+    };
+  });

@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
+import { useTrackEditing } from "../../../hooks/useTrackEditing";
+import { useUndoKeys } from "../../../hooks/useUndoKeys";
+import Dialog from "../../common/Dialog";
+import Notice from "../../common/Notice";
+import TourDetailsForm from "../../common/TourDetailsForm";
+import EditorFrame from "../../planner-ui/elements/EditorFrame";
+import { useSaveButton } from "../../planner-ui/useSaveButton";
+import TrackMap from "./TrackMap";
+import TrackPanel from "./TrackPanel";
+
+/** The map, panel and details form of a recorded `tour`. */
+const TrackEditor = ({ tour }) => {
+  const { t } = useTranslation("planner");
+  const navigation = useNavigation();
+  const editing = useTrackEditing(tour);
+  const [typed, setTyped] = useState(null);
+  const [isFormOpen, setFormOpen] = useState(false);
+  const allowLeaving = useLeaveGuard(editing.points !== tour.track.points || typed !== null, t("discard.warning"));
+  const openForm = useCallback(() => setFormOpen(true), []);
+  useSaveButton("track-save", openForm);
+  useUndoKeys(isFormOpen ? null : editing);
+
+  const save = async values => {
+    await editing.save(values);
+    allowLeaving();
+    setFormOpen(false);
+    navigation.popTo("Tabs", { screen: "MyTours", params: { tab: "recorded" } });
+  };
+
+  return (
+    <EditorFrame panel={<TrackPanel editing={editing} onEditDetails={openForm} />}>
+      <TrackMap sport={tour.sport} editing={editing} />
+      {isFormOpen && (
+        <Dialog title={t("saveTitle")} onClose={() => setFormOpen(false)}>
+          <TourDetailsForm initial={typed ?? tour} onChange={setTyped} onSubmit={save}>
+            {editing.splits.length > 0 && <Notice text={t("track.parts", { parts: editing.splits.length + 1 })} />}
+          </TourDetailsForm>
+        </Dialog>
+      )}
+    </EditorFrame>
+  );
+};
+
+export default TrackEditor;

@@ -1,0 +1,46 @@
+import { measureContent } from "@alpine-tours/core/own-tours/describeTour.js";
+import { applyEdit, redo, startHistory, undo } from "@alpine-tours/core/planner/history.js";
+import { distancesAlong, positionOf, splitsOf } from "@alpine-tours/core/planner/trackEdits.js";
+import { useMemo, useState } from "react";
+import { trackSaver } from "../services/planner/editedTrack";
+
+/** The edited `points` of a recorded tour, what is derived from them, and the index of the `selected` one or null. */
+export const useTrackEditing = tour => {
+  const [history, setHistory] = useState(() => startHistory(tour.track.points));
+  const [selected, select] = useState(null);
+  const [save] = useState(() => trackSaver(tour));
+  const points = history.present;
+
+  const derived = useMemo(
+    () => ({
+      figures: points === tour.track.points ? tour.detail : measureContent({ track: { points } }),
+      positions: points.map(positionOf),
+      distancesM: distancesAlong(points),
+      splits: splitsOf(points),
+    }),
+    [points, tour]
+  );
+
+  const actions = useMemo(() => {
+    const step = (change, nextSelected = null) => {
+      setHistory(change);
+      select(nextSelected);
+    };
+    return {
+      select,
+      edit: (edit, nextSelected) => step(current => applyEdit(current, edit), nextSelected),
+      undo: () => step(undo),
+      redo: () => step(redo),
+    };
+  }, []);
+
+  return {
+    points,
+    ...derived,
+    ...actions,
+    selected: selected === null ? null : Math.min(selected, points.length - 1),
+    canUndo: history.past.length > 0,
+    canRedo: history.future.length > 0,
+    save: details => save(points, details),
+  };
+};

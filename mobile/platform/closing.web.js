@@ -1,0 +1,5 @@
+export const askBeforeClosing = () => {
+  const ask = event => event.preventDefault();
+  window.addEventListener("beforeunload", ask);
+  return () => window.removeEventListener("beforeunload", ask);
+};
