@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import AvalancheScreen from "../components/avalanche-ui/AvalancheScreen";
 import Icon from "../components/common/Icon";
 import TopoMapScreen from "../components/map-ui/TopoMapScreen";
 import MyToursScreen from "../components/my-tours-ui/MyToursScreen";
@@ -17,6 +18,7 @@ const TABS = [
   { name: "Tours", component: TourListScreen, icon: "sign-direction", activeIcon: "sign-direction" },
   { name: "MyTours", component: MyToursScreen, icon: "notebook-outline", activeIcon: "notebook" },
   { name: "Offline", component: OfflineAreasScreen, icon: "download-circle-outline", activeIcon: "download-circle" },
+  { name: "Avalanche", component: AvalancheScreen, icon: "landslide-outline", activeIcon: "landslide" },
 ];
 
 /** The bottom tabs. */
@@ -50,7 +52,7 @@ const MainTabs = () => {
 };
 
 const styles = StyleSheet.create({
-  label: { fontSize: 12, lineHeight: 16, fontWeight: "600" },
+  label: { fontSize: 11, lineHeight: 16, fontWeight: "600" },
 });
 
 export default MainTabs;

@@ -11,6 +11,6 @@ export const styleChoiceStore = createPersistedStore(
 /** Which layers the Map screen draws. */
 export const layerChoiceStore = createPersistedStore(
   "mapLayers.v1",
-  z.object({ tours: z.boolean(), downloads: z.boolean() }),
-  { tours: true, downloads: true }
+  z.object({ tours: z.boolean(), avalanche: z.boolean(), downloads: z.boolean() }),
+  { tours: true, avalanche: false, downloads: true }
 );

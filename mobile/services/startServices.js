@@ -1,9 +1,11 @@
 import { restoreAccount } from "./account";
+import { startAvalanche } from "./avalanche/copy";
 import { startCatalogue } from "./catalogue/start";
 import { watchConnection } from "./connection";
 import { startFavourites } from "./favourites/favourites";
 import { watchMapInfo } from "./mapInfo";
 import { startOfflineAreas } from "./offline/start";
+import { startRecorder } from "./recording/recorder";
 import { startSync } from "./sync/sync";
 
 /** Starts what runs beside the screens, and returns the function that stops it. */
@@ -16,6 +18,8 @@ export const startServices = () => {
     startSync(),
     watchMapInfo(),
     startOfflineAreas(),
+    startRecorder(),
+    startAvalanche(),
   ];
   return () => stops.forEach(stop => stop());
 };

@@ -29,6 +29,18 @@ export const colors = {
   transparent: "transparent",
 };
 
+// The European avalanche danger scale.
+export const dangerColors = {
+  1: "#CCFF66",
+  2: "#FFFF00",
+  3: "#FF9900",
+  4: "#FF0000",
+  5: "#FF0000",
+  chequered: "#900000",
+  none: "#969696",
+  ink: "#000000",
+};
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 18, xl: 24 };
 
 export const radii = { tile: 10, card: 16, pill: 25, chip: 30, panel: 30 };

@@ -1,4 +1,5 @@
 import { FOOT_M, MILE_M } from "@alpine-tours/core/settings/units.js";
+import { format } from "date-fns/format";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { de } from "date-fns/locale/de";
 import { enGB } from "date-fns/locale/en-GB";
@@ -49,6 +50,16 @@ export const formatDuration = minutes => {
   return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, "0")}\u00A0h`;
 };
 
+/** Milliseconds as "1:05:09". */
+export const formatStopwatch = milliseconds => {
+  const seconds = Math.floor(milliseconds / 1000);
+  const twoDigits = value => String(Math.floor(value) % 60).padStart(2, "0");
+  return `${Math.floor(seconds / 3600)}:${twoDigits(seconds / 60)}:${twoDigits(seconds)}`;
+};
+
+/** A time's date: "6 Jan 2027". */
+export const formatDate = time => format(time, "PP", { locale: DATE_LOCALES[i18n.language] });
+
 /** A size in the decimal units that phones use for storage. Something small never reads as nothing. */
 export const formatBytes = bytes => {
   if (bytes == null) return UNKNOWN;
@@ -61,3 +72,13 @@ export const formatBytes = bytes => {
 /** How long ago a time was: "3 hours ago". */
 export const formatAge = (time, now = Date.now()) =>
   formatDistanceStrict(time, now, { addSuffix: true, locale: DATE_LOCALES[i18n.language] });
+
+/** A calendar day, given as YYYY-MM-DD: "Mon 12 Jan". */
+export const formatDay = day =>
+  format(new Date(`${day}T12:00:00`), "EEE d MMM", { locale: DATE_LOCALES[i18n.language] });
+
+/** A time on the device's clock: "Mon 12 Jan, 17:00", with the year if that is not the year `now`. */
+export const formatDateTime = (time, now = Date.now()) => {
+  const year = new Date(time).getFullYear() === new Date(now).getFullYear() ? "" : " yyyy";
+  return format(time, `EEE\u00A0d\u00A0MMM${year},\u00A0HH:mm`, { locale: DATE_LOCALES[i18n.language] });
+};

@@ -5,11 +5,11 @@ import { jest } from "@jest/globals";
 import { avalancheSchema, regionShapesSchema } from "#core/avalanche/schemas.js";
 import { shapesAt } from "#core/avalanche/shapes.js";
 import { describeWithRealData, realData } from "../../__tests__/support/realData.js";
-import { startSourceServer } from "../../__tests__/support/sourceServer.js";
+import { startSourceServer } from "../../../scripts/stand-ins/sourceServer.js";
 import { startTestServer } from "../../__tests__/support/testServer.js";
 import { SAMPLE_SPOTS } from "../../sample/extent.js";
 import { startAvalancheService } from "../avalancheService.js";
-import { boxRegion, bulletin, rating, validHours } from "./support/documents.js";
+import { boxRegion, bulletin, rating, validHours } from "../../../scripts/stand-ins/avalancheDocuments.js";
 
 const feedOf = (id, mainValue) => ({
   bulletins: [bulletin([rating(mainValue)], { ids: [id], validTime: validHours(-1, 5) })],

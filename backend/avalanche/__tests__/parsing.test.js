@@ -11,7 +11,7 @@ import { listRegions } from "../listRegions.js";
 import { parseCaaml } from "../parseCaaml.js";
 import { readFeed } from "../readFeed.js";
 import { parseRegionShapes, shapesOn } from "../regionShapes.js";
-import { boxRegion, bulletin, rating, ringOf } from "./support/documents.js";
+import { boxRegion, bulletin, rating, ringOf } from "../../../scripts/stand-ins/avalancheDocuments.js";
 
 const NOON = Date.parse("2026-01-12T11:00:00Z");
 const parseOne = (...made) => parseCaaml({ bulletins: [bulletin(...made)] })[0];

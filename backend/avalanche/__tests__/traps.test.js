@@ -7,7 +7,7 @@ import { regionsAt } from "#core/avalanche/validity.js";
 import { describeWithRealData, realData } from "../../__tests__/support/realData.js";
 import { listRegions } from "../listRegions.js";
 import { readFeed } from "../readFeed.js";
-import { bulletin, rating } from "./support/documents.js";
+import { bulletin, rating } from "../../../scripts/stand-ins/avalancheDocuments.js";
 
 const NOON = Date.parse("2026-01-12T11:00:00Z");
 const EVENING = Date.parse("2026-01-12T16:30:00Z");

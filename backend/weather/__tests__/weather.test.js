@@ -3,11 +3,11 @@ import { jest } from "@jest/globals";
 import fc from "fast-check";
 import { weatherSchema } from "#core/weather/schemas.js";
 import { describeWithRealData, realData } from "../../__tests__/support/realData.js";
-import { startSourceServer } from "../../__tests__/support/sourceServer.js";
+import { startSourceServer } from "../../../scripts/stand-ins/sourceServer.js";
 import { startTestServer } from "../../__tests__/support/testServer.js";
 import { SAMPLE_SPOTS } from "../../sample/extent.js";
 import { parseForecast } from "../parseForecast.js";
-import { forecastReply } from "./support/forecastReply.js";
+import { forecastReply } from "../../../scripts/stand-ins/forecastReply.js";
 
 const NOW = Date.parse("2026-01-12T11:00:00Z");
 

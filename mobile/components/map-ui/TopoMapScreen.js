@@ -7,10 +7,15 @@ import { useMapLayers } from "../../hooks/useMapLayers";
 import { useMapStyle } from "../../hooks/useMapStyle";
 import { useRememberedView } from "../../hooks/useRememberedView";
 import { useWideWindow } from "../../hooks/useWideWindow";
+import { missingMapSetting } from "../../platform/MapSurface";
 import { colors, sizes, spacing } from "../../styles/theme";
+import DangerLayerNotice from "../avalanche-ui/sections/DangerLayerNotice";
+import DangerShapes from "../avalanche-ui/sections/DangerShapes";
 import StateMessage from "../common/StateMessage";
 import TopoMap from "../common/TopoMap";
+import InterruptedNotice from "../recorder-ui/elements/InterruptedNotice";
 import TourLine from "./elements/TourLine";
+import MapActions from "./sections/MapActions";
 import MapControls from "./sections/MapControls";
 import MapPanel from "./sections/MapPanel";
 import PositionNotice from "./sections/PositionNotice";
@@ -37,9 +42,16 @@ const TopoMapScreen = () => {
   const panel = useMapPanel({ map, view, coveredTop: controlsBottom, onLeavePosition: stopLocating });
   const markers = useMapMarkers(layers.tours ? view : null, sports, panel);
   const outlines = useAreaOutlines(style);
+  const showsDanger = layers.avalanche && view !== null;
   const hasSheet = !isWide && panel.shown !== null;
 
-  if (!isKnown) return <StateMessage state="loading" testID="map-loading" />;
+  if (!isKnown)
+    return (
+      <View style={styles.screen}>
+        <StateMessage state="loading" testID="map-loading" />
+        <MapActions />
+      </View>
+    );
 
   return (
     <View style={styles.screen}>
@@ -60,27 +72,42 @@ const TopoMapScreen = () => {
         showsPosition={isFocused}
         markers={markers}
         lines={layers.downloads ? outlines : undefined}
-        shapes={panel.shown?.tour && <TourLine id={panel.shown.tour.id} />}
+        shapes={
+          <>
+            {showsDanger && <DangerShapes view={view} />}
+            {panel.shown?.tour && <TourLine id={panel.shown.tour.id} />}
+          </>
+        }
         noticeTop={controlsBottom + spacing.xs}
-        notices={<PositionNotice isLocating={isLocating} onDismiss={stopLocating} />}
+        notices={
+          <>
+            <PositionNotice isLocating={isLocating} onDismiss={stopLocating} />
+            <InterruptedNotice />
+            {showsDanger && <DangerLayerNotice view={view} />}
+          </>
+        }
         onViewChange={resting => {
           setView(resting);
           remember(resting);
         }}
         onGesture={stopLocating}
-        onPress={() => {
+        onPress={position => {
           stopLocating();
-          panel.close();
+          if (showsDanger && !panel.shown) panel.showRegion(position);
+          else panel.close();
         }}
         onLongPress={panel.showSpot}
         buttons={
-          <MapControls
-            map={map}
-            isHidden={hasSheet}
-            isLocating={isLocating && isFocused}
-            onLocatingChange={setLocating}
-            onLegend={() => panel.toggle("legend")}
-          />
+          <>
+            <MapActions isHidden={hasSheet} />
+            <MapControls
+              map={map}
+              isHidden={hasSheet}
+              isLocating={isLocating && isFocused}
+              onLocatingChange={setLocating}
+              onLegend={() => panel.toggle("legend")}
+            />
+          </>
         }
       >
         {hasSheet && <MapPanel panel={panel} />}
@@ -94,6 +121,7 @@ const TopoMapScreen = () => {
           onBottomChange={setControlsBottom}
         />
       </TopoMap>
+      {missingMapSetting() && <MapActions />}
     </View>
   );
 };

@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
+import { useMapLayers } from "../../hooks/useMapLayers";
 import { useTourPins } from "../../hooks/useTourPins";
 
 /** The Map screen's markers: the tours' pins around `view` (none if it is null), and what the panel is about. */
 export const useMapMarkers = (view, sports, panel) => {
   const { t } = useTranslation("map");
   const { kind, tour: selected, position, place } = panel.shown ?? {};
+  const { layers } = useMapLayers();
   const pins = useTourPins(view, sports);
 
   const tourMarker = tour => ({
@@ -20,7 +22,8 @@ export const useMapMarkers = (view, sports, panel) => {
     id: `cluster-${pin.position}`,
     kind: "cluster",
     position: pin.position,
-    count: pin.count,
+    // On a coloured region, a number would read as its danger level.
+    count: layers.avalanche ? undefined : pin.count,
     label: t("tours.count", { count: pin.count }),
     onPress: () => panel.openCluster(pin),
   });

@@ -12,7 +12,7 @@ const tourPanel = (tour, zoom) => ({ kind: "tour", tour, position: [tour.startLo
 
 /**
  * What the Map screen's panel shows, and the actions that change it. `shown` is null, or has the `kind` "tour",
- * "tours", "spot", "layers" or "legend". Its `position`, if any, is moved into the part of the map left uncovered.
+ * "tours", "spot", "region", "layers" or "legend". Its `position`, if any, is moved into the part of the map left uncovered.
  */
 export const useMapPanel = ({ map, view, coveredTop, onLeavePosition }) => {
   const isWide = useWideWindow();
@@ -66,6 +66,7 @@ export const useMapPanel = ({ map, view, coveredTop, onLeavePosition }) => {
     showTour: tour => open(tourPanel(tour)),
     goToTour: tour => open(tourPanel(tour, Math.max(TOUR_ZOOM, view.zoom))),
     showSpot: position => open({ kind: "spot", position }),
+    showRegion: position => open({ kind: "region", position }),
     goToPlace: place =>
       open({
         kind: "spot",

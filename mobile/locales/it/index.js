@@ -1,11 +1,31 @@
 import account from "./account.json";
+import avalanche from "./avalanche.json";
 import common from "./common.json";
+import emergency from "./emergency.json";
 import legend from "./legend.json";
 import map from "./map.json";
 import myTours from "./myTours.json";
 import navigate from "./navigate.json";
 import offline from "./offline.json";
+import planner from "./planner.json";
+import recorder from "./recorder.json";
 import settings from "./settings.json";
 import tours from "./tours.json";
+import weather from "./weather.json";
 
-export default { account, common, legend, map, myTours, navigate, offline, settings, tours };
+export default {
+  account,
+  avalanche,
+  common,
+  emergency,
+  legend,
+  map,
+  myTours,
+  navigate,
+  offline,
+  planner,
+  recorder,
+  settings,
+  tours,
+  weather,
+};

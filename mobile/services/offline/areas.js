@@ -2,6 +2,7 @@ import { createOfflineAreas } from "@alpine-tours/core/offline/offlineAreas.js";
 import { estimateTileBytes, getTileBatch } from "../../api/offline";
 import * as files from "../../platform/files";
 import { TILE_FORMAT as format } from "../../platform/tileSources";
+import { keepAvalanche } from "../avalanche/copy";
 import { dropToursFor, keepToursFor } from "../catalogue/tourDetails";
 import { refreshMapInfo } from "../mapInfo";
 import { dropPlacesFor, keepPlacesFor } from "../places/offlinePlaces";
@@ -18,7 +19,8 @@ export const offlineAreas = createOfflineAreas({
     estimateBytes: (style, runs, signal) => estimateTileBytes({ style, format, runs }, signal),
   },
   extras: {
-    keep: ({ id, bbox, tourId }) => Promise.all([keepPlacesFor({ id, bbox }), keepToursFor({ id, bbox, tourId })]),
+    keep: ({ id, bbox, tourId }) =>
+      Promise.all([keepPlacesFor({ id, bbox }), keepToursFor({ id, bbox, tourId }), keepAvalanche()]),
     drop: id => Promise.all([dropPlacesFor(id), dropToursFor(id)]),
   },
 });

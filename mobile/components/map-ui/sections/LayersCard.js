@@ -7,6 +7,7 @@ import PanelCard from "../elements/PanelCard";
 
 const LAYERS = [
   { name: "tours", icon: "map-marker", color: colors.accent },
+  { name: "avalanche", icon: "landslide-outline", color: colors.warning },
   { name: "downloads", icon: "square-outline", color: colors.success },
 ];
 

@@ -1,4 +1,5 @@
 import { useWideWindow } from "../../../hooks/useWideWindow";
+import RegionCard from "../../avalanche-ui/sections/RegionCard";
 import MapSheet from "../elements/MapSheet";
 import LayersCard from "./LayersCard";
 import LegendCard from "./LegendCard";
@@ -6,7 +7,14 @@ import SpotCard from "./SpotCard";
 import TourCard from "./TourCard";
 import TourChoiceCard from "./TourChoiceCard";
 
-const CARDS = { tour: TourCard, tours: TourChoiceCard, spot: SpotCard, layers: LayersCard, legend: LegendCard };
+const CARDS = {
+  tour: TourCard,
+  tours: TourChoiceCard,
+  spot: SpotCard,
+  region: RegionCard,
+  layers: LayersCard,
+  legend: LegendCard,
+};
 
 /** The card for what `panel` shows: in a bottom sheet on a phone, and filling its parent in a wide window. */
 const MapPanel = ({ panel }) => {

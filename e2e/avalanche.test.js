@@ -1,0 +1,60 @@
+import {
+  accessibilityFindings,
+  describeInBrowser,
+  launchBrowser,
+  openPage,
+  screenshot,
+  startWebServer,
+} from "./support/browser.js";
+
+const HOUR_MS = 3600_000;
+
+describeInBrowser("avalanche bulletins in Chromium", () => {
+  let server;
+  let browser;
+
+  beforeAll(async () => {
+    server = await startWebServer();
+    browser = await launchBrowser();
+  });
+  afterAll(() => Promise.all([browser.close(), server.remove()]));
+
+  const get = async path => (await fetch(`${server.url}/api/${path}`)).json();
+
+  test("acceptance 10: a ski tour in Tyrol shows its danger level and validity, and offline the last copy's age", async () => {
+    const [tour] = (await get("tours?q=Wildes Velmhorn&sport=ski_tour")).items;
+    const [{ validFrom, validUntil }] = (await get("avalanche")).items;
+    const timeZone = "Pacific/Auckland";
+    const { page, problems } = await openPage(browser, server, { timezoneId: timeZone });
+    const shown = (testID, hasText) => page.getByTestId(testID).filter({ hasText }).waitFor();
+    const clockAt = time => new Date(time).toLocaleTimeString("en-GB", { timeZone, timeStyle: "short" });
+    await page.clock.install({ time: Date.parse(validFrom) + HOUR_MS });
+
+    await page.goto(`/tours/${tour.id}`);
+    await shown("bulletin-level", /^3\sConsiderable$/);
+    await shown("bulletin-validity", new RegExp(`^Valid .*${clockAt(validFrom)} to .*${clockAt(validUntil)}$`));
+    await shown("bulletin-invented", "Invented");
+    await shown("avalanche-no-feeds", "no avalanche feeds");
+    await shown("weather-noSource", "no weather source");
+
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await server.stop();
+    await page.clock.fastForward(3.5 * HOUR_MS);
+    await shown("avalanche-last-copy", "fetched 3 h ago");
+    await shown("bulletin-level", /^3\sConsiderable$/);
+    await page.getByTestId("tour-danger").scrollIntoViewIfNeeded();
+    await screenshot(page, "acceptance-10");
+    expect(await accessibilityFindings(page)).toEqual([]);
+
+    await page.goto("/avalanche");
+    await shown("avalanche-last-copy", "fetched 3 h ago");
+    await page.clock.pauseAt(Date.parse(validUntil) - 1000);
+    await shown("bulletin-level", /^3\sConsiderable$/);
+    await page.clock.runFor(1000);
+    await shown("bulletin-level", /^Expired: was 3/);
+    await page.clock.resume();
+    await screenshot(page, "avalanche-expired");
+    expect(await accessibilityFindings(page)).toEqual([]);
+    expect(problems).toEqual([]);
+  });
+});
