@@ -6,6 +6,7 @@ import FlashMessage from "react-native-flash-message";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaInsetsContext, SafeAreaProvider } from "react-native-safe-area-context";
 import ConfirmDialog from "./components/common/ConfirmDialog";
+import CrashBoundary from "./components/emergency-ui/CrashBoundary";
 import "./locales";
 import RootStack from "./navigation/RootStack";
 import { createQueryClient } from "./services/queryClient";
@@ -26,8 +27,10 @@ const App = ({ navigationRef }) => {
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="dark" />
-          <RootStack navigationRef={navigationRef} />
-          <ConfirmDialog />
+          <CrashBoundary>
+            <RootStack navigationRef={navigationRef} />
+            <ConfirmDialog />
+          </CrashBoundary>
           <SafeAreaInsetsContext.Consumer>
             {({ top }) => <FlashMessage position="top" statusBarHeight={top} duration={4000} />}
           </SafeAreaInsetsContext.Consumer>

@@ -33,7 +33,8 @@ module.exports = {
     package: appId,
     googleServicesFile: firebaseFiles?.android,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: ACCENT },
-    permissions: ["ACCESS_COARSE_LOCATION", "ACCESS_FINE_LOCATION", "VIBRATE"],
+    // The task manager schedules persisted jobs without declaring RECEIVE_BOOT_COMPLETED, and crashes without it.
+    permissions: ["ACCESS_COARSE_LOCATION", "ACCESS_FINE_LOCATION", "RECEIVE_BOOT_COMPLETED", "VIBRATE"],
     blockedPermissions: ["READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE"].map(name => `android.permission.${name}`),
   },
   web: { favicon: "./assets/favicon.png", themeColor: ACCENT },
@@ -42,9 +43,13 @@ module.exports = {
     [
       "expo-location",
       {
-        locationWhenInUsePermission: "Your position is shown on the map and used to sort tours by distance.",
-        locationAlwaysAndWhenInUsePermission: false,
+        locationWhenInUsePermission:
+          "Your position is shown on the map and in an emergency, sorts tours by distance, and records your tracks.",
+        locationAlwaysAndWhenInUsePermission: "A track that you record goes on while the screen is off.",
         locationAlwaysPermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
       },
     ],
     ["expo-splash-screen", { image: "./assets/adaptive-icon.png", imageWidth: 240, backgroundColor: ACCENT }],

@@ -2,11 +2,16 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
 import SignInScreen from "../components/account-ui/SignInScreen";
+import SosButton from "../components/emergency-ui/elements/SosButton";
+import EmergencyScreen from "../components/emergency-ui/EmergencyScreen";
 import ConflictScreen from "../components/my-tours-ui/ConflictScreen";
 import NavigateScreen from "../components/navigate-ui/NavigateScreen";
 import AreaPickerScreen from "../components/offline-areas-ui/AreaPickerScreen";
+import PlannerScreen from "../components/planner-ui/PlannerScreen";
+import RecorderScreen from "../components/recorder-ui/RecorderScreen";
 import SettingsScreen from "../components/settings-ui/SettingsScreen";
 import TourDetailScreen from "../components/tour-detail-ui/TourDetailScreen";
+import TrackEditorScreen from "../components/track-editor-ui/TrackEditorScreen";
 import { colors } from "../styles/theme";
 import { linking } from "./linking";
 import MainTabs from "./MainTabs";
@@ -17,10 +22,17 @@ const PAGES = {
   TourDetail: TourDetailScreen,
   TourConflict: ConflictScreen,
   Navigate: NavigateScreen,
+  Planner: PlannerScreen,
+  TrackEditor: TrackEditorScreen,
   AreaPicker: AreaPickerScreen,
+  Recorder: RecorderScreen,
+  Emergency: EmergencyScreen,
   Settings: SettingsScreen,
   SignIn: SignInScreen,
 };
+
+const WITH_SOS = { headerRight: () => <SosButton inHeader /> };
+const PAGE_OPTIONS = { Navigate: WITH_SOS, Recorder: WITH_SOS };
 
 const THEME = {
   ...DefaultTheme,
@@ -43,7 +55,12 @@ const RootStack = ({ navigationRef }) => {
       <Stack.Navigator screenOptions={{ headerBackTitle: t("back") }}>
         <Stack.Screen name="Tabs" component={MainTabs} options={{ headerShown: false }} />
         {Object.entries(PAGES).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} options={{ title: t(`screens.${name}`) }} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ title: t(`screens.${name}`), ...PAGE_OPTIONS[name] }}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

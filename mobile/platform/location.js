@@ -1,3 +1,4 @@
+import { fixFrom } from "@alpine-tours/core/geo/fix.js";
 import * as Location from "expo-location";
 import { Linking, Platform } from "react-native";
 
@@ -30,7 +31,7 @@ export const openLocationSettings = access =>
     ? Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS")
     : Linking.openSettings();
 
-/** Reports `{ coords, timestamp }` to `onFix`, and calls `onLost` when fixes stop. Resolves to a function that ends it. */
+/** Reports each fix to `onFix`, and calls `onLost` when fixes stop. Resolves to a function that ends it. */
 export const watchFixes = async ({ onFix, onLost }) => {
   let silence;
   const subscription = await Location.watchPositionAsync(
@@ -38,7 +39,7 @@ export const watchFixes = async ({ onFix, onLost }) => {
     location => {
       clearTimeout(silence);
       silence = setTimeout(onLost, SILENCE_MS);
-      onFix(location);
+      onFix(fixFrom(location, Platform.OS));
     },
     onLost
   );
@@ -46,6 +47,12 @@ export const watchFixes = async ({ onFix, onLost }) => {
     clearTimeout(silence);
     subscription.remove();
   };
+};
+
+/** The system's last fix, or null. */
+export const readLastFix = async () => {
+  const location = await Location.getLastKnownPositionAsync();
+  return location && fixFrom(location, Platform.OS);
 };
 
 /** Reports where the phone points, in degrees from north. Resolves to a function that ends it. */

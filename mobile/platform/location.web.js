@@ -1,6 +1,9 @@
+import { fixFrom } from "@alpine-tours/core/geo/fix.js";
+
 // expo-location's web build drops errors and high accuracy, and loses the fixes of a second watch.
 const ACCESS_BY_STATE = { granted: "granted", denied: "denied", prompt: "unasked" };
 const FIX_OPTIONS = { enableHighAccuracy: true };
+const SOURCE = /iPhone|iPad|Macintosh/.test(navigator.userAgent) ? "appleBrowser" : "browser";
 
 export const readLocationAccess = async () =>
   ACCESS_BY_STATE[(await navigator.permissions.query({ name: "geolocation" })).state];
@@ -18,9 +21,15 @@ export const askLocationAccess = () =>
 export const openLocationSettings = null;
 
 export const watchFixes = async ({ onFix, onLost }) => {
-  const watchId = navigator.geolocation.watchPosition(onFix, onLost, FIX_OPTIONS);
+  const watchId = navigator.geolocation.watchPosition(
+    location => onFix(fixFrom(location, SOURCE)),
+    onLost,
+    FIX_OPTIONS
+  );
   return () => navigator.geolocation.clearWatch(watchId);
 };
+
+export const readLastFix = async () => null;
 
 export const watchCompass = async onHeading => {
   const report = ({ alpha }) => alpha !== null && onHeading((360 - alpha) % 360);

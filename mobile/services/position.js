@@ -1,13 +1,13 @@
 import { AppState } from "react-native";
 import { createStore } from "zustand/vanilla";
 import { askLocationAccess, readLocationAccess, watchFixes } from "../platform/location";
+import { noteFix } from "./lastFix";
 
 export { openLocationSettings } from "../platform/location";
 
 const SLOW_AFTER_MS = 15_000;
 // Location can be switched on from the quick settings, without the app ever leaving the front.
 const RECHECK_OFF_MS = 3000;
-const MIN_COURSE_SPEED_MPS = 0.5;
 
 /**
  * `status` is "unasked", "denied", "off", "searching" or "fixed". Only with "fixed" is `fix` current: while
@@ -19,14 +19,6 @@ let followers = 0;
 let appStateListener = null;
 let watch = null;
 let timer = null;
-
-const toFix = ({ coords, timestamp }) => ({
-  lat: coords.latitude,
-  lon: coords.longitude,
-  accuracyM: coords.accuracy,
-  heading: coords.speed >= MIN_COURSE_SPEED_MPS && coords.heading >= 0 ? coords.heading : null,
-  time: timestamp,
-});
 
 const stopWatching = () => {
   clearTimeout(timer);
@@ -46,9 +38,10 @@ const showNoAccess = status => {
   if (status === "off" && followers > 0) timer = setTimeout(checkAccess, RECHECK_OFF_MS);
 };
 
-const onFix = location => {
+const onFix = fix => {
   clearTimeout(timer);
-  positionStore.setState({ status: "fixed", fix: toFix(location), isSlow: false });
+  noteFix(fix);
+  positionStore.setState({ status: "fixed", fix, isSlow: false });
 };
 
 const onLost = () => {

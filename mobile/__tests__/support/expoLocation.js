@@ -1,10 +1,38 @@
 // A stand-in for expo-location, with a receiver that tests control.
+import { Platform } from "react-native";
+
 const fixListeners = new Set();
 const headingListeners = new Set();
-const FRESH = { permission: "undetermined", answer: "granted", isOn: true, prompts: 0, location: null };
+const tasks = new Map();
+const FRESH = {
+  permission: "undetermined",
+  answer: "granted",
+  isOn: true,
+  prompts: 0,
+  location: null,
+  always: "undetermined",
+  alwaysAnswer: "granted",
+  task: null,
+};
+const GEOID_M = 48;
+
+// As each native source reports a height above sea level, or the lack of one.
+const heightOf = (altM, isBackground) => {
+  if (altM === null) return { altitude: 0, altitudeAccuracy: Platform.OS === "ios" ? -1 : 0 };
+  return { altitude: Platform.OS === "ios" && !isBackground ? altM : altM + GEOID_M, altitudeAccuracy: 5 };
+};
+
+const locationOf = (
+  { lat, lon, altM = null, accuracyM = 10, heading = -1, speed = 0, time = Date.now() },
+  isBackground
+) => ({
+  coords: { latitude: lat, longitude: lon, accuracy: accuracyM, heading, speed, ...heightOf(altM, isBackground) },
+  timestamp: time,
+});
 
 /**
  * `permission` is "undetermined", "granted" or "denied", and `answer` what the user will reply to the prompt.
+ * `always` and `alwaysAnswer` are the same for the background, and `task` is the order for fixes there.
  * `isOn` is the system's location switch.
  */
 export const receiver = {
@@ -12,11 +40,13 @@ export const receiver = {
   reset: changes => Object.assign(receiver, FRESH, changes),
   isWatched: () => fixListeners.size > 0,
   /** Sends a fix now, and to each watch that starts later. */
-  report: ({ lat, lon, accuracyM = 10, heading = -1, speed = 0 }) => {
-    const coords = { latitude: lat, longitude: lon, accuracy: accuracyM, heading, speed };
-    receiver.location = { coords, timestamp: Date.now() };
+  report: fix => {
+    receiver.location = locationOf(fix, false);
     fixListeners.forEach(listener => listener(receiver.location));
   },
+  /** Hands fixes to the background task, if one is started, and resolves when it is done. */
+  deliver: async fixes =>
+    tasks.get(receiver.task?.name)?.({ data: { locations: fixes.map(fix => locationOf(fix, true)) } }),
   point: trueHeading => headingListeners.forEach(listener => listener({ trueHeading, magHeading: trueHeading })),
 };
 
@@ -50,3 +80,27 @@ export const watchPositionAsync = async (options, listener) => {
 };
 
 export const watchHeadingAsync = async listener => subscribe(headingListeners, listener);
+
+export const getLastKnownPositionAsync = async () => receiver.location;
+
+export const ActivityType = { Fitness: 3 };
+
+export const getBackgroundPermissionsAsync = async () => ({ granted: receiver.always === "granted" });
+
+export const requestBackgroundPermissionsAsync = async () => {
+  if (receiver.always === "undetermined") receiver.always = receiver.alwaysAnswer;
+  return getBackgroundPermissionsAsync();
+};
+
+/** Of expo-task-manager. */
+export const defineTask = (name, run) => tasks.set(name, run);
+
+export const startLocationUpdatesAsync = async (name, options) => {
+  receiver.task = { name, options };
+};
+
+export const hasStartedLocationUpdatesAsync = async name => receiver.task?.name === name;
+
+export const stopLocationUpdatesAsync = async () => {
+  receiver.task = null;
+};

@@ -11,6 +11,7 @@ jest.mock("expo-file-system", () => require("./expoFileSystem"));
 jest.mock("expo-image-manipulator", () => require("./expoImageManipulator"));
 jest.mock("expo-location", () => require("./expoLocation"));
 jest.mock("expo-secure-store", () => require("./expoSecureStore"));
+jest.mock("expo-task-manager", () => ({ defineTask: require("./expoLocation").defineTask }));
 jest.mock("expo-constants", () => ({
   __esModule: true,
   ...jest.requireActual("expo-constants"),

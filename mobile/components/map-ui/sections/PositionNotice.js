@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { useNow } from "../../../hooks/useNow";
 import { usePosition } from "../../../hooks/usePosition";
-import { openLocationSettings } from "../../../services/position";
 import { floating } from "../../../styles/theme";
 import { formatAge } from "../../../utils/format";
 import Notice from "../../common/Notice";
+import AccessNotice from "../elements/AccessNotice";
 
 const AGE_REFRESH_MS = 5000;
 
@@ -26,18 +26,7 @@ const PositionNotice = ({ isLocating, onDismiss }) => {
   }
   if (status !== "denied" && status !== "off") return null;
 
-  const close = { label: t("close"), testID: "position-dismiss", onPress: onDismiss };
-  const settings = {
-    label: t("position.settings"),
-    testID: "position-settings",
-    onPress: () => openLocationSettings(status),
-  };
-  return notice({
-    tone: "warning",
-    icon: "crosshairs-off",
-    text: t(status === "denied" && !openLocationSettings ? "position.deniedInBrowser" : `position.${status}`),
-    action: openLocationSettings ? settings : close,
-  });
+  return <AccessNotice status={status} onDismiss={onDismiss} style={floating} />;
 };
 
 export default PositionNotice;

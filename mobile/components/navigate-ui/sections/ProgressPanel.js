@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, Text, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, radii, sizes, spacing, type } from "../../../styles/theme";
+import { StyleSheet, Text, View } from "react-native";
+import { colors, type } from "../../../styles/theme";
 import { formatDuration, formatHeight, formatLength } from "../../../utils/format";
 import ActionButton from "../../common/ActionButton";
+import FilledPanel, { panelPill, panelRow } from "../../common/FilledPanel";
 import Figure from "../elements/Figure";
 
 const remarksOn = (tour, { isReversed, gaps, branches }) =>
@@ -17,16 +17,10 @@ const remarksOn = (tour, { isReversed, gaps, branches }) =>
 /** What is left of the walk, and the buttons that turn it round and end it. */
 const ProgressPanel = ({ tour, course, left, reverse, isBeside, onEnd }) => {
   const { t } = useTranslation("navigate");
-  const { bottom } = useSafeAreaInsets();
   const remarks = remarksOn(tour, course).map(key => t(key));
-  const pill = { variant: "outline", style: styles.pill };
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      style={[styles.panel, isBeside ? styles.beside : styles.below]}
-      contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.md }]}
-    >
-      <View style={styles.row}>
+    <FilledPanel isBeside={isBeside}>
+      <View style={panelRow}>
         <Figure testID="navigate-length" label={t("left.length")} value={formatLength(left.lengthM)} />
         <Figure testID="navigate-ascent" label={t("left.ascent")} value={formatHeight(left.ascentM)} />
         <Figure testID="navigate-duration" label={t("left.duration")} value={formatDuration(left.durationMin)} />
@@ -36,22 +30,22 @@ const ProgressPanel = ({ tour, course, left, reverse, isBeside, onEnd }) => {
           {remarks.join(" ")}
         </Text>
       )}
-      <View style={styles.row}>
-        <ActionButton {...pill} testID="navigate-reverse" icon="swap-vertical" label={t("reverse")} onPress={reverse} />
-        <ActionButton {...pill} testID="navigate-end" icon="close" label={t("end")} onPress={onEnd} />
+      <View style={panelRow}>
+        <ActionButton
+          {...panelPill}
+          testID="navigate-reverse"
+          icon="swap-vertical"
+          label={t("reverse")}
+          onPress={reverse}
+        />
+        <ActionButton {...panelPill} testID="navigate-end" icon="close" label={t("end")} onPress={onEnd} />
       </View>
-    </ScrollView>
+    </FilledPanel>
   );
 };
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 0, backgroundColor: colors.accent },
-  below: { maxHeight: "45%", borderTopLeftRadius: radii.panel, borderTopRightRadius: radii.panel },
-  beside: { width: sizes.panel },
-  content: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.md },
-  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   remarks: { ...type.subtitle, textAlign: "center", color: colors.onAccent },
-  pill: { flexGrow: 1, paddingHorizontal: spacing.md, borderRadius: radii.pill },
 });
 
 export default ProgressPanel;

@@ -1,0 +1,30 @@
+import { otherRescueNumbers } from "@alpine-tours/core/emergency/rescueNumbers.js";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text, View } from "react-native";
+import { useCurrentRegionId } from "../../../hooks/useCurrentRegionId";
+import { spacing, type } from "../../../styles/theme";
+import CallButton from "../elements/CallButton";
+
+/** The mountain rescue's own numbers, and 112 if the main button calls another. */
+const OtherNumbers = ({ mainNumber }) => {
+  const { t } = useTranslation("emergency");
+  const others = otherRescueNumbers(mainNumber, useCurrentRegionId());
+  if (others.length === 0) return null;
+  return (
+    <View style={styles.section}>
+      <Text role="heading" style={type.heading}>
+        {t("others.title")}
+      </Text>
+      {others.map(({ id, number }) => (
+        <CallButton key={id} testID={`emergency-call-${id}`} number={number} label={t(`others.${id}`, { number })} />
+      ))}
+      <Text style={type.subtitle}>{t("others.networks")}</Text>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+});
+
+export default OtherNumbers;

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../../styles/theme";
+import { CREDIT_STRIP } from "../../common/topo-map/MapFooter";
+import SosButton from "../../emergency-ui/elements/SosButton";
+import PlanButton from "../../planner-ui/elements/PlanButton";
+import RecordButton from "../../recorder-ui/elements/RecordButton";
+
+const SCALE_BAR_ROOM = 44;
+
+/** The buttons at the lower left, which lead to other screens. */
+const MapActions = ({ isHidden = false }) => (
+  <View style={[styles.column, isHidden && styles.hidden]}>
+    <SosButton />
+    <RecordButton />
+    <PlanButton />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  column: {
+    position: "absolute",
+    left: spacing.md,
+    bottom: CREDIT_STRIP + SCALE_BAR_ROOM,
+    gap: spacing.sm + 2,
+    pointerEvents: "box-none",
+  },
+  hidden: { display: "none" },
+});
+
+export default MapActions;

@@ -1,0 +1,20 @@
+import { File, Paths } from "expo-file-system";
+import { list, readText, remove } from "./files";
+
+const FOLDER = "recordings";
+
+/** The names of the journals: texts that only ever grow at their end. */
+export const listJournals = () => list(FOLDER);
+
+/** A journal's whole text. */
+export const readJournal = async name => (await readText(`${FOLDER}/${name}`)) ?? "";
+
+/** Adds text to a journal, which is made if it is new. A crash can tear that text, but nothing before it. */
+export const appendToJournal = async (name, text) => {
+  const file = new File(Paths.document, FOLDER, name);
+  if (!file.exists) file.parentDirectory.create({ intermediates: true, idempotent: true });
+  file.write(text, { append: true });
+};
+
+/** Deletes a journal. An absent one is no error. */
+export const removeJournal = name => remove(`${FOLDER}/${name}`);

@@ -1,0 +1,155 @@
+import { AppState } from "react-native";
+import uuid from "react-native-uuid";
+import { createStore } from "zustand/vanilla";
+import { askBackgroundAccess, hasBackgroundFixes, onBackgroundFixes } from "../../platform/backgroundFixes";
+import { accountStore } from "../account";
+import { noteFix } from "../lastFix";
+import { saveOwnTour } from "../myTours/ownTours";
+import { followPosition, positionStore, requestPosition } from "../position";
+import { tuneReceiver } from "./receiver";
+import { openSession, readSessions } from "./session";
+
+// A longer silence across a restart is a gap in the track.
+const UNBROKEN_MS = 60_000;
+
+/** `track` is the summary of the signed-in member's unsaved recording, or null. */
+export const recorderStore = createStore(() => ({ track: null, isRestored: false, isScreenOnly: false }));
+
+let sessions = [];
+let running = null;
+let restoring = null;
+
+const signedInId = () => accountStore.getState().user?.id;
+
+const ownSession = () => [running, ...sessions].find(session => session && session.ownerId === signedInId());
+
+const publish = () => {
+  const { id, recording, isInterrupted, hasWriteFailed } = ownSession() ?? {};
+  recorderStore.setState({ track: recording ? { ...recording.summary(), id, isInterrupted, hasWriteFailed } : null });
+};
+
+const takeFixes = async fixes => {
+  const session = running;
+  let written = null;
+  for (const fix of [...fixes].sort((a, b) => a.time - b.time)) {
+    const entry = session?.recording.entryFor(fix);
+    if (entry) written = session.enter(entry);
+  }
+  if (!written) return;
+  await written;
+  publish();
+};
+
+const tune = async () => recorderStore.setState({ isScreenOnly: await tuneReceiver(running && takeFixes) });
+
+const mark = async (session, kind) => {
+  if (kind === "resume") running = session;
+  else if (running === session) running = null;
+  if (session.isInterrupted) session.enter(["pause", session.recording.summary().lastTime]);
+  session.isInterrupted = false;
+  const written = session.enter([kind, Date.now()]);
+  publish();
+  await Promise.all([written.then(publish), tune()]);
+};
+
+// When the system has restarted the app to deliver fixes, there is nobody to ask whether to go on.
+const takeUp = async session => {
+  const { state, lastTime } = session.recording.summary();
+  if (state !== "recording") return;
+  const isUnbroken = Date.now() - lastTime < UNBROKEN_MS;
+  if (!running && (isUnbroken || AppState.currentState === "background") && (await hasBackgroundFixes())) {
+    running = session;
+    if (!isUnbroken) await session.enter(["resume", Date.now()]);
+  } else {
+    // Not written until the user acts: in a browser, another tab may still be recording.
+    session.recording.apply(["pause", lastTime]);
+    session.isInterrupted = true;
+  }
+};
+
+const restore = () =>
+  (restoring ??= readSessions().then(async stored => {
+    for (const session of stored) await takeUp(session);
+    sessions = stored;
+    publish();
+    recorderStore.setState({ isRestored: true });
+    await tune();
+  }));
+
+onBackgroundFixes(async fixes => {
+  await restore();
+  fixes.forEach(noteFix);
+  await takeFixes(fixes);
+});
+
+const recordIfAllowed = async () => {
+  const status = await requestPosition();
+  if ((status !== "searching" && status !== "fixed") || running || !signedInId()) return;
+  const isNew = !ownSession();
+  if (isNew) sessions.push(openSession({ ownerId: signedInId(), id: uuid.v4() }));
+  const resumed = mark(ownSession(), "resume");
+  const { fix } = positionStore.getState();
+  await Promise.all([resumed, takeFixes(fix ? [fix] : [])]);
+  if (isNew) await askBackgroundAccess().then(tune, () => {});
+};
+
+/** Starts a recording, or goes on with the member's unsaved one. Without access to the position it does neither. */
+export const record = async () => {
+  await restore();
+  // The status says whether there is access only while the position is followed.
+  const unfollow = followPosition();
+  await recordIfAllowed().finally(unfollow);
+};
+
+/** Pauses, which also lets the receiver rest. */
+export const pauseRecording = () => mark(ownSession(), "pause");
+
+/** Stops, so that the track can be saved or discarded. It can still be continued. */
+export const finishRecording = () => mark(ownSession(), "finish");
+
+/** What was typed about the track so far, or null. It lasts until the app closes. */
+export const typedDetails = () => ownSession().details;
+
+/** Keeps `{ title, sport, description, photos }` for when the form is opened again. */
+export const keepTypedDetails = details => {
+  const session = ownSession();
+  if (session) session.details = details;
+};
+
+const drop = async session => {
+  await session.erase();
+  sessions = sessions.filter(other => other !== session);
+  publish();
+};
+
+/** Deletes the finished track. */
+export const discardRecording = () => drop(ownSession());
+
+/** Makes the finished track a tour. Its journal goes only after that, and a repeated save makes no second copy. */
+export const saveRecording = async details => {
+  const session = ownSession();
+  await saveOwnTour({ ...details, id: session.id, source: "recorded", track: session.recording.track() });
+  await drop(session);
+};
+
+/** Removes a deleted account's unsaved recordings from this device. */
+export const forgetRecordings = userId => Promise.all(sessions.filter(({ ownerId }) => ownerId === userId).map(drop));
+
+// A sign-in that the server ended does not stop a recording: nobody may be looking.
+const onAccount = ({ user, wasSignedOut }, before) => {
+  const hasOwnerLeft = user ? user.id !== running?.ownerId : Boolean(before.user) && !wasSignedOut;
+  if (running && hasOwnerLeft) mark(running, "pause");
+  else publish();
+};
+
+/** Takes up stored recordings. The returned function stops the watching; a recording itself outlives the screens. */
+export const startRecorder = () => {
+  restore().then(publish);
+  const unsubscribe = accountStore.subscribe(onAccount);
+  // The permission may have been changed in the system's settings.
+  const appState = AppState.addEventListener("change", state => state === "active" && running && tune());
+  return () => {
+    unsubscribe();
+    appState.remove();
+  };
+};

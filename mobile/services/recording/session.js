@@ -1,0 +1,56 @@
+import { journalLine, journalName, parseJournalName, replayJournal } from "@alpine-tours/core/recording/journal.js";
+import { createRecording } from "@alpine-tours/core/recording/recording.js";
+import { appendToJournal, listJournals, readJournal, removeJournal } from "../../platform/journals";
+
+/** One unsaved recording and its journal. What cannot be written waits in memory and is tried again with the next entry. */
+export const openSession = ({ ownerId, id }, recording = createRecording()) => {
+  const name = journalName({ ownerId, id });
+  const unwritten = [];
+  let writing = Promise.resolve();
+
+  const flush = async () => {
+    try {
+      while (unwritten.length > 0) {
+        await appendToJournal(name, unwritten[0]);
+        unwritten.shift();
+      }
+      session.hasWriteFailed = false;
+    } catch {
+      session.hasWriteFailed = true;
+    }
+  };
+
+  const session = {
+    ownerId,
+    id,
+    recording,
+    hasWriteFailed: false,
+    isInterrupted: false,
+    /** What has been typed into the form for saving. */
+    details: null,
+
+    /** Applies an entry now, and resolves once writing it has been tried. */
+    enter(entry) {
+      recording.apply(entry);
+      unwritten.push(journalLine(entry));
+      return (writing = writing.then(flush));
+    },
+
+    async erase() {
+      await writing;
+      await removeJournal(name);
+    },
+  };
+  return session;
+};
+
+/** The recordings that are stored. One that cannot be read stays on the disk. */
+export const readSessions = async () => {
+  const sessions = [];
+  for (const name of await listJournals().catch(() => [])) {
+    const owned = parseJournalName(name);
+    const text = owned && (await readJournal(name).catch(() => null));
+    if (text) sessions.push(openSession(owned, replayJournal(text)));
+  }
+  return sessions;
+};
