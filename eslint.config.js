@@ -18,6 +18,17 @@ const appLayer = (folders, ...forbidden) => ({
   rules: forbidImports(NO_BACKEND, appFolders(...forbidden)),
 });
 
+const ICON_NAME = [
+  "JSXAttribute[name.name=/[iI]con$/]",
+  "Property[key.name=/[iI]con$/][value.type!=ArrowFunctionExpression]",
+  "VariableDeclarator[id.name=/^icon$|ICONS?$/]",
+  "JSXOpeningElement[name.name=Icon] > JSXAttribute[name.name=name]",
+];
+const COMPOSED_ICON = {
+  selector: `:matches(${ICON_NAME}) :matches(TemplateLiteral, BinaryExpression[operator='+'])`,
+  message: "Write an icon's name out in full: a build keeps only the icons whose names it finds in the source.",
+};
+
 export default [
   { ignores: ["data/", "mobile/{dist,android,ios,.expo,.export-*}/", "{bench,e2e}/out/"] },
   js.configs.recommended,
@@ -33,7 +44,7 @@ export default [
     files: [
       "*.js",
       "mobile/{*.config,firebaseFiles}.js",
-      "mobile/plugins/*.js",
+      "mobile/{bundling,plugins}/*.js",
       "{backend,bench,e2e,scripts}/**/*.{js,cjs}",
     ],
     languageOptions: { globals: globals.node },
@@ -52,6 +63,7 @@ export default [
     plugins: { "react-native": reactNative },
     rules: {
       ...forbidImports(NO_BACKEND),
+      "no-restricted-syntax": ["error", COMPOSED_ICON],
       "react-native/no-color-literals": "error",
       "react-native/no-inline-styles": "error",
       "react-native/no-unused-styles": "error",

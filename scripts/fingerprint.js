@@ -5,7 +5,7 @@ import { fileURLToPath } from "node:url";
 
 export const ROOT = fileURLToPath(new URL("..", import.meta.url));
 
-const NOT_SOURCES = /^(\..*|node_modules|__tests__|dist|android|ios|maestro)$/;
+const NOT_SOURCES = /^(\..*|node_modules|__tests__|dist|generated|android|ios|maestro)$/;
 
 const filesIn = entry =>
   statSync(path.join(ROOT, entry)).isDirectory()

@@ -52,8 +52,8 @@ const TourListScreen = ({ navigation }) => {
 
   const hasTours = catalogue?.count > 0;
   const toggles = [
-    { name: "onlyFavourites", icon: "heart", ids: favouriteIds },
-    { name: "onlyDownloaded", icon: "download-circle", ids: downloadedIds },
+    { name: "onlyFavourites", icon: "heart-outline", activeIcon: "heart", ids: favouriteIds },
+    { name: "onlyDownloaded", icon: "download-circle-outline", activeIcon: "download-circle", ids: downloadedIds },
   ].filter(({ name, ids }) => ids.size > 0 || chosen[name]);
 
   return (

@@ -50,14 +50,14 @@ const ListControls = ({ choices, toggles, location, onChange }) => {
           onPress={() => open("quality")}
         />
         <View style={styles.gap} />
-        {toggles.map(({ name, icon }) => (
+        {toggles.map(({ name, icon, activeIcon }) => (
           <RoundButton
             key={name}
             flat
             role="checkbox"
             aria-checked={choices[name]}
             testID={name}
-            icon={choices[name] ? icon : `${icon}-outline`}
+            icon={choices[name] ? activeIcon : icon}
             color={colors.accent}
             style={choices[name] && styles.switchedOn}
             label={t(name)}

@@ -1,0 +1,45 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      #splash {
+        flex: 1;
+        display: grid;
+        place-content: center;
+        justify-items: center;
+        gap: 16px;
+        background: #8b1d3b;
+        color: #fff;
+        accent-color: #fff;
+        font:
+          600 20px system-ui,
+          sans-serif;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root">
+      <!-- Shown until the app has loaded and takes its place. -->
+      <div id="splash">
+        <span id="splash-name">Alpine Tours</span>
+        <progress aria-labelledby="splash-name"></progress>
+        <noscript>This app needs JavaScript.</noscript>
+      </div>
+    </div>
+  </body>
+</html>
