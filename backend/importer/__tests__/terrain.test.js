@@ -153,3 +153,11 @@ test("a GeoTIFF that is cut off is refused, not read as flat ground", async () =
   writeFileSync(target, readFileSync(target).subarray(0, -100));
   await expect(describeSources(target)).rejects.toThrow(`${target} is cut off`);
 });
+
+test("a GeoTIFF that is cut off before its tags is called cut off", async () => {
+  const target = await demFile();
+  const bytes = readFileSync(target);
+  bytes[bytes.toString("latin1", 0, 2) === "II" ? "writeUInt32LE" : "writeUInt32BE"](bytes.length + 1000, 4);
+  writeFileSync(target, bytes);
+  await expect(describeSources(target)).rejects.toThrow(`${target} is cut off`);
+});

@@ -16,6 +16,7 @@ const COMPRESSIONS = new Set([1, 5, 32773, 34887, 50000, ...DEFLATE]);
 const [MODEL_PROJECTED, PIXEL_IS_POINT, USER_DEFINED, METRE] = [1, 2, 32767, 9001];
 const SYSTEMS_IN_FEET = new Set([6360, 8228]);
 const SYSTEMS_ON_ELLIPSOID = new Set([4937, 4979, 5030]);
+const CUT_OFF = "is cut off. Download it again";
 const CONVERT = 'Convert it with "gdalwarp -t_srs EPSG:4326 -r bilinear -ot Float32"';
 
 /** A file that is sound, but holds something that the importer cannot use. */
@@ -43,6 +44,8 @@ const sampleArrayOf = image => SAMPLE_ARRAYS[`${image.getSampleFormat()}/${image
 const checkSamples = async (image, path) => {
   const tags = image.fileDirectory;
   const compression = tags.getValue("Compression") ?? 1;
+  // Many programs write the tags last. The library reads zeros past a file's end, and so finds none.
+  if (!image.getWidth()) throw new UnsupportedTerrain(CUT_OFF);
   if (image.getSamplesPerPixel() !== 1) {
     throw new UnsupportedTerrain(`has ${image.getSamplesPerPixel()} bands, so it is a picture and not heights`);
   }
@@ -61,7 +64,7 @@ const checkSamples = async (image, path) => {
   const [offsets, counts] = [await tags.loadValue(`${block}Offsets`), await tags.loadValue(`${block}ByteCounts`)];
   const { size } = statSync(path);
   if (Array.from(offsets).some((offset, index) => Number(offset) + Number(counts[index]) > size)) {
-    throw new UnsupportedTerrain("is cut off. Download it again");
+    throw new UnsupportedTerrain(CUT_OFF);
   }
 };
 
