@@ -2,13 +2,13 @@ import { Option } from "commander";
 import { SPORTS } from "#core/tours/sports.js";
 import { withData } from "../withData.js";
 
-const describe = ({ title, sport, lengthM, ascentM }) =>
-  `${JSON.stringify(title)} (${sport}, ${(lengthM / 1000).toFixed(1)} km, ${ascentM === null ? "no heights" : `${ascentM} m up`})`;
+const describe = ({ id, title, sport, lengthM, ascentM }) =>
+  `${JSON.stringify(title)} (${id}, ${sport}, ${(lengthM / 1000).toFixed(1)} km, ${ascentM === null ? "no heights" : `${ascentM} m up`})`;
 
 const REPORTS = {
   added: ({ file, tour }) => console.log(`Added ${file}: ${describe(tour)}`),
   updated: ({ file, tour }) => console.log(`Changed the sport of ${file}: ${describe(tour)}`),
-  known: ({ file, tour }) => console.log(`Already there: ${file}, as ${JSON.stringify(tour.title)}`),
+  known: ({ file, tour }) => console.log(`Already there: ${file}, as ${JSON.stringify(tour.title)} (${tour.id})`),
   skipped: ({ file, reason }) => console.error(`Skipped ${file}: it ${reason}.`),
 };
 

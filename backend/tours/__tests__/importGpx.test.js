@@ -5,6 +5,8 @@ import { CLI } from "../../../scripts/serverProcess.cjs";
 import { describeWithRealData, realData } from "../../__tests__/support/realData.js";
 import { startTestServer } from "../../__tests__/support/testServer.js";
 import { importGpxFolder } from "../gpx/importGpxFolder.js";
+import { saveCatalogueTours } from "../saveCatalogueTours.js";
+import { makeTour } from "./support/makeTour.js";
 
 const gpx = (head, heights = [1000, 1400], encoding = "UTF-8") => {
   const points = heights.map((ele, at) => `<trkpt lat="${47 + at / 100}" lon="11"><ele>${ele}</ele></trkpt>`);
@@ -21,11 +23,12 @@ const folderWith = files => {
   for (const [name, content] of Object.entries(files)) writeFileSync(path.join(folder, name), content);
   return folder;
 };
-const runCommand = (...args) =>
-  spawnSync(process.execPath, [CLI, "import-gpx", ...args], {
+const runCli = (...args) =>
+  spawnSync(process.execPath, [CLI, ...args], {
     env: { ...process.env, ALPINE_DATA_DIR: dataDir, DATABASE_URL: app.settings.databaseUrl },
     encoding: "utf8",
   });
+const runCommand = (...args) => runCli("import-gpx", ...args);
 const importAll = async (folder, atlas = app.regions.atlas) => {
   const results = [];
   for await (const result of importGpxFolder(app.db, atlas, folder)) results.push(result);
@@ -53,6 +56,22 @@ test("a running server shows a club's files, each once, and a bad one is named a
 
   runCommand(folder, "--sport", "ski_tour");
   expect(await served()).toMatchObject(tours.map(({ id }) => ({ id, sport: "ski_tour" })));
+});
+
+test("a wrong tour is removed by its printed id, a map's tour is not, and the file can be added again", async () => {
+  await saveCatalogueTours(app.db, [makeTour({ id: "r1", title: "Mapped", origin: "osm" })]);
+  const folder = folderWith({ "Wrong.gpx": gpx("") });
+  const [id] = runCommand(folder).stdout.match(/g[0-9a-f]{12}/);
+  const titles = async () => (await served()).map(({ title }) => title).sort();
+
+  const refused = runCli("remove-gpx", id, "r1");
+  expect([refused.status, refused.stderr]).toEqual([1, expect.stringContaining("the id r1. Nothing was removed.")]);
+  expect(await titles()).toEqual(["Mapped", "Wrong"]);
+
+  expect(runCli("remove-gpx", id, id).stdout).toBe(`Removed ${id}: "Wrong"\n`);
+  expect(await titles()).toEqual(["Mapped"]);
+  await importAll(folder);
+  expect(await titles()).toEqual(["Mapped", "Wrong"]);
 });
 
 test("the command fails in one line when there is nothing to read", () => {
