@@ -41,6 +41,7 @@ describeInBrowser("avalanche bulletins in Chromium", () => {
     await server.stop();
     await page.clock.fastForward(3.5 * HOUR_MS);
     await shown("avalanche-last-copy", "fetched 3 h ago");
+    await shown("bulletin-origin", /fetched [34] h ago/);
     await shown("bulletin-level", /^3\sConsiderable$/);
     await page.getByTestId("tour-danger").scrollIntoViewIfNeeded();
     await screenshot(page, "acceptance-10");

@@ -112,3 +112,23 @@ test("acceptance 10: a ski tour in Tyrol shows its danger level and validity, an
   });
   clock.mockRestore();
 });
+
+test("an invented bulletin leaves the phone once the map is real, even offline", async () => {
+  const { readVersioned, writeVersioned } = require("../services/catalogue/versionedJson");
+  const file = "avalanche/report.json";
+  const report = await readVersioned(file);
+  await writeVersioned(file, { ...report, items: report.items.map(item => ({ ...item, isSample: true })) });
+  await launch();
+  await app.navigate("Tabs", { screen: "Avalanche" });
+  await expectText("bulletin-invented", /Invented/);
+
+  const { mapInfoStore } = require("../services/mapInfo");
+  const info = mapInfoStore.getState().value;
+  await app.act(() =>
+    mapInfoStore.save({ ...info, regions: info.regions.map(region => ({ ...region, sample: false })) })
+  );
+  await expectText("avalanche-no-copy", /danger is unknown/);
+  await app.waitFor(async () =>
+    expect(await require("../services/catalogue/versionedJson").readVersioned(file)).toBeNull()
+  );
+});

@@ -131,6 +131,14 @@ describe("on small files", () => {
     expect([update("moderate", "high").level, update("high", "moderate").level]).toEqual([4, 2]);
   });
 
+  test("10: a feed that falls back to an older file does not undo the morning update", () => {
+    const updated = feed(bulletin([rating("high")], { publicationTime: "2026-01-12T07:00:00Z" }));
+    const validTime = { startTime: "2026-01-10T16:00:00Z", endTime: "2026-01-11T16:00:00Z" };
+    for (const older of [bulletin([rating("low")]), bulletin([rating("low")], { validTime })]) {
+      expect(look(readFeed({ bulletins: [older] }, updated, NOON)).level).toBe(4);
+    }
+  });
+
   test("11: regions match by their exact id, once, and only in the three countries", () => {
     const shared = bulletin([rating("high")], { ids: ["AT-07-14", "IT-32-BZ-01", "IT-32-TN-01", "AT-070-1"] });
     const bulletins = feed(shared, shared, bulletin([rating("low")], { ids: ["AT-07-14-02"] }));

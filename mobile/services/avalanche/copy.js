@@ -36,11 +36,20 @@ const save = async () => {
   avalancheStore.setState({ isUnsaved });
 };
 
+// With the server's clock ahead of the phone's, a bulletin would seem younger than the copy that holds it.
+const stamped = reply => {
+  const fetchedAt = new Date(Date.now()).toISOString();
+  const bulletins = reply.bulletins.map(bulletin =>
+    bulletin.fetchedAt > fetchedAt ? { ...bulletin, fetchedAt } : bulletin
+  );
+  return { ...reply, bulletins, fetchedAt };
+};
+
 const fetchCopy = async () => {
   await restore();
   avalancheStore.setState({ isRefreshing: true });
   try {
-    const report = { ...(await getAvalanche()), fetchedAt: new Date(Date.now()).toISOString() };
+    const report = stamped(await getAvalanche());
     avalancheStore.setState({ report });
     await save();
     if (report.shapesVersion !== avalancheStore.getState().shapes?.version) {
