@@ -7,12 +7,12 @@ import RecordButton from "../../recorder-ui/elements/RecordButton";
 
 const SCALE_BAR_ROOM = 44;
 
-/** The buttons at the lower left, which lead to other screens. */
+/** The buttons at the lower left, which lead to other screens. SOS is lowest, where no stack of notices reaches. */
 const MapActions = ({ isHidden = false }) => (
   <View style={[styles.column, isHidden && styles.hidden]}>
-    <SosButton />
     <RecordButton />
     <PlanButton />
+    <SosButton />
   </View>
 );
 

@@ -1,0 +1,26 @@
+appId: org.alpinetours.app
+name: A walk of 200 m is recorded and saved, and the warnings show once
+---
+- launchApp: { clearState: true, clearKeychain: true, permissions: { all: allow } }
+- setLocation: { latitude: 47.04, longitude: 11.38 }
+- tapOn: { id: map-record }
+- tapOn: { id: account-mode-register }
+- tapOn: { id: field-displayName }
+- inputText: Member
+- tapOn: { id: field-email }
+- inputRandomEmail
+- tapOn: { id: field-password }
+- inputText: firn und fels
+- pressKey: Enter
+- tapOn: { id: recorder-warnings-ok }
+- tapOn: { id: recorder-start }
+- travel: { points: ["47.04, 11.38", "47.0418, 11.38"], speed: 5 }
+- takeScreenshot: recorder
+- tapOn: { id: recorder-stop }
+- scrollUntilVisible: { element: { id: tour-form-submit } }
+- tapOn: { id: tour-form-submit }
+- assertVisible: { id: own-tour-row }
+- tapOn: { id: tab-Map }
+- tapOn: { id: map-record }
+- assertVisible: { id: recorder-start }
+- assertNotVisible: { id: recorder-warnings }
