@@ -45,7 +45,7 @@ const MeasuredMap = ({
   const mapInfo = useMapInfo();
   const firstView = initialView ?? { within: homeBbox(mapInfo?.regions ?? []) };
   const { view, liveCamera, controls, surfaceProps } = useMapCamera(firstView, size);
-  const { layers, notice } = useTileStack({ style: mapStyle, view, route });
+  const { layers, notice } = useTileStack({ style: mapStyle, view, route, isStill: !interactive });
   useImperativeHandle(ref, () => controls, [controls]);
 
   const reportView = useEffectEvent(() => onViewChange?.(view));

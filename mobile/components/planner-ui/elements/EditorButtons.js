@@ -28,7 +28,6 @@ const styles = StyleSheet.create({
     bottom: ABOVE_SCALE_BAR,
     flexDirection: "row",
     gap: spacing.sm,
-    pointerEvents: "box-none",
   },
 });
 

@@ -1,3 +1,4 @@
+import { setSegmentMode } from "@alpine-tours/core/planner/plan.js";
 import { obstacleToSaving } from "@alpine-tours/core/planner/savedTour.js";
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
@@ -13,6 +14,7 @@ import EditorFrame from "../elements/EditorFrame";
 import { useSaveButton } from "../useSaveButton";
 import DurationDialog from "./DurationDialog";
 import PlanMap from "./PlanMap";
+import PlanNotice from "./PlanNotice";
 import PlanPanel from "./PlanPanel";
 
 /** The map, panel and dialogs of an open `planning`. `onReopen` follows discarding its draft. */
@@ -20,8 +22,9 @@ const PlanEditor = ({ planning, onReopen }) => {
   const { t } = useTranslation("planner");
   const navigation = useNavigation();
   const state = useStore(planning.store);
-  const { plan, figures, details, photos } = state;
+  const { plan, legs, figures, details, photos } = state;
   const [dialog, setDialog] = useState(null);
+  const [nextMode, setNextMode] = useState("routed");
   const [refusedPlan, setRefusedPlan] = useState(null);
   const [reading, setReading] = useState(null);
   const spot = reading?.figures === figures ? reading.spot : null;
@@ -37,6 +40,12 @@ const PlanEditor = ({ planning, onReopen }) => {
   useUndoKeys(dialog ? null : planning);
   const allowLeaving = useLeaveGuard(photos !== planning.savedPhotos, t("discard.photos"));
 
+  const straighten = ({ index, failure }) => {
+    const isOffline = failure === "unreachable";
+    const indexes = isOffline ? legs.filter(leg => leg.isUnrouted).map(leg => leg.index) : [index];
+    planning.edit(setSegmentMode(indexes, "straight"));
+    if (isOffline) setNextMode("straight");
+  };
   const save = async values => {
     await planning.save(values);
     allowLeaving();
@@ -53,18 +62,21 @@ const PlanEditor = ({ planning, onReopen }) => {
   return (
     <EditorFrame
       panel={
-        <PlanPanel
-          state={state}
-          edit={planning.edit}
-          spot={spot}
-          onSpot={onSpot}
-          isDraft={planning.isDraft}
-          onEditDuration={() => setDialog("duration")}
-          onDiscard={discard}
-        />
+        <>
+          <PlanNotice state={state} wasSaveRefused={refusedPlan === plan} onStraighten={straighten} />
+          <PlanPanel
+            state={state}
+            edit={planning.edit}
+            spot={spot}
+            onSpot={onSpot}
+            isDraft={planning.isDraft}
+            onEditDuration={() => setDialog("duration")}
+            onDiscard={discard}
+          />
+        </>
       }
     >
-      <PlanMap planning={planning} state={state} spot={spot} wasSaveRefused={refusedPlan === plan} />
+      <PlanMap planning={planning} state={state} spot={spot} nextMode={nextMode} onNextMode={setNextMode} />
       {dialog === "duration" && (
         <DurationDialog
           durationMin={plan.durationMin}

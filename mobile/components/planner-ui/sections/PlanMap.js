@@ -1,5 +1,5 @@
 import { nearestStretch } from "@alpine-tours/core/planner/nearest.js";
-import { addWaypoint, insertWaypoint, setSegmentMode } from "@alpine-tours/core/planner/plan.js";
+import { addWaypoint, insertWaypoint } from "@alpine-tours/core/planner/plan.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,14 +10,12 @@ import ModeToggle from "../elements/ModeToggle";
 import WaypointRow from "../elements/WaypointRow";
 import { usePlanShapes } from "../usePlanShapes";
 import { waypointRows } from "../waypointRows";
-import PlanNotice from "./PlanNotice";
 
 /** The plan on the map. A press adds a waypoint at the end, and a long press one in the nearest segment. */
-const PlanMap = ({ planning: { edit, undo, redo, lastView }, state, spot, wasSaveRefused }) => {
+const PlanMap = ({ planning: { edit, undo, redo, lastView }, state, spot, nextMode, onNextMode }) => {
   const { t } = useTranslation("planner");
   const { plan, anchors, legs, canUndo, canRedo } = state;
   const [view, setView] = useState(null);
-  const [nextMode, setNextMode] = useState("routed");
   const [selected, select] = useState(null);
   // Adding or removing a waypoint gives the selected number to another.
   const [count, setCount] = useState(anchors.length);
@@ -37,12 +35,6 @@ const PlanMap = ({ planning: { edit, undo, redo, lastView }, state, spot, wasSav
     if (stretch) edit(insertWaypoint(legs[stretch.line].index, position));
     else add(position);
   };
-  const straighten = ({ index, failure }) => {
-    const isOffline = failure === "unreachable";
-    const indexes = isOffline ? legs.filter(leg => leg.isUnrouted).map(leg => leg.index) : [index];
-    edit(setSegmentMode(indexes, "straight"));
-    if (isOffline) setNextMode("straight");
-  };
 
   const bar = selectedRow ? (
     <View style={styles.card}>
@@ -59,13 +51,7 @@ const PlanMap = ({ planning: { edit, undo, redo, lastView }, state, spot, wasSav
       </WaypointRow>
     </View>
   ) : (
-    <ModeToggle
-      testID="next-mode"
-      label={t("modes.next")}
-      value={nextMode}
-      style={styles.mode}
-      onChange={setNextMode}
-    />
+    <ModeToggle testID="next-mode" label={t("modes.next")} value={nextMode} style={styles.mode} onChange={onNextMode} />
   );
 
   return (
@@ -75,12 +61,7 @@ const PlanMap = ({ planning: { edit, undo, redo, lastView }, state, spot, wasSav
       emptyView={lastView ?? undefined}
       history={{ canUndo, canRedo, undo, redo }}
       {...shapes}
-      notices={
-        <>
-          {bar}
-          <PlanNotice state={state} wasSaveRefused={wasSaveRefused} onStraighten={straighten} />
-        </>
-      }
+      notices={bar}
       onViewChange={setView}
       onPress={position => (selectedRow ? select(null) : add(position))}
       onLongPress={insert}

@@ -2,14 +2,15 @@ import { MAX_WAYPOINTS } from "@alpine-tours/core/own-tours/limits.js";
 import { obstacleToSaving } from "@alpine-tours/core/planner/savedTour.js";
 import { MAX_LEG_M, MAX_SNAP_M } from "@alpine-tours/core/routing/schemas.js";
 import { useTranslation } from "react-i18next";
-import { floating } from "../../../styles/theme";
+import { StyleSheet } from "react-native";
+import { spacing } from "../../../styles/theme";
 import { formatLength } from "../../../utils/format";
 import Notice from "../../common/Notice";
 
 /** The most pressing thing that is wrong with a plan. A segment without a route is offered to `onStraighten`. */
 const PlanNotice = ({ state, wasSaveRefused, onStraighten }) => {
   const { t } = useTranslation("planner");
-  const notice = props => <Notice testID="planner-notice" tone="warning" style={floating} {...props} />;
+  const notice = props => <Notice testID="planner-notice" tone="warning" style={styles.notice} {...props} />;
 
   const failed = state.legs.find(leg => leg.isUnrouted && leg.failure);
   if (failed) {
@@ -31,5 +32,9 @@ const PlanNotice = ({ state, wasSaveRefused, onStraighten }) => {
   if (state.anchors.length >= MAX_WAYPOINTS) return notice({ text: t("full", { max: MAX_WAYPOINTS }) });
   return null;
 };
+
+const styles = StyleSheet.create({
+  notice: { marginTop: spacing.sm, marginHorizontal: spacing.md },
+});
 
 export default PlanNotice;

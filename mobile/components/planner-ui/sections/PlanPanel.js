@@ -1,6 +1,5 @@
 import { setSport } from "@alpine-tours/core/planner/plan.js";
 import { thinProfile } from "@alpine-tours/core/tours/profile.js";
-import { isWinterSport } from "@alpine-tours/core/tours/sports.js";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, Platform, StyleSheet, Text, View } from "react-native";
@@ -13,6 +12,7 @@ import ElevationProfile from "../../tour-detail-ui/sections/ElevationProfile";
 import Totals from "../elements/Totals";
 import WaypointRow from "../elements/WaypointRow";
 import { waypointRows } from "../waypointRows";
+import PlanGrade from "./PlanGrade";
 import PlanRemarks from "./PlanRemarks";
 
 /** A plan's totals, profile, waypoints and sport. */
@@ -33,14 +33,12 @@ const PlanPanel = ({ state, edit, spot, onSpot, isDraft, onEditDuration, onDisca
             isOutdated={isBusy}
             onEditDuration={onEditDuration}
           />
-          <PlanRemarks state={state} />
+          <PlanGrade figures={figures} />
           {profile.length > 0 && <ElevationProfile profile={profile} spot={spot} onSpot={onSpot} />}
+          <PlanRemarks state={state} />
         </>
       ) : (
         <Text style={type.heading}>{t(plan.waypoints.length === 0 ? "hints.first" : "hints.next")}</Text>
-      )}
-      {isWinterSport(plan.sport) && legs.some(leg => leg.mode === "routed") && (
-        <Notice tone="warning" icon="snowflake-alert" text={t("summerTrails")} />
       )}
       {isDraft && !canUndo && <Notice testID="planner-draft" icon="history" text={t("draft.restored")} />}
     </View>

@@ -1,0 +1,101 @@
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { Polyline } from "react-native-maps";
+import { fromLatLng, toLatLng } from "../platform/latLng";
+import { register } from "../services/account";
+import { checkConnection } from "../services/connection";
+import { loadOwnTour, saveOwnTour } from "../services/myTours/ownTours";
+import { changeSettings } from "../services/settings";
+import { newMember, startBackend } from "./support/backend";
+import { showMap } from "./support/mapView";
+import { press, renderApp } from "./support/renderApp";
+
+const VILLAGE = [11.399, 47.0725];
+const FARM = [11.38, 47.075];
+const LAKE = [11.3725, 47.0565];
+
+let backend;
+
+beforeAll(async () => {
+  // Replies arrive between a test's steps, as they do in the app.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  backend = await startBackend();
+  await changeSettings({ units: "metric" });
+});
+afterAll(() => backend.remove());
+
+const openAsNewMember = async (...target) => {
+  const app = await renderApp();
+  await act(() => register(newMember()));
+  if (target.length > 0) app.navigate(...target);
+  return app;
+};
+const showEditor = () => showMap({ testID: "editor-map", height: 450 });
+const total = name => screen.getByTestId(`total-${name}`).props.children;
+const settled = () => waitFor(() => expect(screen.getByTestId("totals")).not.toBeBusy());
+const positionOf = testID => fromLatLng(screen.getByTestId(testID).props.coordinate);
+const drag = (testID, position) =>
+  act(async () => screen.getByTestId(testID).props.onDragEnd({ nativeEvent: { coordinate: toLatLng(position) } }));
+
+test("acceptance 6: with one waypoint, Save is blocked with “Add at least two points”", async () => {
+  await openAsNewMember("Planner");
+  await (await showEditor()).press(VILLAGE);
+  await press("planner-save");
+  expect(await screen.findByText("Add at least two points")).toBeOnTheScreen();
+  expect(screen.queryByTestId("field-title")).toBeNull();
+});
+
+test("acceptance 5: segment 2 of 3 waypoints turns straight, and the profile and totals follow", async () => {
+  await openAsNewMember("Planner");
+  const map = await showEditor();
+  for (const position of [VILLAGE, FARM, LAKE]) await map.press(position);
+  await settled();
+  const figures = () => [total("length"), total("ascent"), screen.getByTestId("profile").props["aria-valuemax"]];
+  const routed = figures();
+
+  await press("waypoint-3-mode-straight");
+  await screen.findByText(/straight, ground unknown/);
+  figures().forEach((figure, index) => expect(figure).not.toBe(routed[index]));
+  const dashed = map.view.findAllByType(Polyline).filter(({ props }) => props.lineDashPattern);
+  expect(dashed.map(({ props }) => props.coordinates.map(fromLatLng))).toEqual([
+    [positionOf("marker-waypoint-2"), LAKE],
+  ]);
+});
+
+test("offline, straight lines are offered, dragged and kept as a draft, and their heights follow", async () => {
+  const app = await openAsNewMember("Planner");
+  const map = await showEditor();
+  await backend.stop();
+  await act(checkConnection);
+  for (const position of [VILLAGE, FARM]) await map.press(position);
+  await screen.findByText("Following trails needs a connection.");
+  await press("planner-straighten");
+  await drag("marker-waypoint-2", LAKE);
+  await screen.findByText(/Heights are filled in/);
+  await settled();
+  expect([total("length"), total("ascent")]).toEqual(["2.7\u00A0km", "–"]);
+
+  app.unmount();
+  (await renderApp()).navigate("Planner");
+  await screen.findByTestId("planner-draft");
+  await backend.start();
+  await act(checkConnection);
+  await waitFor(() => expect(total("ascent")).toMatch(/\d/));
+  await press("planner-save");
+  fireEvent.changeText(await screen.findByTestId("field-title"), "To the lake");
+  await press("tour-form-submit");
+  expect(await within(await screen.findByTestId("own-tours")).findByText("Synced")).toBeOnTheScreen();
+});
+
+test("a track is trimmed, and a point of it moved", async () => {
+  const app = await openAsNewMember();
+  const points = [VILLAGE, FARM, LAKE, [11.37, 47.05]].map(([lon, lat]) => ({ lon, lat, altM: 1200 }));
+  const id = await act(() => saveOwnTour({ title: "Walk", sport: "hike", track: { points } }));
+  app.navigate("TrackEditor", { id });
+  await (await showEditor()).press([11.381, 47.075]);
+  await press("track-startHere");
+  await drag("marker-point-1", VILLAGE);
+  await press("track-save");
+  await press("tour-form-submit");
+  await screen.findByTestId("own-tours");
+  expect((await loadOwnTour(id)).track.points).toMatchObject([points[0], points[2], points[3]]);
+});
