@@ -17,7 +17,7 @@ const icons = iconsInUse();
 const script = built(/index-\w+\.js$/).toString();
 
 test("every icon that the app names exists", () => {
-  const NAMED_ICON = /(?<=(?:\bicon=|[iI]con: |<Icon name=)")[^"]+/g;
+  const NAMED_ICON = /(?<=(?:\bicon=|[iI]con: |<Icon name=)")[\w -]+(?=")/g;
   const named = sourceTexts().flatMap(text => text.match(NAMED_ICON) ?? []);
   expect(named.length).toBeGreaterThan(50);
   expect(named.filter(name => !(name in icons))).toEqual([]);
