@@ -1,8 +1,8 @@
+const { availableParallelism } = require("node:os");
 require("../scripts/testEnvironment.cjs");
 
 const phoneProject = platform => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
-  const [packagesToSkip, ...otherPatterns] = preset.transformIgnorePatterns;
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -16,7 +16,6 @@ const phoneProject = platform => {
         { ...preset.transform["\\.[jt]sx?$"][1], configFile: require.resolve("./babel.config.js") },
       ],
     },
-    transformIgnorePatterns: [packagesToSkip.replace("(?!(", "(?!(@shopify/flash-list|"), ...otherPatterns],
     // There is no XMLHttpRequest here, so axios reaches the real backend through Node.
     moduleNameMapper: {
       "^axios$": require.resolve("axios"),
@@ -29,4 +28,8 @@ const phoneProject = platform => {
   };
 };
 
-module.exports = { testTimeout: 120_000, projects: ["ios", "android"].map(phoneProject) };
+module.exports = {
+  testTimeout: 120_000,
+  maxWorkers: Math.min(4, availableParallelism()),
+  projects: ["ios", "android"].map(phoneProject),
+};

@@ -27,15 +27,6 @@ jest.mock(
 jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({}));
-jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
-  const measuring = height => () => ({ x: 0, y: 0, width: 390, height });
-  return {
-    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
-    measureParentSize: measuring(700),
-    measureFirstChildLayout: measuring(700),
-    measureItemLayout: measuring(70),
-  };
-});
 
 UIManager.hasViewManagerConfig = name => name === "AIRGoogleMap";
 
