@@ -6,7 +6,7 @@ import { PX_PER_POINT, SIZE } from "../raster/surface.js";
 import { boxAround, encloses, grown, holds, hullOf, inFrame } from "./boxes.js";
 import { CLUTTER_WEIGHTS, mapClutter } from "./clutter.js";
 import { badgeSpots, measureLine, nameSpots } from "./lineLabels.js";
-import { pointLayouts } from "./pointLabels.js";
+import { lettering, pointLayouts } from "./pointLabels.js";
 
 /** No label reaches further than this from its anchor, in pixels. */
 export const MAX_REACH_PX = SIZE / 2;
@@ -26,12 +26,15 @@ export const labelPlan = (style, zoom) => {
   const growth = growthAt(style.labels, zoom);
   const rules = style.labels.rules
     .map((rule, rank) => ({
-      ...rule,
+      kind: rule.kind,
+      when: rule.when,
+      along: rule.along,
+      repeat: rule.repeat,
       rank,
       growth,
       airPx: style.labels.air[zoom - MIN_ZOOM] * PX_PER_POINT,
       icon: zoom <= (rule.iconToZoom ?? zoom) ? style.icons[rule.icon] : undefined,
-      text: showsAt(rule.text, zoom) ? { ...rule.text, size: rule.text.size * growth * PX_PER_POINT } : null,
+      text: showsAt(rule.text, zoom) ? lettering(rule.text, growth * PX_PER_POINT) : null,
       mayStandAlone: zoom >= (rule.aloneFromZoom ?? 0),
     }))
     .filter(({ icon, text }) => icon || text);

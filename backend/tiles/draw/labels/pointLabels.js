@@ -19,6 +19,14 @@ const AROUND_ICON = [
 ];
 const AROUND_SPOT = [[0, 0, 0], ...AROUND_ICON.map(([right, down, cost]) => [right, down, cost + 14])];
 
+/** A text style, enlarged by a factor. All have the same fields, which keeps the code that reads them optimised. */
+export const lettering = ({ font, size, color, spacing = 0 }, factor) => ({
+  font,
+  size: size * factor,
+  color,
+  spacing,
+});
+
 const shorten = line => (line.length > MAX_LINE_CHARACTERS ? `${line.slice(0, MAX_LINE_CHARACTERS - 1)}…` : line);
 
 // Breaks at the space or hyphen nearest the middle, and once more if a half is still too long.
@@ -37,8 +45,8 @@ const linesOf = ({ name, otherNames = [], eleM, grade }, text) => {
   const detail = eleM ?? grade;
   return [
     ...(name ? wrap(name) : []).map(line => shapeText(line, text)),
-    ...otherNames.flatMap(other => wrap(other)).map(line => shapeText(line, { ...text, size: text.size * 0.9 })),
-    ...(detail === undefined ? [] : [shapeText(String(detail), { font: "italic", size: text.size * 0.9 })]),
+    ...otherNames.flatMap(other => wrap(other)).map(line => shapeText(line, lettering(text, 0.9))),
+    ...(detail === undefined ? [] : [shapeText(String(detail), lettering({ font: "italic", size: text.size }, 0.9))]),
   ].slice(0, 6);
 };
 

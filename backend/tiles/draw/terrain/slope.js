@@ -29,5 +29,5 @@ export const slopeMesh = (atlas, frame) => {
   const layout = meshLayout(frame.zoom <= FINE_MESH_TO_ZOOM ? 2 : 4, 0);
   const grid = atlas.terrainGrid(frame.bbox(), max(SLOPE_STEP_M, alpinePixelM(frame.zoom) * 1.5));
   const slopes = resample(gridSlopes(grid), grid, frame, layout, KERNELS.exact, scratch("slopes", layout.side ** 2));
-  return { ...layout, slopes };
+  return { step: layout.step, margin: layout.margin, side: layout.side, slopes };
 };
