@@ -25,6 +25,12 @@ export const fetchInBatches = async ({ wanted, version, request, store, isReacha
   let fruitless = 0;
   let hasGivenUpTiles = false;
   let stop = null;
+  const errors = [];
+
+  const fail = error => {
+    errors.push(error);
+    stop = "incomplete";
+  };
 
   const nextBatch = () => {
     const { strikes } = queue[0];
@@ -54,7 +60,7 @@ export const fetchInBatches = async ({ wanted, version, request, store, isReacha
     return backOff("incomplete");
   };
 
-  const handleReply = async (batch, reply) => {
+  const handleReply = async (batch, reply, keep) => {
     if (reply.version !== version) return (stop ??= "interrupted");
     const answers = new Map(reply.tiles.map(tile => [keyOf(tile), tile]));
     const arrived = [];
@@ -71,10 +77,16 @@ export const fetchInBatches = async ({ wanted, version, request, store, isReacha
     }
     fruitless = 0;
     queue.unshift(...leftOut);
-    return store(arrived);
+    return keep(arrived);
   };
 
   const runLane = async () => {
+    // The next request travels while this batch is written. A slow disk still holds the lane back.
+    let storing = null;
+    const keep = async tiles => {
+      await storing;
+      storing = Promise.resolve(tiles).then(store).catch(fail);
+    };
     while (queue.length > 0 && !stop && !signal.aborted) {
       const batch = nextBatch();
       const startedAt = Date.now();
@@ -85,19 +97,13 @@ export const fetchInBatches = async ({ wanted, version, request, store, isReacha
       const tookMs = Date.now() - startedAt;
       if (error || tookMs > SLOW_REPLY_MS) batchTiles = Math.max(MIN_BATCH_TILES, batchTiles >> 1);
       else if (tookMs < QUICK_REPLY_MS) batchTiles = Math.min(LARGEST_BATCH_TILES, batchTiles * 2);
-      await (error ? handleFailure(batch, error) : handleReply(batch, reply));
+      await (error ? handleFailure(batch, error) : handleReply(batch, reply, keep)).catch(fail);
     }
+    await storing;
   };
 
   // Every lane runs to its end, so that replies under way are stored even if another lane has failed.
-  const errors = [];
-  const lanes = Array.from({ length: LANES }, () =>
-    runLane().catch(error => {
-      errors.push(error);
-      stop = "incomplete";
-    })
-  );
-  await Promise.all(lanes);
+  await Promise.all(Array.from({ length: LANES }, () => runLane().catch(fail)));
   if (errors.length > 0) throw errors[0];
   if (signal.aborted) return "interrupted";
   return stop ?? (hasGivenUpTiles ? "incomplete" : "done");
