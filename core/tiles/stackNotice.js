@@ -2,10 +2,13 @@ import { distanceM } from "../geo/distance.js";
 import { latAtY, lonAtX, mercatorX, mercatorY } from "../geo/mercator.js";
 import { tileAt } from "./grid.js";
 import { otherStyle, runsOnMap, storedZoom } from "./stack.js";
-import { countRuns, hasTile, subtractRuns } from "./tileRuns.js";
+import { countRuns, hasTile, intersectRuns, runsAlong, subtractRuns } from "./tileRuns.js";
 
 // Beyond this a valley is a speck, and the nearest area is of more use.
 const COARSEST_OVERVIEW_ZOOM = 8;
+
+// Enough to take in the tiles that a line runs over.
+const SUBJECT_RADIUS_M = 30;
 
 const centreOf = ([west, south, east, north]) => [(west + east) / 2, latAtY((mercatorY(south) + mercatorY(north)) / 2)];
 
@@ -32,11 +35,12 @@ const wayOut = ({ stored, areas, view }, zoom) => {
 
 /**
  * What to tell the viewer about the layers of `stackLayers`, or null when the map is as asked for.
+ * With `situation.subject`, the geometry that a still preview shows, only the ground under it counts.
  * @returns {{ missing: "none" | "part" | "all", shownStyle: string | null, wayOut: object | null } | null}
  * `shownStyle` is the other season, where it stands in.
  */
 export const stackNotice = situation => {
-  const { connection, style, stored, view, regions } = situation;
+  const { connection, style, stored, view, regions, subject } = situation;
   if (connection !== "offline") return null;
   if (!view) {
     const hasNothing = Object.values(stored).every(runs => runs.length === 0);
@@ -45,7 +49,8 @@ export const stackNotice = situation => {
 
   const zoom = storedZoom(Math.round(view.zoom));
   const onMap = runsOnMap(view.bbox, zoom, zoom, regions);
-  const visible = onMap.length > 0 ? onMap : runsOnMap(view.bbox, zoom, zoom, null);
+  const inView = onMap.length > 0 ? onMap : runsOnMap(view.bbox, zoom, zoom, null);
+  const visible = subject ? intersectRuns(inView, runsAlong(subject, SUBJECT_RADIUS_M, zoom, zoom)) : inView;
   const notInStyle = subtractRuns(visible, stored[style]);
   if (notInStyle.length === 0) return null;
 

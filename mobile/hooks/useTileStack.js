@@ -40,21 +40,23 @@ const useCrops = ({ stack, stored, revisions, view, route }) => {
 /**
  * The tile layers for a map, bottom to top, for TileLayers, and the notice for FallbackNotice.
  * `view` is `{ zoom, bbox }` at rest, or null; `route` is a geometry that the viewer is likely to follow.
+ * On a map that `isStill`, the notice is about the route alone.
  */
-export const useTileStack = ({ style, view, route }) => {
+export const useTileStack = ({ style, view, route, isStill = false }) => {
   const { status: connection } = useConnection();
   const mapInfo = useMapInfo();
   const { stored, revisions, status } = useStore(offlineStore, useShallow(selectTiles));
   const regions = mapInfo?.regions ?? null;
+  const subject = isStill ? route : undefined;
 
   const { stack, notice } = useMemo(() => {
     const situation = { connection, style, stored, view, regions, needsCrops: tileCropper !== null };
     return {
       // While another tab owns the files, they may be gone, so no view counts as wholly downloaded.
       stack: stackLayers(status === "inUseElsewhere" ? { ...situation, view: null } : situation),
-      notice: stackNotice({ ...situation, areas: offlineStore.getState().areas }),
+      notice: stackNotice({ ...situation, subject, areas: offlineStore.getState().areas }),
     };
-  }, [connection, style, stored, view, regions, status]);
+  }, [connection, style, stored, view, regions, status, subject]);
 
   useEffect(() => {
     for (const layer of stack) if (view && layer.kind === "stored") spotCheck(layer.style, view);

@@ -87,6 +87,24 @@ describe("the notice", () => {
     expect(stackNotice(situation(changes))).toEqual(expected);
   });
 
+  test("a tour's preview speaks of the ground under the tour, not of the grey beside it", () => {
+    const view = viewAt(AT_THE_EDGE, 13);
+    const lineTo = lon => ({
+      type: "LineString",
+      coordinates: [
+        [9.68, 47.1],
+        [lon, 47.1],
+      ],
+    });
+    expect(stackNotice(situation({ view }))).toMatchObject({ missing: "part" });
+    expect(stackNotice(situation({ view, subject: lineTo(9.69) }))).toBeNull();
+    expect(stackNotice(situation({ view, subject: lineTo(9.73) }))).toMatchObject({ missing: "part" });
+    expect(stackNotice(situation({ view, subject: lineTo(9.69), style: "winter" }))).toMatchObject({
+      missing: "none",
+      shownStyle: "summer",
+    });
+  });
+
   test("beside an area it leads out to the deepest stored overview of that spot", () => {
     const { wayOut } = stackNotice(situation({ view: viewAt(NEARBY, 15) }));
     const { center, zoom } = cameraForBbox(wayOut.bbox, SIZE, { minZoom: 6, maxZoom: 17 });
