@@ -62,6 +62,14 @@ test("acceptance 1: on a fresh install with no network, Emergency opens from the
   expect(JSON.parse(await AsyncStorage.getItem("lastFix.v1"))).toMatchObject({ lat: ZUGSPITZE.lat });
 });
 
+test("Emergency stays one tap away while a sheet covers the map's buttons", async () => {
+  await renderApp();
+  await showMap();
+  await press("map-legend");
+  await press("header-sos");
+  expect(await screen.findByTestId("emergency-call")).toBeOnTheScreen();
+});
+
 test("an old fix shows its age, also when shared, and an unknown altitude stays unknown", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({});
   receiver.report({ ...ZUGSPITZE, altM: null, time: Date.now() - 3 * HOUR_MS });

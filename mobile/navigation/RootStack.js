@@ -34,6 +34,12 @@ const PAGES = {
 const WITH_SOS = { headerRight: () => <SosButton inHeader /> };
 const PAGE_OPTIONS = { Navigate: WITH_SOS, Recorder: WITH_SOS };
 
+// The web's header leaves room for one icon only, so a long title would run beneath wider buttons.
+const HEADER_LAYOUT = {
+  headerTitleContainerStyle: { flexShrink: 1 },
+  headerRightContainerStyle: { flexBasis: "auto" },
+};
+
 const THEME = {
   ...DefaultTheme,
   colors: {
@@ -52,7 +58,7 @@ const RootStack = ({ navigationRef }) => {
   const formatter = options => [options?.title, t("appName")].filter(Boolean).join(" · ");
   return (
     <NavigationContainer ref={navigationRef} theme={THEME} linking={linking} documentTitle={{ formatter }}>
-      <Stack.Navigator screenOptions={{ headerBackTitle: t("back") }}>
+      <Stack.Navigator screenOptions={{ ...HEADER_LAYOUT, headerBackTitle: t("back") }}>
         <Stack.Screen name="Tabs" component={MainTabs} options={{ headerShown: false }} />
         {Object.entries(PAGES).map(([name, component]) => (
           <Stack.Screen

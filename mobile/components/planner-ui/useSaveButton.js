@@ -1,16 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import { useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { spacing } from "../../styles/theme";
 import ActionButton from "../common/ActionButton";
+import SosButton from "../emergency-ui/elements/SosButton";
 
-/** Puts Save in the header while the editor is shown. Memoise `onPress`. */
+/** Puts SOS and Save in the header while the editor is shown. Memoise `onPress`. */
 export const useSaveButton = (testID, onPress) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   useLayoutEffect(() => {
-    const headerRight = () => <ActionButton testID={testID} label={t("save")} style={styles.save} onPress={onPress} />;
+    const headerRight = () => (
+      <View style={styles.buttons}>
+        <SosButton inHeader />
+        <ActionButton testID={testID} label={t("save")} onPress={onPress} />
+      </View>
+    );
     navigation.setOptions({ headerRight });
     return () => navigation.setOptions({ headerRight: undefined });
   }, [navigation, onPress, t, testID]);
@@ -18,5 +24,5 @@ export const useSaveButton = (testID, onPress) => {
 
 const styles = StyleSheet.create({
   // A phone's header has a margin of its own.
-  save: { marginRight: Platform.select({ web: spacing.md }) },
+  buttons: { flexDirection: "row", alignItems: "center", marginRight: Platform.select({ web: spacing.md }) },
 });
