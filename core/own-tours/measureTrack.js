@@ -11,6 +11,9 @@ export const segmentsOf = points => {
   return segments;
 };
 
+/** A recorded time as a tour's duration: whole minutes, at least one; null if no time passed. */
+export const wholeMinutes = totalMs => (totalMs > 0 ? Math.max(1, Math.round(totalMs / 60_000)) : null);
+
 /** The minutes from each segment's first time to its last; null for a track without usable times. */
 export const recordedMinutes = segments => {
   let totalMs = 0;
@@ -19,7 +22,7 @@ export const recordedMinutes = segments => {
     if (timed.length > 1) totalMs += Math.max(0, new Date(timed[timed.length - 1].t) - new Date(timed[0].t));
     else if (segment.length > 1) return null;
   }
-  return totalMs > 0 ? Math.max(1, Math.round(totalMs / 60_000)) : null;
+  return wholeMinutes(totalMs);
 };
 
 /**

@@ -1,4 +1,5 @@
 import { distanceM } from "../geo/distance.js";
+import { wholeMinutes } from "../own-tours/measureTrack.js";
 import { createHeightMeter } from "../tours/measure.js";
 import { createDrawnLine } from "./drawnLine.js";
 
@@ -19,7 +20,7 @@ export const createRecording = () => {
   const heights = createHeightMeter();
   const line = createDrawnLine();
   let state = "paused";
-  let [segment, lengthM, activeMs] = [-1, 0, 0];
+  let [segment, lengthM, activeMs, trackedMs] = [-1, 0, 0, 0];
   let [startedAt, runningSince, previous] = [null, null, null];
   let [lastTime, fixesAfter] = [-Infinity, -Infinity];
 
@@ -40,8 +41,10 @@ export const createRecording = () => {
 
   const addPoint = (time, lon, lat, altM, accuracyM) => {
     if (runningSince === null) resume(time);
-    if (previous) lengthM += distanceM(previous, [lon, lat]);
-    else {
+    if (previous) {
+      lengthM += distanceM(previous, [lon, lat]);
+      trackedMs += time - points[points.length - 1].time;
+    } else {
       segment++;
       heights.breakLine();
       line.breakLine();
@@ -72,13 +75,17 @@ export const createRecording = () => {
       return ["point", time, ...position, fix.altM === null ? null : rounded(fix.altM, 10), rounded(fix.accuracyM, 10)];
     },
 
-    /** What a screen shows. The clock reads `activeMs`, plus the time from `runningSince` unless that is null. */
+    /**
+     * What a screen shows. The clock reads `activeMs`, plus the time from `runningSince` unless that is null.
+     * `durationMin` is the saved tour's, which leaves out the wait before the first point and after the last.
+     */
     summary: () => ({
       state,
       startedAt,
       lastTime,
       activeMs,
       runningSince,
+      durationMin: wholeMinutes(trackedMs),
       pointCount: points.length,
       lengthM: Math.round(lengthM),
       ...heights.totals(),

@@ -105,8 +105,9 @@ test("live totals equal those of the saved track and of the journal read back, a
       expect(replayJournal(session.journal).summary()).toEqual(live);
       if (live.pointCount < 2) return;
       const saved = tourContentSchema.parse({ title: "Walk", sport: "hike", track });
-      const { lengthM, ascentM, descentM, maxAltM } = measureTrack(saved.track.points);
+      const { lengthM, ascentM, descentM, maxAltM, durationMin } = measureTrack(saved.track.points);
       expect(live).toMatchObject({ lengthM, ascentM, descentM, maxAltM });
+      if (live.durationMin !== null) expect(live.durationMin).toBe(durationMin);
     }),
     { seed: 8, numRuns: 200 }
   );

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { usePosition } from "../../../hooks/usePosition";
 import { recorderActions } from "../../../hooks/useRecorder";
 import { confirm } from "../../../services/confirm";
-import { spacing } from "../../../styles/theme";
-import { formatDate, formatHeight, formatLength, formatStopwatch } from "../../../utils/format";
+import { spacing, type } from "../../../styles/theme";
+import { formatDate, formatDuration, formatHeight, formatLength, formatStopwatch } from "../../../utils/format";
 import ActionButton from "../../common/ActionButton";
 import FactTile from "../../common/FactTile";
 import FormPage from "../../common/FormPage";
@@ -35,10 +35,11 @@ const FinishForm = ({ track, onSaved }) => {
   return (
     <FormPage>
       <View style={styles.tiles}>
-        <FactTile label={t("figures.elapsed")} value={formatStopwatch(track.activeMs)} />
+        <FactTile label={t("figures.duration")} value={formatDuration(track.durationMin)} />
         <FactTile label={t("figures.length")} value={formatLength(track.lengthM)} />
         <FactTile label={t("figures.ascent")} value={formatHeight(track.ascentM)} />
       </View>
+      <Text style={type.subtitle}>{t("finish.durationHint", { elapsed: formatStopwatch(track.activeMs) })}</Text>
       {track.pointCount < 2 ? (
         <Notice testID="recorder-too-short" tone="warning" text={t("finish.tooShort")} />
       ) : (
