@@ -17,6 +17,10 @@
       #root {
         display: flex;
       }
+      /* Leaflet's "plus-lighter" draws a white line where scaled tiles overlap, and "normal" blurs them. */
+      #root img.leaflet-tile {
+        mix-blend-mode: darken;
+      }
       #splash {
         flex: 1;
         display: grid;
