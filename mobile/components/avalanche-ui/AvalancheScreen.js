@@ -31,18 +31,22 @@ const AvalancheScreen = () => {
 
   const header = (
     <View style={styles.header}>
-      <SearchPill testID="avalanche-search" value={text} onChangeText={setText} placeholder={t("search")} />
-      <View style={styles.chips}>
-        {COUNTRIES.map(id => (
-          <Chip
-            key={id}
-            testID={`avalanche-country-${id}`}
-            label={t(`countries.${id}`)}
-            selected={id === country}
-            onPress={() => setCountry(id === country ? null : id)}
-          />
-        ))}
-      </View>
+      {regions.length > 0 && (
+        <>
+          <SearchPill testID="avalanche-search" value={text} onChangeText={setText} placeholder={t("search")} />
+          <View style={styles.chips}>
+            {COUNTRIES.map(id => (
+              <Chip
+                key={id}
+                testID={`avalanche-country-${id}`}
+                label={t(`countries.${id}`)}
+                selected={id === country}
+                onPress={() => setCountry(id === country ? null : id)}
+              />
+            ))}
+          </View>
+        </>
+      )}
       <CopyNotices avalanche={avalanche} />
     </View>
   );

@@ -28,7 +28,13 @@ export const panelPill = {
 const styles = StyleSheet.create({
   panel: { flexGrow: 0, backgroundColor: colors.accent },
   below: { maxHeight: "45%", borderTopLeftRadius: radii.panel, borderTopRightRadius: radii.panel },
-  beside: { width: sizes.panel },
+  beside: {
+    width: sizes.panel - 2 * spacing.md,
+    maxHeight: "100%",
+    alignSelf: "flex-start",
+    margin: spacing.md,
+    borderRadius: radii.panel,
+  },
   content: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.md },
 });
 

@@ -28,12 +28,11 @@ const TrackPanel = ({ editing, onEditDetails }) => {
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.md }]}>
       <Totals figures={figures} durationMin={figures.durationMin} />
+      <Text style={type.subtitle}>{t("track.hint")}</Text>
       <PointActions editing={editing} />
       <ElevationProfile profile={profile} spot={spot} onSpot={onSpot} />
       {splits.length > 0 && <Notice icon="content-cut" text={t("track.parts", { parts: splits.length + 1 })} />}
-      <Text style={type.subtitle}>
-        {t("track.hint")} {t(Platform.OS === "web" ? "hints.web" : "hints.phone")}
-      </Text>
+      <Text style={type.subtitle}>{t(Platform.OS === "web" ? "hints.web" : "hints.phone")}</Text>
       <ActionButton
         testID="track-details"
         variant="outline"
