@@ -37,7 +37,7 @@ export const buildApp = async (settings, { webDir } = {}) => {
     // Addresses of tiles and searches tell where a person is.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
-    // The first start on a large region stores all its tours.
+    // A start waits for the first tours of a new region, however slow the machine is.
     pluginTimeout: 0,
     requestTimeout: 120_000,
     frameworkErrors: replyWithError,

@@ -1,11 +1,12 @@
 import { setImmediate } from "node:timers/promises";
 import { distanceM } from "#core/geo/distance.js";
-import { BATCH_SIZE } from "../db/batches.js";
 import { removeCatalogueTours, saveCatalogueRecords } from "./saveCatalogueTours.js";
 import { toRecords } from "./tourRows.js";
 
 const OSM_CREDIT = "© OpenStreetMap contributors";
 const SAME_START_M = 1000;
+// Requests are answered between two steps.
+const TOURS_PER_STEP = 50;
 
 const isSameTour = (stored, tour) =>
   stored.originId.startsWith("w") &&
@@ -38,8 +39,11 @@ function* matchTours(tours, unmatched) {
   }
 }
 
-/** Makes the database's OpenStreetMap tours those of the regions. A tour that is unchanged keeps its revision. */
-export const syncRegionTours = async (db, atlas) => {
+/**
+ * Makes the database's OpenStreetMap tours those of the regions. A tour that is unchanged keeps its revision.
+ * `onRead(count)` follows each step. After `signal` aborts, the rest is left to the next run.
+ */
+export const syncRegionTours = async (db, atlas, { signal, onRead } = {}) => {
   const { regionsVersion } = await db.selectFrom("catalogueState").select("regionsVersion").executeTakeFirstOrThrow();
   if (regionsVersion === atlas.version) return;
   // A run that is cut off leaves tours of two versions, and the next run must not skip either.
@@ -59,9 +63,11 @@ export const syncRegionTours = async (db, atlas) => {
   for (const { tour, id, contentHash } of matchTours(atlas.tours(), unmatched)) {
     const records = toRecords({ ...tour, ...provenance, id, originId: tour.id });
     if (records.record.contentHash !== contentHash) changed.push(records);
-    if (++readCount % BATCH_SIZE > 0) continue;
+    if (++readCount % TOURS_PER_STEP > 0) continue;
     await saveCatalogueRecords(db, changed.splice(0));
+    onRead?.(readCount);
     await setImmediate();
+    if (signal?.aborted) return;
   }
   await saveCatalogueRecords(db, changed);
   const removedIds = [...unmatched.values()].map(tour => tour.id);

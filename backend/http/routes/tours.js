@@ -10,29 +10,19 @@ import {
 import { readSnapshot } from "../../db/portable.js";
 import { noSuchTour } from "../../own-tours/ownership.js";
 import { readTour } from "../../own-tours/readTour.js";
+import { followRegions } from "../../tours/followRegions.js";
 import { listTours } from "../../tours/listing/listTours.js";
-import { syncRegionTours } from "../../tours/syncRegionTours.js";
 import { tourDetails } from "../../tours/tourDetails.js";
 
 const DETAILS_BODY_LIMIT = 8192;
 const anyTourSchema = tourDetailSchema.extend(ownerFieldsSchema.partial().shape);
 
-const followRegions = async app => {
-  await syncRegionTours(app.db, app.regions.atlas);
-  let latest = Promise.resolve();
-  const stopListening = app.regions.onChange(() => {
-    latest = latest
-      .then(() => syncRegionTours(app.db, app.regions.atlas))
-      .catch(error => app.log.error({ err: error }, "The regions' tours could not be stored"));
-  });
-  app.addHook("preClose", async () => {
-    stopListening();
-    await latest;
-  });
-};
-
 export default async app => {
-  await followRegions(app);
+  const following = followRegions(app.db, app.regions, err =>
+    app.log.error({ err }, "The regions' tours could not be stored")
+  );
+  app.addHook("preClose", following.stop);
+  await following.ready;
   app.addHook("onRequest", async (request, reply) => {
     await app.identifyMember(request);
     if (request.userId) reply.header("cache-control", "no-store");

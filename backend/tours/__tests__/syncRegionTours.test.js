@@ -6,6 +6,7 @@ import { dataSettings } from "../../__tests__/support/dataSettings.js";
 import { openDatabase } from "../../db/open.js";
 import { readSettings } from "../../settings.js";
 import { catalogueChanges, catalogueState } from "../catalogueChanges.js";
+import { followRegions } from "../followRegions.js";
 import { saveCatalogueTours } from "../saveCatalogueTours.js";
 import { syncRegionTours } from "../syncRegionTours.js";
 import { makeTour } from "./support/makeTour.js";
@@ -28,6 +29,19 @@ const changesBy = async atlas => {
   const { upserts, deletedIds } = await catalogueChanges(db, revision);
   return { saved: upserts.map(tour => tour.id).sort(), removed: deletedIds };
 };
+
+test("a start waits only for the first tours of a large region, and the next start finishes a stopped one", async () => {
+  const atlas = atlasOf(Array.from({ length: 700 }, (_, index) => ({ id: `r${index}` })));
+  const storedCount = async () => (await catalogueChanges(db, 0)).upserts.length;
+  const errors = [];
+  const following = followRegions(db, { atlas, onChange: () => () => {} }, error => errors.push(error));
+  await following.ready;
+  await following.stop();
+  expect(await storedCount()).toBe(500);
+
+  await syncRegionTours(db, atlas);
+  expect([await storedCount(), errors]).toEqual([700, []]);
+});
 
 test("a new import reports only what changed, and leaves a club's tours alone", async () => {
   await saveCatalogueTours(db, [makeTour({ id: "club" })]);
