@@ -1,11 +1,10 @@
 #!/usr/bin/env node
-import { createRequire } from "node:module";
 import { Command } from "commander";
 import { importFolder } from "../importFolder.js";
+import { description, version } from "../packageInfo.js";
 import { loadEnvFile } from "../settings.js";
 import { endProgressLine } from "./progress.js";
 
-const { description, version } = createRequire(import.meta.url)("../../package.json");
 const program = new Command("alpine-tours").description(description).version(version);
 
 try {

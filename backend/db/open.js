@@ -5,6 +5,9 @@ import { importFolder } from "../importFolder.js";
 import { postgresDialect } from "./postgres.js";
 import { sqliteDialect } from "./sqlite.js";
 
+/** Where a data folder keeps its SQLite database. */
+export const databaseFileIn = dataDir => path.join(dataDir, "alpine.sqlite");
+
 const openMigrated = async dialect => {
   const db = new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
   const migrations = Object.fromEntries(await importFolder(new URL("migrations/", import.meta.url)));
@@ -23,7 +26,5 @@ export const openDatabaseFile = file => openMigrated(sqliteDialect(file));
 /** Opens the server's database likewise: PostgreSQL if the settings name one, else the data folder's file. */
 export const openDatabase = async ({ dataDir, databaseUrl }) => {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return databaseUrl
-    ? openMigrated(await postgresDialect(databaseUrl))
-    : openDatabaseFile(path.join(dataDir, "alpine.sqlite"));
+  return databaseUrl ? openMigrated(await postgresDialect(databaseUrl)) : openDatabaseFile(databaseFileIn(dataDir));
 };

@@ -1,8 +1,6 @@
-import { createRequire } from "node:module";
 import swagger from "@fastify/swagger";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
-
-const { description, version } = createRequire(import.meta.url)("../../package.json");
+import { description, version } from "../packageInfo.js";
 
 /** Publishes `/api/openapi.json`, generated from the schemas of the routes registered after this. */
 export const describeApi = async app => {

@@ -1,22 +1,15 @@
-import { createHash } from "node:crypto";
-import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { existsSync, readFileSync } from "node:fs";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { fileURLToPath } from "node:url";
+import { hashSources } from "../hashSources.js";
+import { version } from "../packageInfo.js";
 import { openRegionFile } from "../region/regionFile.js";
 import { regionPath, regionsDir, SAMPLE_NAME } from "../region/regionFolder.js";
 
 // Changes with the generator and with the release.
-const currentEdition = () => {
-  const sources = readdirSync(new URL(".", import.meta.url), { recursive: true })
-    .filter(file => file.endsWith(".js") && !file.startsWith("__tests__"))
-    .sort()
-    .map(file => readFileSync(new URL(file, import.meta.url), "utf8"));
-  const { version } = JSON.parse(readFileSync(new URL("../../package.json", import.meta.url), "utf8"));
-  return createHash("sha256")
-    .update([version, ...sources].join())
-    .digest("hex");
-};
+const currentEdition = () => `${version} ${hashSources([fileURLToPath(new URL(".", import.meta.url))])}`;
 
 // False for a file that is missing, damaged or of another format.
 const isReadable = file => {

@@ -4,13 +4,13 @@ import { createProgress } from "../progress.js";
 import { withData } from "../withData.js";
 
 const backup = async file => {
+  const { databaseFileIn, openDatabase } = await import("../../db/open.js");
   const { dataDir, databaseUrl } = readSettings();
   // Run from another folder, this would otherwise back up a new, empty database and report success.
-  if (!databaseUrl && !existsSync(`${dataDir}/alpine.sqlite`)) {
+  if (!databaseUrl && !existsSync(databaseFileIn(dataDir))) {
     throw new Error(`There is no database in ${dataDir}. Set ALPINE_DATA_DIR as the server has it.`);
   }
   const { writeBackup } = await import("../../db/backup.js");
-  const { openDatabase } = await import("../../db/open.js");
   const db = await openDatabase({ dataDir, databaseUrl });
   await writeBackup(db, file, createProgress()).finally(() => db.destroy());
   console.log(`Accounts, tours and photos are saved in ${file}.`);
